@@ -1,0 +1,21 @@
+/** Text limits count UTF-16 code units. */
+export const MAX_SHORT_TEXT_LENGTH = 255;
+export const MAX_REASON_LENGTH = 1_000;
+export const MAX_NOTE_LENGTH = 50_000;
+export const MAX_LIST_ITEM_COUNT = 200;
+
+export const MIN_APPOINTMENT_MINUTES = 5;
+export const MAX_APPOINTMENT_MINUTES = 480;
+
+export const MAX_PRESCRIPTION_DAYS = 3_650;
+
+export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+
+/** Inclusive limits, in mmHg, beats per minute, kg and mmol/L. */
+export const MEASUREMENT_LIMITS = {
+  systolic: {min: 50, max: 260},
+  diastolic: {min: 30, max: 160},
+  pulse: {min: 30, max: 220},
+  weight_kg: {min: 0.5, max: 300},
+  glucose_mmol: {min: 0.5, max: 35},
+} as const;

@@ -1,0 +1,3 @@
+export * from './calendarDate';
+export * from './clinicTime';
+export * from './durations';
