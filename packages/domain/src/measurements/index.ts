@@ -1,1 +1,2 @@
-export {};
+export * from './units';
+export * from './usualRanges';

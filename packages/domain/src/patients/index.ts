@@ -1,1 +1,4 @@
-export {};
+export * from './age';
+export * from './allergies';
+export * from './patientSearch';
+export * from './similarNames';
