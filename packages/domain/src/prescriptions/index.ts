@@ -1,1 +1,6 @@
-export {};
+export * from './doseNotation';
+export * from './drugCompletion';
+export * from './nameMatch';
+export * from './prescriptionForm';
+export * from './repeat';
+export * from './status';
