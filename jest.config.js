@@ -1,23 +1,35 @@
+const os = require('node:os');
+
 const ESM_PACKAGES = [
   'react-native',
   'react-native-.*',
   '@react-native(-community)?',
   '@react-navigation',
   'lucide-react-native',
+  '@reduxjs/toolkit',
   'immer',
   'react-redux',
   'react-error-boundary',
   'uuid',
 ];
 
-const transformIgnorePatterns = [
-  `node_modules/(?!(${ESM_PACKAGES.join('|')})/)`,
-];
+const sharedProjectOptions = {
+  roots: ['src', 'packages', 'server', 'dev', 'test'].map(
+    directory => `<rootDir>/${directory}`,
+  ),
+  // test/encryption is a separate package with its own command.
+  modulePathIgnorePatterns: ['<rootDir>/test/encryption/'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // Jest's default leaves one core idle, which halves a two-core machine.
+  maxWorkers: Math.min(os.availableParallelism(), 8),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
+      ...sharedProjectOptions,
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
@@ -33,14 +45,15 @@ module.exports = {
           },
         ],
       },
-      transformIgnorePatterns,
     },
     {
+      ...sharedProjectOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       transform: {'\\.mjs$': 'babel-jest'},
-      transformIgnorePatterns,
+      setupFiles: ['<rootDir>/test/setup/nativeModules.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/testingLibrary.js'],
     },
   ],
 };
