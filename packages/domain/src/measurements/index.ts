@@ -1,2 +1,3 @@
+export * from './measurementForm';
 export * from './units';
 export * from './usualRanges';

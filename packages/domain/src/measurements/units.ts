@@ -5,7 +5,7 @@ export const GLUCOSE_UNITS = ['mmol/L', 'mg/dL'] as const;
 
 export type GlucoseUnit = (typeof GLUCOSE_UNITS)[number];
 
-const GLUCOSE_MG_DL_PER_MMOL = 18.016;
+export const GLUCOSE_MG_DL_PER_MMOL = 18.016;
 
 /** Rounds a weight in kg or a glucose value in mmol/L to its stored precision. */
 export function roundMeasurementValue(value: number): number {

@@ -1,4 +1,5 @@
 export * from './age';
 export * from './allergies';
+export * from './patientForm';
 export * from './patientSearch';
 export * from './similarNames';
