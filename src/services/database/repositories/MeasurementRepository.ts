@@ -1,0 +1,100 @@
+import type {
+  Measurement,
+  MeasurementType,
+  MeasurementValues,
+} from '@chartwren/domain';
+import type {Transaction} from '../Database';
+import {findRow, selectRows} from '../readRows';
+import {Repository} from './Repository';
+
+export type NewMeasurement = MeasurementValues &
+  Pick<
+    Measurement,
+    'patient_id' | 'visit_id' | 'measured_at' | 'source' | 'device_name'
+  >;
+
+export type MeasurementsByType = Record<MeasurementType, Measurement[]>;
+
+/** `rowid` puts a correction ahead of a reading with the same `measured_at`. */
+const NEWEST_FIRST = 'ORDER BY measured_at DESC, rowid DESC';
+
+export class MeasurementRepository extends Repository {
+  findById(id: string): Promise<Measurement | null> {
+    return findRow(this.database, 'measurements', id);
+  }
+
+  /** Returns a visit's measurements, oldest first, with those entered in error. */
+  listByVisit(visitId: string): Promise<Measurement[]> {
+    return selectRows(
+      this.database,
+      'measurements',
+      `WHERE patient_id = (SELECT patient_id FROM visits WHERE id = ?)
+         AND visit_id = ?
+       ORDER BY measured_at, rowid`,
+      [visitId, visitId],
+    );
+  }
+
+  /** Returns the newest `limit` measurements of `type`, with those entered in error. */
+  listByType(
+    patientId: string,
+    type: MeasurementType,
+    limit: number,
+  ): Promise<Measurement[]> {
+    return selectRows(
+      this.database,
+      'measurements',
+      `WHERE patient_id = ? AND type = ? ${NEWEST_FIRST} LIMIT ?`,
+      [patientId, type, limit],
+    );
+  }
+
+  /** Returns the newest `limit` measurements of each type, without those entered in error. */
+  async listLatest(
+    patientId: string,
+    limit: number,
+  ): Promise<MeasurementsByType> {
+    const selectLatest = (type: MeasurementType): Promise<Measurement[]> =>
+      selectRows(
+        this.database,
+        'measurements',
+        `WHERE patient_id = ? AND type = ? AND entered_in_error = 0
+         ${NEWEST_FIRST} LIMIT ?`,
+        [patientId, type, limit],
+      );
+    const [bp, weight, glucose] = await Promise.all([
+      selectLatest('bp'),
+      selectLatest('weight'),
+      selectLatest('glucose'),
+    ]);
+    return {bp, weight, glucose};
+  }
+
+  create(values: NewMeasurement): Promise<Measurement> {
+    return this.database.transaction(transaction =>
+      this.createInTransaction(transaction, values),
+    );
+  }
+
+  createInTransaction(
+    transaction: Transaction,
+    values: NewMeasurement,
+  ): Promise<Measurement> {
+    return this.writer.insert(transaction, 'measurements', values);
+  }
+
+  markEnteredInError(id: string): Promise<Measurement> {
+    return this.database.transaction(transaction =>
+      this.markEnteredInErrorInTransaction(transaction, id),
+    );
+  }
+
+  markEnteredInErrorInTransaction(
+    transaction: Transaction,
+    id: string,
+  ): Promise<Measurement> {
+    return this.writer.update(transaction, 'measurements', id, {
+      entered_in_error: true,
+    });
+  }
+}
