@@ -19,3 +19,14 @@ export const MEASUREMENT_LIMITS = {
   weight_kg: {min: 0.5, max: 300},
   glucose_mmol: {min: 0.5, max: 35},
 } as const;
+
+export const MAX_PUSH_CHANGE_COUNT = 500;
+export const MAX_PUSH_BODY_BYTES = 5 * 1024 * 1024;
+
+/** A page ends at whichever of these two limits it reaches first. */
+export const MAX_SYNC_PAGE_ROW_COUNT = 2_000;
+export const MAX_SYNC_PAGE_BYTES = 1024 * 1024;
+
+export const MAX_SYNC_WINDOW_DAYS = 93;
+export const MAX_CHART_PATIENT_COUNT = 100;
+export const MAX_HISTORY_PAGE_ENTRY_COUNT = 200;

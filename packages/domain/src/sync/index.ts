@@ -1,1 +1,7 @@
-export {};
+export * from './applyChanges';
+export * from './editableFields';
+export * from './history';
+export * from './mergeFields';
+export * from './pull';
+export * from './push';
+export * from './pushState';

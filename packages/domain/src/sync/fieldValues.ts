@@ -1,0 +1,23 @@
+import type {FieldValues} from './push';
+
+/** Compares two column values, each a primitive or a list of strings. */
+export function isEqualValue(first: unknown, second: unknown): boolean {
+  if (Array.isArray(first) && Array.isArray(second)) {
+    return (
+      first.length === second.length &&
+      first.every((item, index) => item === second[index])
+    );
+  }
+  return first === second;
+}
+
+export function pickFields(values: FieldValues, fields: string[]): FieldValues {
+  return Object.fromEntries(fields.map(field => [field, values[field]]));
+}
+
+export function filterFields(
+  values: FieldValues,
+  isIncluded: (field: string) => boolean,
+): FieldValues {
+  return pickFields(values, Object.keys(values).filter(isIncluded));
+}

@@ -1,0 +1,184 @@
+import type {WritableTable} from '../rows';
+import {EDITABLE_FIELDS} from './editableFields';
+import {filterFields, isEqualValue, pickFields} from './fieldValues';
+import {
+  getLaterTimestamp,
+  mergeFields,
+  type FieldTimestamps,
+} from './mergeFields';
+import type {Change, ChangeOperation, FieldValues, UpdatePayload} from './push';
+import type {PushContext, PushState, StoredRow} from './pushState';
+import type {Timestamp} from '../time';
+import {
+  ChangeError,
+  checkReferences,
+  listsSchema,
+  parseRowPayload,
+  parseUpdatePayload,
+  parseValues,
+  updateMetadataSchema,
+} from './validateChange';
+
+/** The effect of one valid change on its row. */
+export interface Resolution {
+  row: StoredRow;
+  updatedAt: Timestamp;
+  newValues: FieldValues;
+  replacedValues: FieldValues;
+  lostValues: FieldValues;
+}
+
+type Resolver = (
+  change: Change,
+  state: PushState,
+  context: PushContext,
+) => Resolution;
+
+const IDENTITY_FIELDS = ['id', 'clinic_id', 'patient_id', 'updated_at'];
+
+function clampUpdatedAt(payload: UpdatePayload, now: Timestamp): UpdatePayload {
+  return payload.updated_at > now ? {...payload, updated_at: now} : payload;
+}
+
+function getExistingRow(change: Change, state: PushState): StoredRow {
+  const row = state.rows[change.table].get(change.row_id);
+  if (!row) {
+    throw new ChangeError('row_not_found', 'row_id', 'does not exist');
+  }
+  return row;
+}
+
+function getFieldTimestamps(
+  table: WritableTable,
+  row: StoredRow,
+): FieldTimestamps {
+  const insertTimestamps = Object.fromEntries(
+    EDITABLE_FIELDS[table].map(field => [field, row.updated_at]),
+  );
+  return {...insertTimestamps, ...row.field_updated_at};
+}
+
+export function mergeIntoRow(
+  table: WritableTable,
+  row: StoredRow,
+  payload: UpdatePayload,
+): Resolution {
+  const {values, fieldTimestamps, lostFields} = mergeFields({
+    table,
+    row,
+    fieldTimestamps: getFieldTimestamps(table, row),
+    payload,
+  });
+  const newValues = filterFields(
+    values,
+    field => !isEqualValue(values[field], row[field]),
+  );
+  const changedFields = Object.keys(newValues);
+  // A phone stamps its next edit after updated_at, so no field may be later.
+  const rowUpdatedAt = Object.values(fieldTimestamps).reduce(
+    getLaterTimestamp,
+    row.updated_at,
+  );
+  return {
+    row: {
+      ...row,
+      ...newValues,
+      updated_at: rowUpdatedAt,
+      field_updated_at: fieldTimestamps,
+    },
+    updatedAt: payload.updated_at,
+    newValues,
+    replacedValues: pickFields(row, changedFields),
+    lostValues: pickFields(payload, lostFields),
+  };
+}
+
+function getServerFields(change: Change, context: PushContext): FieldValues {
+  if (change.table === 'attachments') {
+    return {storage_path: null, upload_state: 'pending'};
+  }
+  if (change.table !== 'patients' && change.table !== 'prescriptions') {
+    return {};
+  }
+  // Any phone can restore a row, but it cannot vouch for another author.
+  const isAuthor =
+    change.op === 'insert' || change.payload.created_by === context.staffId;
+  return {created_by: isAuthor ? context.staffId : null};
+}
+
+const resolveInsert: Resolver = (change, state, context) => {
+  const values = clampUpdatedAt(
+    parseRowPayload(change, context.clinicId),
+    context.now,
+  );
+  if (state.rows[change.table].has(change.row_id)) {
+    throw new ChangeError('duplicate_id', 'row_id', 'already exists');
+  }
+  checkReferences(state, values, values.patient_id);
+  return {
+    row: {
+      ...values,
+      ...getServerFields(change, context),
+      id: change.row_id,
+      field_updated_at: {},
+    },
+    updatedAt: values.updated_at,
+    newValues: filterFields(values, field => !IDENTITY_FIELDS.includes(field)),
+    replacedValues: {},
+    lostValues: {},
+  };
+};
+
+const resolveUpdate: Resolver = (change, state, context) => {
+  const row = getExistingRow(change, state);
+  const payload = parseUpdatePayload(change.table, row, change.payload);
+  checkReferences(state, payload, row.patient_id);
+  const resolution = mergeIntoRow(
+    change.table,
+    row,
+    clampUpdatedAt(payload, context.now),
+  );
+  // Two lists within the item limit can merge into one above it.
+  parseValues(listsSchema, resolution.newValues);
+  return resolution;
+};
+
+const resolveDelete: Resolver = (change, state, context) => {
+  if (change.table !== 'patients') {
+    throw new ChangeError('invalid_change', 'op', 'only patients are deleted');
+  }
+  const row = getExistingRow(change, state);
+  const metadata = clampUpdatedAt(
+    parseValues(updateMetadataSchema, change.payload),
+    context.now,
+  );
+  return state.patientIdsWithVisits.has(row.id)
+    ? {...mergeIntoRow('patients', row, metadata), lostValues: {deleted: true}}
+    : mergeIntoRow('patients', row, {...metadata, deleted: true});
+};
+
+/**
+ * Inserts a phone's copy of a row, or merges it into the server's. The copy is
+ * not an edit, so it deletes no stored patient and never reports a conflict.
+ */
+const resolveRestore: Resolver = (change, state, context) => {
+  const row = state.rows[change.table].get(change.row_id);
+  if (!row) {
+    return resolveInsert(change, state, context);
+  }
+  const payload = filterFields(change.payload, field => field !== 'deleted');
+  const resolution = resolveUpdate({...change, payload}, state, context);
+  const author = row.created_by === null && getServerFields(change, context);
+  return {...resolution, row: {...resolution.row, ...author}, lostValues: {}};
+};
+
+const RESOLVERS: Record<ChangeOperation, Resolver> = {
+  insert: resolveInsert,
+  update: resolveUpdate,
+  delete: resolveDelete,
+  restore: resolveRestore,
+};
+
+/** Returns the effect of `change`, or throws `ChangeError`. Modifies nothing. */
+export const resolveChange: Resolver = (change, state, context) =>
+  RESOLVERS[change.op](change, state, context);

@@ -1,0 +1,138 @@
+import {z} from 'zod';
+import {
+  ROW_SCHEMAS,
+  textListSchema,
+  timestampSchema,
+  type WritableTable,
+} from '../rows';
+import {isEditableField} from './editableFields';
+import {filterFields, isEqualValue} from './fieldValues';
+import {listChangedFields} from './mergeFields';
+import type {Change, FieldValues, PushErrorReason, UpdatePayload} from './push';
+import {REFERENCED_TABLES, type PushState, type StoredRow} from './pushState';
+
+/** Rejects one change. The rest of its batch still applies. */
+export class ChangeError extends Error {
+  readonly reason: PushErrorReason;
+  readonly field: string;
+
+  constructor(reason: PushErrorReason, field: string, problem: string) {
+    super(`${field}: ${problem}`);
+    this.reason = reason;
+    this.field = field;
+  }
+}
+
+/** The server sets these columns, or they exist only on the phone. */
+const IGNORED_FIELDS = new Set([
+  'synced_at',
+  'field_updated_at',
+  'created_by',
+  'storage_path',
+  'upload_state',
+  'local_path',
+]);
+
+export const listsSchema = z.object({
+  allergies: textListSchema.optional(),
+  conditions: textListSchema.optional(),
+});
+
+export const updateMetadataSchema = z.object({
+  updated_at: timestampSchema,
+  previous_values: listsSchema.optional(),
+});
+
+export function parseValues<Values>(
+  schema: z.ZodType<Values>,
+  values: unknown,
+): Values {
+  const result = schema.safeParse(values);
+  if (result.success) {
+    return result.data;
+  }
+  const [issue] = result.error.issues;
+  throw issue.code === 'unrecognized_keys'
+    ? new ChangeError('unknown_field', issue.keys[0], 'is not a column')
+    : new ChangeError('invalid_value', String(issue.path[0]), issue.message);
+}
+
+function omitIgnoredFields(values: FieldValues): FieldValues {
+  return filterFields(values, field => !IGNORED_FIELDS.has(field));
+}
+
+/** Validates a payload that holds a whole row, and fills in its defaults. */
+export function parseRowPayload(
+  change: Change,
+  clinicId: string,
+): UpdatePayload {
+  const values = parseValues<UpdatePayload>(
+    ROW_SCHEMAS[change.table],
+    omitIgnoredFields(change.payload),
+  );
+  if (values.id !== change.row_id) {
+    throw new ChangeError('invalid_change', 'id', 'differs from row_id');
+  }
+  if (values.clinic_id !== clinicId) {
+    throw new ChangeError('wrong_clinic', 'clinic_id', 'is another clinic');
+  }
+  return values;
+}
+
+/** Validates an update by checking the row that it would produce. */
+export function parseUpdatePayload(
+  table: WritableTable,
+  row: StoredRow,
+  payload: FieldValues,
+): UpdatePayload {
+  const metadata = parseValues(updateMetadataSchema, payload);
+  const changedFields = listChangedFields(omitIgnoredFields(payload));
+  const values = filterFields(payload, field => changedFields.includes(field));
+  parseValues<unknown>(ROW_SCHEMAS[table], {
+    ...omitIgnoredFields(row),
+    ...values,
+  });
+
+  const immutableField = changedFields.find(
+    field =>
+      !isEditableField(table, field) &&
+      !isEqualValue(values[field], row[field]),
+  );
+  if (immutableField !== undefined) {
+    throw new ChangeError('immutable_field', immutableField, 'cannot change');
+  }
+
+  const movesAppointment = 'starts_at' in values || 'ends_at' in values;
+  return {
+    ...(movesAppointment && {starts_at: row.starts_at, ends_at: row.ends_at}),
+    ...filterFields(values, field => isEditableField(table, field)),
+    ...metadata,
+  };
+}
+
+/** Checks that each reference in `values` is to a row of this clinic and patient. */
+export function checkReferences(
+  state: PushState,
+  values: FieldValues,
+  patientId: unknown,
+): void {
+  if (
+    typeof values.staff_id === 'string' &&
+    !state.staffIds.has(values.staff_id)
+  ) {
+    throw new ChangeError('reference_not_found', 'staff_id', 'does not exist');
+  }
+  for (const [field, table] of Object.entries(REFERENCED_TABLES)) {
+    const id = values[field];
+    if (typeof id !== 'string') {
+      continue;
+    }
+    const parent = state.rows[table].get(id);
+    if (!parent) {
+      throw new ChangeError('reference_not_found', field, 'does not exist');
+    }
+    if (table !== 'patients' && parent.patient_id !== patientId) {
+      throw new ChangeError('patient_mismatch', field, 'is of another patient');
+    }
+  }
+}
