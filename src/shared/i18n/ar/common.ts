@@ -1,0 +1,43 @@
+import type {common as english} from '../en/common';
+import type {Translation} from '../types';
+
+export const common: Translation<typeof english> = {
+  appName: 'Chartwren',
+  add: 'إضافة',
+  back: 'رجوع',
+  cancel: 'إلغاء',
+  close: 'إغلاق',
+  delete: 'حذف',
+  discard: 'تجاهل',
+  dismiss: 'إخفاء',
+  done: 'تم',
+  edit: 'تعديل',
+  loading: 'جارٍ التحميل',
+  moreActions: 'إجراءات أخرى',
+  retry: 'إعادة المحاولة',
+  save: 'حفظ',
+  undo: 'تراجع',
+  clearSearch: 'مسح البحث',
+  removeItem: 'إزالة {{item}}',
+  showPassword: 'إظهار كلمة المرور',
+  hidePassword: 'إخفاء كلمة المرور',
+  enteredInError: 'أُدخل بالخطأ',
+  listSeparator: '، ',
+  duration: {
+    minutes: '{{minutes}} د',
+    hours: '{{hours}} س',
+    hoursAndMinutes: '{{hours}} س {{minutes}} د',
+  },
+  discardPrompt: {
+    title: 'هل تريد تجاهل التغييرات؟',
+    message: 'لم يُحفظ ما أدخلته.',
+    keepEditing: 'متابعة التعديل',
+  },
+  errors: {
+    actionFailed: 'تعذّر تنفيذ الإجراء ولم يُحفظ شيء. حاول مرة أخرى.',
+    diskFull:
+      'لم يتم الحفظ: مساحة التخزين في هذا الهاتف ممتلئة. وفّر بعض المساحة ثم حاول مرة أخرى.',
+    loadFailedTitle: 'تعذّر التحميل',
+    loadFailedMessage: 'لم تتغير سجلاتك. حاول مرة أخرى.',
+  },
+};

@@ -1,0 +1,118 @@
+import {
+  toClinicDate,
+  toClinicTime,
+  type CalendarDate,
+  type Instant,
+} from '@chartwren/domain';
+import {format} from 'date-fns/format';
+import {ar} from 'date-fns/locale/ar';
+import {enUS} from 'date-fns/locale/en-US';
+import {parseISO} from 'date-fns/parseISO';
+import type {TFunction} from 'i18next';
+import {isRightToLeftLanguage, type Language} from '../i18n/languages';
+
+const DATE_LOCALES = {en: enUS, ar};
+
+// Arabic does not abbreviate the names of months.
+const DATE_PATTERNS = {
+  date: {en: 'd MMM yyyy', ar: 'd MMMM yyyy'},
+  dayMonth: {en: 'd MMM', ar: 'd MMMM'},
+  weekdayDayMonth: {en: 'EEE d MMM', ar: 'EEEE d MMMM'},
+  full: {en: 'EEEE d MMMM yyyy', ar: 'EEEE d MMMM yyyy'},
+  monthYear: {en: 'MMMM yyyy', ar: 'MMMM yyyy'},
+  weekday: {en: 'EEE', ar: 'EEE'},
+  day: {en: 'd', ar: 'd'},
+};
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+/**
+ * Formats values in the app's language and the clinic's timezone. Digits are
+ * Latin in every language, as on medical devices and drug packaging.
+ */
+export interface Formatter {
+  formatDate(date: CalendarDate, style?: DateStyle): string;
+  /** Formats the clinic's date at `instant`. */
+  formatInstantDate(instant: Instant, style?: DateStyle): string;
+  formatTime(instant: Instant): string;
+  formatDateTime(instant: Instant, style?: DateStyle): string;
+  formatTimeRange(startsAt: Instant, endsAt: Instant): string;
+  formatDuration(totalMinutes: number): string;
+  formatList(items: readonly string[]): string;
+  /** Joins the non-empty `parts` with a middle dot. */
+  formatDetails(parts: (string | null | undefined | false)[]): string;
+  /** Keeps a value such as 120/80 in its order inside right-to-left text. */
+  isolateLeftToRight(text: string): string;
+  /** Keeps a user's `text` from reordering the text around it. */
+  isolateText(text: string): string;
+}
+
+export function createFormatter(
+  language: Language,
+  timezone: string,
+  t: TFunction,
+): Formatter {
+  const isRightToLeft = isRightToLeftLanguage(language);
+
+  function formatDate(date: CalendarDate, style: DateStyle = 'date'): string {
+    return format(parseISO(date), DATE_PATTERNS[style][language], {
+      locale: DATE_LOCALES[language],
+    });
+  }
+
+  function formatInstantDate(instant: Instant, style?: DateStyle): string {
+    return formatDate(toClinicDate(instant, timezone), style);
+  }
+
+  function formatTime(instant: Instant): string {
+    return toClinicTime(instant, timezone);
+  }
+
+  function formatDuration(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = Math.floor(totalMinutes % 60);
+    if (hours === 0) {
+      return t('common.duration.minutes', {minutes});
+    }
+    return minutes === 0
+      ? t('common.duration.hours', {hours})
+      : t('common.duration.hoursAndMinutes', {hours, minutes});
+  }
+
+  function isolateLeftToRight(text: string): string {
+    return isRightToLeft
+      ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+      : text;
+  }
+
+  function isolateText(text: string): string {
+    const hasRightToLeftLetter = /[\u0590-\u08ff]/.test(text);
+    return isRightToLeft || hasRightToLeftLetter
+      ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+      : text;
+  }
+
+  function formatList(items: readonly string[]): string {
+    return items.map(isolateText).join(t('common.listSeparator'));
+  }
+
+  return {
+    formatDate,
+    formatInstantDate,
+    formatTime,
+    formatDuration,
+    formatList,
+    isolateLeftToRight,
+    isolateText,
+    formatDateTime: (instant, style) =>
+      formatList([formatInstantDate(instant, style), formatTime(instant)]),
+    formatTimeRange: (startsAt, endsAt) =>
+      isolateLeftToRight(`${formatTime(startsAt)}–${formatTime(endsAt)}`),
+    formatDetails: parts =>
+      parts.flatMap(part => (part ? isolateText(part) : [])).join(' · '),
+  };
+}
