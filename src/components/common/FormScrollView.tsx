@@ -1,0 +1,66 @@
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {spacing} from '../../styles';
+
+/** Room for a field's label above it and its error below it. */
+const FIELD_MARGIN = spacing.xxl;
+
+type Props = PropsWithChildren<{contentStyle?: StyleProp<ViewStyle>}>;
+
+/** A ScrollView that brings its focused field above the keyboard. */
+export function FormScrollView({contentStyle, children}: Props): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({offset: 0, height: 0});
+
+  useEffect(() => {
+    function scrollToField(top: number, height: number): void {
+      const bottomAlignedOffset =
+        top + height + FIELD_MARGIN - viewport.current.height;
+      const offset = Math.min(top - FIELD_MARGIN, bottomAlignedOffset);
+      if (offset > viewport.current.offset) {
+        scrollView.current?.scrollTo({y: offset});
+      }
+    }
+
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (content.current) {
+        // The callback is not called for a field outside `content`.
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          content.current,
+          (_left, top, _width, height) => scrollToField(top, height),
+        );
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onLayout={event => {
+        viewport.current.height = event.nativeEvent.layout.height;
+      }}
+      onScroll={event => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+      }}>
+      <View ref={content} collapsable={false} style={contentStyle}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

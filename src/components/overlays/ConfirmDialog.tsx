@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import type {ConfirmOptions} from '../../shared/hooks/useConfirm';
+import {createStyles, radius, spacing} from '../../styles';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {ButtonRow} from '../common/ButtonRow';
+import {ModalLayer} from './ModalLayer';
+import {Portal} from './Portal';
+
+type Props = ConfirmOptions & {onAnswer: (isConfirmed: boolean) => void};
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Portal>
+      <ModalLayer placement="center" onRequestClose={() => onAnswer(false)}>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message !== undefined && (
+              <AppText color="textSecondary">{message}</AppText>
+            )}
+          </ScrollView>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onAnswer(false)}
+            />
+            <Button
+              variant={isDestructive ? 'dangerSolid' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+          </ButtonRow>
+        </View>
+      </ModalLayer>
+    </Portal>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  dialog: {
+    flexShrink: 1,
+    gap: spacing.xl,
+    margin: spacing.xl,
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  text: {gap: spacing.sm},
+}));

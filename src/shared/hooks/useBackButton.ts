@@ -1,0 +1,21 @@
+import {useEffect, useEffectEvent} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** Handles Android's Back button in place of the navigator while mounted. */
+export function useBackButton(onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

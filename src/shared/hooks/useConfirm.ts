@@ -1,0 +1,19 @@
+import {createContext} from 'react';
+import {useRequiredContext} from './useRequiredContext';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** Shows a dialog, and resolves true only if the user confirms it. */
+export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+export const ConfirmContext = createContext<Confirm | null>(null);
+
+export function useConfirm(): Confirm {
+  return useRequiredContext(ConfirmContext, 'OverlayProvider');
+}
