@@ -1,4 +1,5 @@
 import {MEASUREMENT_LIMITS} from '../limits';
+import type {MeasurementType} from '../rows';
 import {roundToDecimals} from '../text';
 
 export const GLUCOSE_UNITS = ['mmol/L', 'mg/dL'] as const;
@@ -6,6 +7,14 @@ export const GLUCOSE_UNITS = ['mmol/L', 'mg/dL'] as const;
 export type GlucoseUnit = (typeof GLUCOSE_UNITS)[number];
 
 export const GLUCOSE_MG_DL_PER_MMOL = 18.016;
+
+/** Unit symbols are the same in every language. */
+export function getMeasurementUnit(
+  type: MeasurementType,
+  glucoseUnit: GlucoseUnit,
+): string {
+  return {bp: 'mmHg', weight: 'kg', glucose: glucoseUnit}[type];
+}
 
 /** Rounds a weight in kg or a glucose value in mmol/L to its stored precision. */
 export function roundMeasurementValue(value: number): number {

@@ -8,25 +8,12 @@ import {
   type Patient,
   type Sex,
 } from '../rows';
+import type {EditableField} from '../sync';
 import {parseInteger} from '../text';
 import type {CalendarDate} from '../time';
 
-export const PATIENT_DETAIL_FIELDS = [
-  'full_name',
-  'birth_date',
-  'sex',
-  'phone',
-  'record_number',
-  'allergies',
-  'no_known_allergies',
-  'conditions',
-] as const;
-
 /** The fields of a patient that staff enter. */
-export type PatientDetails = Pick<
-  Patient,
-  (typeof PATIENT_DETAIL_FIELDS)[number]
->;
+export type PatientDetails = Pick<Patient, EditableField<'patients'>>;
 
 /** Separate fields, so that the order of day and month is never guessed. */
 export interface BirthDateInput {

@@ -1,0 +1,148 @@
+import type {Patient} from '@chartwren/domain';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SectionList, StyleSheet, View} from 'react-native';
+import {usePatientSearch} from '../../shared/hooks/patients/usePatientSearch';
+import {useAppSelector} from '../../shared/redux/hooks';
+import {spacing} from '../../styles';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {CardListItem} from '../common/CardListItem';
+import {EmptyState} from '../common/EmptyState';
+import {Notice} from '../common/Notice';
+import {QueryView} from '../common/QueryView';
+import {SearchField} from '../common/SearchField';
+import {PatientRow} from './PatientRow';
+
+type Props = {
+  onSelect: (patient: Patient) => void;
+  /** Patients listed first while the search field is blank. */
+  suggestions?: {title: string; patients: Patient[]};
+  /** Adds a New patient button. `initialName` is the searched name, if any. */
+  onNewPatient?: (initialName: string) => void;
+  autoFocus?: boolean;
+};
+
+type Section = {key: string; title?: string; data: Patient[]};
+
+export function PatientSearchList({
+  onSelect,
+  suggestions,
+  onNewPatient,
+  autoFocus,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const {query, loadNextPage} = usePatientSearch(searchText);
+  const hasEveryPatient = useAppSelector(
+    state => state.sync.lastSyncedAt !== null,
+  );
+  const isSearching = searchText.trim() !== '';
+  const searchedName = /\p{Nd}/u.test(searchText) ? '' : searchText.trim();
+
+  function buildSections(patients: Patient[]): Section[] {
+    if (isSearching || !suggestions?.patients.length) {
+      return [{key: 'results', data: patients}];
+    }
+    const suggestedIds = new Set(suggestions.patients.map(({id}) => id));
+    return [
+      {
+        key: 'suggestions',
+        title: suggestions.title,
+        data: suggestions.patients,
+      },
+      {
+        key: 'results',
+        title: t('patients.search.otherPatients'),
+        data: patients.filter(({id}) => !suggestedIds.has(id)),
+      },
+    ];
+  }
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon={UserSearch}
+      title={t('patients.search.noMatchTitle')}
+      message={t('patients.search.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title={t('patients.search.emptyTitle')}
+      message={t('patients.search.emptyMessage')}
+    />
+  );
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.controls}>
+        <SearchField
+          label={t('patients.search.label')}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoFocus={autoFocus}
+        />
+        {!hasEveryPatient && (
+          <Notice tone="warning" message={t('patients.search.incomplete')} />
+        )}
+      </View>
+      <View style={styles.container}>
+        <QueryView query={query}>
+          {patients => (
+            <SectionList
+              sections={buildSections(patients).filter(
+                ({data}) => data.length > 0,
+              )}
+              renderSectionHeader={({section}) =>
+                section.title ? (
+                  <AppText
+                    role="heading"
+                    variant="label"
+                    color="textSecondary"
+                    style={styles.sectionTitle}>
+                    {section.title}
+                  </AppText>
+                ) : null
+              }
+              renderItem={({item, index, section}) => (
+                <CardListItem index={index} itemCount={section.data.length}>
+                  <PatientRow patient={item} onSelect={onSelect} />
+                </CardListItem>
+              )}
+              ListEmptyComponent={hasEveryPatient ? emptyState : null}
+              onEndReached={loadNextPage}
+              windowSize={5}
+              stickySectionHeadersEnabled={false}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={styles.list}
+            />
+          )}
+        </QueryView>
+      </View>
+      {onNewPatient && (
+        <Button
+          icon={UserPlus}
+          label={t('patients.newPatient')}
+          onPress={() => onNewPatient(searchedName)}
+          style={styles.newPatient}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  controls: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  list: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  sectionTitle: {paddingVertical: spacing.sm},
+  newPatient: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
+});

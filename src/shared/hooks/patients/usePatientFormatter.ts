@@ -1,0 +1,52 @@
+import {
+  getAge,
+  getAllergyState,
+  type CalendarDate,
+  type Patient,
+  type Sex,
+} from '@chartwren/domain';
+import {useTranslation} from 'react-i18next';
+import {useFormatter} from '../useFormatter';
+import {useToday} from '../useToday';
+
+export interface PatientFormatter {
+  /** Returns the age, sex and birth date, as in `67 y · Female · 14 Jul 1959`. */
+  formatDetails(patient: Pick<Patient, 'birth_date' | 'sex'>): string;
+  formatAge(birthDate: CalendarDate): string;
+  formatSex(sex: Sex): string;
+  formatAllergies(
+    patient: Pick<Patient, 'allergies' | 'no_known_allergies'>,
+  ): string;
+}
+
+export function usePatientFormatter(): PatientFormatter {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const today = useToday();
+
+  function formatAge(birthDate: CalendarDate): string {
+    const {unit, count} = getAge(birthDate, today);
+    return t(`patients.age.${unit}`, {count});
+  }
+
+  function formatSex(sex: Sex): string {
+    return sex === 'unknown'
+      ? t('patients.sexUnknown')
+      : t(`patients.sex.${sex}`);
+  }
+
+  return {
+    formatAge,
+    formatSex,
+    formatDetails: ({birth_date, sex}) =>
+      formatter.formatDetails([
+        formatAge(birth_date),
+        formatSex(sex),
+        formatter.formatDate(birth_date),
+      ]),
+    formatAllergies: patient =>
+      t(`patients.allergies.${getAllergyState(patient)}`, {
+        list: formatter.formatList(patient.allergies),
+      }),
+  };
+}
