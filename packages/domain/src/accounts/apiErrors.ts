@@ -20,6 +20,10 @@ export const API_ERROR_CODES = [
   'already_member',
   'last_head',
   'mail_failed',
+
+  'server_restored',
+  'size_mismatch',
+  'not_uploaded',
 ] as const;
 
 export type ApiErrorCode = (typeof API_ERROR_CODES)[number];

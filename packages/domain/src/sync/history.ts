@@ -54,3 +54,14 @@ export interface HistoryReply {
   /** The `before` of the next page, or null on the last page. */
   next_before: number | null;
 }
+
+/** Returns the first `limit` of `entries`. Any more mean that a next page exists. */
+export function toHistoryReply(
+  entries: HistoryEntry[],
+  limit: number,
+): HistoryReply {
+  return {
+    entries: entries.slice(0, limit),
+    next_before: entries.length > limit ? entries[limit - 1].sequence : null,
+  };
+}

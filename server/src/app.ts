@@ -1,0 +1,57 @@
+import {constants} from 'node:zlib';
+import compression from 'compression';
+import express, {type Express, type RequestHandler} from 'express';
+import helmet from 'helmet';
+import {createAttachmentRouter} from './attachments/attachmentRoutes';
+import {createAuthRouter} from './auth/authRoutes';
+import type {ServerDependencies} from './dependencies';
+import {ApiError, handleError} from './errors';
+import {createHealthRouter} from './health/healthRoutes';
+import {createHistoryRouter} from './history/historyRoutes';
+import {createRequestLogger} from './logging';
+import {createStaffRouter} from './staff/staffRoutes';
+import {createSyncRouter} from './sync/syncRoutes';
+
+const MAX_ACCOUNT_BODY_BYTES = 100 * 1024;
+
+// Higher levels take several times longer and save little on JSON rows.
+const COMPRESSION_LEVEL = 1;
+
+const forbidCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+const rejectUnknownRoute: RequestHandler = () => {
+  throw new ApiError(404, 'not_found', 'The route does not exist');
+};
+
+export function createApp(dependencies: ServerDependencies): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.trustProxy ?? false);
+  app.disable('etag');
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(forbidCaching);
+  app.use(
+    compression({
+      level: COMPRESSION_LEVEL,
+      brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL}},
+    }),
+  );
+
+  // These routes read their large bodies only after the membership check.
+  app.use(createSyncRouter(dependencies));
+  app.use(createAttachmentRouter(dependencies));
+  app.use(createHistoryRouter(dependencies));
+  app.use(createHealthRouter(dependencies));
+
+  app.use(express.json({limit: MAX_ACCOUNT_BODY_BYTES}));
+  app.use(createAuthRouter(dependencies));
+  app.use(createStaffRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

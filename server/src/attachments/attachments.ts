@@ -1,0 +1,65 @@
+import type {Attachment} from '@chartwren/domain';
+import type {Queryable} from '../database/pool';
+import {withTransaction} from '../database/transaction';
+import type {ServerDependencies} from '../dependencies';
+import {ApiError} from '../errors';
+import {allocateSyncTimestamp} from '../sync/syncTimestamps';
+import type {TemporaryFile} from './FileStore';
+
+export async function getAttachment(
+  database: Queryable,
+  clinicId: string,
+  attachmentId: string,
+): Promise<Attachment> {
+  const {rows} = await database.query<Attachment>(
+    'SELECT * FROM attachments WHERE clinic_id = $1 AND id = $2',
+    [clinicId, attachmentId],
+  );
+  if (rows.length === 0) {
+    throw new ApiError(
+      404,
+      'not_found',
+      `attachment ${attachmentId} does not exist`,
+    );
+  }
+  return rows[0];
+}
+
+export function checkFileSize(attachment: Attachment, sizeBytes: number): void {
+  if (sizeBytes !== attachment.size_bytes) {
+    throw new ApiError(
+      400,
+      'size_mismatch',
+      `file has ${sizeBytes} bytes, but size_bytes is ${attachment.size_bytes}`,
+    );
+  }
+}
+
+/** Makes `file` durable, then marks the row uploaded. Returns its `storage_path`. */
+export async function storeAttachmentFile(
+  {pool, clock}: Pick<ServerDependencies, 'pool' | 'clock'>,
+  attachment: Attachment,
+  file: TemporaryFile,
+): Promise<string> {
+  checkFileSize(attachment, file.sizeBytes);
+  const {id, clinic_id: clinicId} = attachment;
+  const storagePath = attachment.storage_path ?? `${clinicId}/${id}`;
+  await file.persist(storagePath);
+
+  if (attachment.upload_state === 'pending') {
+    await withTransaction(pool, async client => {
+      const syncedAt = await allocateSyncTimestamp(
+        client,
+        clinicId,
+        clock.now(),
+      );
+      await client.query(
+        `UPDATE attachments
+         SET storage_path = $3, upload_state = 'uploaded', synced_at = $4
+         WHERE clinic_id = $1 AND id = $2`,
+        [clinicId, id, storagePath, syncedAt],
+      );
+    });
+  }
+  return storagePath;
+}

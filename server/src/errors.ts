@@ -1,0 +1,80 @@
+import type {ApiErrorCode} from '@chartwren/domain';
+import type {ErrorRequestHandler} from 'express';
+import {z} from 'zod';
+import {isConnectionError} from './database/pool';
+
+/** An error that the client receives as `{code, message, ...details}`. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: ApiErrorCode;
+  readonly details: object;
+
+  constructor(
+    status: number,
+    code: ApiErrorCode,
+    message: string,
+    details: object = {},
+  ) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+function toValidationError({issues: [issue]}: z.ZodError): ApiError {
+  const location = issue.path.join('.') || 'request';
+  return new ApiError(400, 'invalid_request', `${location}: ${issue.message}`);
+}
+
+/** Returns the parsed `value`, or throws a 400 that names the first invalid field. */
+export function parseRequest<Value>(
+  schema: z.ZodType<Value>,
+  value: unknown,
+): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    throw toValidationError(result.error);
+  }
+  return result.data;
+}
+
+function toApiError(error: Error & {status?: number}): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof z.ZodError) {
+    return toValidationError(error);
+  }
+  // Express and its body parser put the HTTP status on their errors.
+  if (error.status === 413) {
+    return new ApiError(413, 'payload_too_large', 'The body is too large');
+  }
+  if (error.status !== undefined && error.status < 500) {
+    return new ApiError(400, 'invalid_request', 'The URL or body is malformed');
+  }
+  return isConnectionError(error)
+    ? new ApiError(503, 'unavailable', 'The database is unavailable')
+    : new ApiError(500, 'internal_error', 'The request failed unexpectedly');
+}
+
+export const handleError: ErrorRequestHandler = (
+  error,
+  _request,
+  response,
+  _next,
+) => {
+  const {status, code, message, details} = toApiError(error);
+  if (status >= 500) {
+    // The request logger adds it to the request's log line.
+    response.err = error;
+  }
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  response
+    .status(status)
+    .type('json')
+    .json({code, message, ...details});
+};

@@ -1,0 +1,112 @@
+import {
+  createPushState,
+  idSchema,
+  REFERENCED_TABLES,
+  WRITABLE_TABLES,
+  type FieldTimestamps,
+  type FieldValues,
+  type PushState,
+  type StoredRow,
+  type UnvalidatedChange,
+  type WritableTable,
+} from '@chartwren/domain';
+import type {Queryable} from '../database/pool';
+import {buildRowJsonSql} from './columns';
+
+interface LoadedRow {
+  table_name: WritableTable;
+  row: StoredRow;
+  field_updated_at: FieldTimestamps;
+}
+
+interface ClinicFacts {
+  staff_ids: string[];
+  patient_ids_with_visits: string[];
+  lost_values_by_change_id: Record<string, FieldValues>;
+}
+
+// $1 is the clinic id, followed by one array of ids per table.
+const ROWS_SQL = WRITABLE_TABLES.map(
+  (table, index) => `
+    SELECT '${table}' AS table_name, ${buildRowJsonSql(
+    table,
+  )} AS row, field_updated_at
+    FROM ${table}
+    WHERE clinic_id = $1 AND id = ANY($${index + 2})`,
+).join(' UNION ALL ');
+
+const CLINIC_FACTS_SQL = `
+  SELECT
+    ARRAY(SELECT id FROM staff_members WHERE clinic_id = $1) AS staff_ids,
+    ARRAY(
+      SELECT DISTINCT patient_id FROM visits
+      WHERE clinic_id = $1 AND patient_id = ANY($2)
+    ) AS patient_ids_with_visits,
+    (
+      SELECT coalesce(json_object_agg(id, lost_values), '{}') FROM change_log
+      WHERE clinic_id = $1 AND id = ANY($3)
+    ) AS lost_values_by_change_id`;
+
+/** Drops duplicates, and any value that PostgreSQL would refuse as a uuid. */
+function keepValidIds(values: unknown[]): unknown[] {
+  return [...new Set(values)].filter(
+    value => idSchema.safeParse(value).success,
+  );
+}
+
+/** Returns the ids of the rows of `table` that `changes` change or reference. */
+function listRowIds(
+  changes: UnvalidatedChange[],
+  table: WritableTable,
+): unknown[] {
+  const changedIds = changes
+    .filter(change => change.table === table)
+    .map(change => change.row_id);
+  const referencedIds = Object.entries(REFERENCED_TABLES)
+    .filter(([, referencedTable]) => referencedTable === table)
+    .flatMap(([field]) =>
+      changes.map(change => (change.payload as FieldValues | null)?.[field]),
+    );
+  return keepValidIds([...changedIds, ...referencedIds]);
+}
+
+/** Reads everything that `applyChanges` needs to decide `changes`. */
+export async function loadPushState(
+  client: Queryable,
+  clinicId: string,
+  changes: UnvalidatedChange[],
+): Promise<PushState> {
+  const {rows} = await client.query<LoadedRow>({
+    name: 'load-push-rows',
+    text: ROWS_SQL,
+    values: [
+      clinicId,
+      ...WRITABLE_TABLES.map(table => listRowIds(changes, table)),
+    ],
+  });
+  const deletes = changes.filter(change => change.op === 'delete');
+  const {
+    rows: [facts],
+  } = await client.query<ClinicFacts>({
+    name: 'load-push-facts',
+    text: CLINIC_FACTS_SQL,
+    values: [
+      clinicId,
+      keepValidIds(deletes.map(change => change.row_id)),
+      keepValidIds(changes.map(change => change.id)),
+    ],
+  });
+
+  const state: PushState = {
+    ...createPushState(),
+    staffIds: new Set(facts.staff_ids),
+    patientIdsWithVisits: new Set(facts.patient_ids_with_visits),
+  };
+  for (const {table_name, row, field_updated_at} of rows) {
+    state.rows[table_name].set(row.id, {...row, field_updated_at});
+  }
+  for (const [id, values] of Object.entries(facts.lost_values_by_change_id)) {
+    state.lostFieldsByChangeId.set(id, Object.keys(values));
+  }
+  return state;
+}

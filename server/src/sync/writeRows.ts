@@ -1,0 +1,72 @@
+import {WRITABLE_TABLES, type Timestamp} from '@chartwren/domain';
+import type {Queryable} from '../database/pool';
+import {listColumns} from './columns';
+import {allocateSyncTimestamps} from './syncTimestamps';
+
+const TABLES_PARENTS_FIRST = ['staff_members', ...WRITABLE_TABLES] as const;
+
+type Table = (typeof TABLES_PARENTS_FIRST)[number];
+
+/** Whole rows. Their `clinic_id` and `synced_at` are replaced. */
+export type RowsToWrite = Partial<Record<Table, readonly {id: string}[]>>;
+
+export type WrittenRows<Rows extends RowsToWrite> = {
+  [Name in keyof Rows & Table]: (NonNullable<Rows[Name]>[number] & {
+    synced_at: Timestamp;
+  })[];
+};
+
+function buildUpsertSql(table: Table): string {
+  const columns =
+    table === 'staff_members'
+      ? listColumns(table)
+      : [...listColumns(table), 'field_updated_at'];
+  const assignments = columns
+    .filter(column => column !== 'id' && column !== 'clinic_id')
+    .map(column => `${column} = excluded.${column}`);
+  return `
+    INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${columns.join(
+      ', ',
+    )} FROM json_populate_recordset(NULL::${table}, $1)
+    ON CONFLICT (id, clinic_id) DO UPDATE SET ${assignments.join(', ')}`;
+}
+
+/**
+ * Inserts or replaces rows of one clinic with one statement per table, and
+ * returns them with their new `synced_at`. `client` must be in a transaction.
+ */
+export async function writeRows<Rows extends RowsToWrite>(
+  client: Queryable,
+  clinicId: string,
+  rowsByTable: Rows,
+  nowMs: number,
+): Promise<WrittenRows<Rows>> {
+  const rowCount = Object.values(rowsByTable).flat().length;
+  const timestamps = await allocateSyncTimestamps(
+    client,
+    clinicId,
+    rowCount,
+    nowMs,
+  );
+  const writtenRows: RowsToWrite = {};
+  let timestampIndex = 0;
+  for (const table of TABLES_PARENTS_FIRST) {
+    const rows = (rowsByTable[table] ?? []).map(row => ({
+      ...row,
+      clinic_id: clinicId,
+      synced_at: timestamps[timestampIndex++],
+    }));
+    writtenRows[table] = rows;
+    if (rows.length > 0) {
+      await client.query({
+        name: `upsert-${table}`,
+        text: buildUpsertSql(table),
+        values: [
+          JSON.stringify(rows.map(row => ({field_updated_at: {}, ...row}))),
+        ],
+      });
+    }
+  }
+  return writtenRows as WrittenRows<Rows>;
+}
