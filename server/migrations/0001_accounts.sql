@@ -58,7 +58,10 @@ CREATE TABLE clinics (
   updated_at timestamptz NOT NULL,
   synced_at timestamptz NOT NULL,
   -- The highest synced_at of the clinic's rows. Every write locks it first.
-  last_synced_at timestamptz NOT NULL
+  last_synced_at timestamptz NOT NULL,
+  -- A restore from backup replaces sync_generation and sets restored_through.
+  sync_generation uuid NOT NULL DEFAULT gen_random_uuid(),
+  restored_through timestamptz
 );
 
 CREATE TABLE staff_members (

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {createTextSchema, shortTextSchema} from '../rows';
+import {toAsciiDigits} from '../text';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const VERIFICATION_CODE_LENGTH = 8;
@@ -16,7 +17,7 @@ function removeFormatCharacters(text: string): string {
 
 /** Returns `code` in upper case, with ASCII digits and without separators. */
 function compactCode(code: string): string {
-  return removeFormatCharacters(code)
+  return toAsciiDigits(removeFormatCharacters(code))
     .replace(/[\s\p{Pd}]/gu, '')
     .toUpperCase();
 }

@@ -1,0 +1,30 @@
+import {toTimestamp, type Clinic} from '@chartwren/domain';
+import type {Queryable} from '../database/pool';
+
+const CLINIC_COLUMNS =
+  'id, clinic_id, name, timezone, created_at, updated_at, synced_at';
+
+export async function getClinic(
+  database: Queryable,
+  clinicId: string,
+): Promise<Clinic> {
+  const {rows} = await database.query<Clinic>(
+    `SELECT ${CLINIC_COLUMNS} FROM clinics WHERE id = $1`,
+    [clinicId],
+  );
+  return rows[0];
+}
+
+export async function insertClinic(
+  database: Queryable,
+  {name, timezone}: Pick<Clinic, 'name' | 'timezone'>,
+  nowMs: number,
+): Promise<Clinic> {
+  const {rows} = await database.query<Clinic>(
+    `INSERT INTO clinics (name, timezone, created_at, updated_at, synced_at, last_synced_at)
+     VALUES ($1, $2, $3, $3, $3, $3)
+     RETURNING ${CLINIC_COLUMNS}`,
+    [name, timezone, toTimestamp(nowMs)],
+  );
+  return rows[0];
+}
