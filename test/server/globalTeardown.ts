@@ -1,0 +1,21 @@
+import {
+  DatabaseUnreachableError,
+  dropDatabase,
+  listDatabases,
+} from '../../dev/database/administration';
+
+/** Drops this run's template, and any database that a failed test left behind. */
+export default async function dropTestDatabases() {
+  const prefix = `${process.env.TEST_DATABASE_PREFIX}_`;
+  try {
+    const names = await listDatabases();
+    await Promise.all(
+      names.filter(name => name.startsWith(prefix)).map(dropDatabase),
+    );
+  } catch (error) {
+    // Each test that needs PostgreSQL has already failed with this message.
+    if (!(error instanceof DatabaseUnreachableError)) {
+      throw error;
+    }
+  }
+}
