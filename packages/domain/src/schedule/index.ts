@@ -1,1 +1,6 @@
-export {};
+export * from './appointmentForm';
+export * from './booking';
+export * from './segments';
+export * from './status';
+export * from './timeline';
+export * from './timeRange';

@@ -1,0 +1,46 @@
+import {getDayBounds} from '@chartwren/domain';
+import type {AppStore} from '../../shared/redux/store';
+import {
+  timelineLoaded,
+  timelineLoadFailed,
+} from '../../shared/redux/timelineSlice';
+import type {TableName} from '../database/tableName';
+import type {AccountContext} from './AccountContext';
+
+/** The setting's value is a staff id, or an empty string for everyone. */
+export const TIMELINE_FILTER_SETTING = 'timeline_filter';
+
+export const TIMELINE_TABLES: TableName[] = [
+  'appointments',
+  'patients',
+  'settings',
+];
+
+/** Reads the selected date's appointments and the filter into `store`. */
+export async function refreshTimeline(
+  {repositories, signal}: AccountContext,
+  store: AppStore,
+): Promise<void> {
+  const {clinic} = store.getState().clinic;
+  const {selectedDate} = store.getState().timeline;
+  if (clinic === null || selectedDate === null) {
+    return;
+  }
+  const action = await Promise.all([
+    repositories.appointments.listInRange(
+      getDayBounds(selectedDate, clinic.timezone),
+    ),
+    repositories.settings.getValue(TIMELINE_FILTER_SETTING),
+  ]).then(
+    ([appointments, filter]) =>
+      timelineLoaded({
+        selectedDate,
+        appointments,
+        filterStaffId: filter || null,
+      }),
+    () => timelineLoadFailed(),
+  );
+  if (!signal.aborted) {
+    store.dispatch(action);
+  }
+}

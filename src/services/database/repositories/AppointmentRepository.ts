@@ -1,0 +1,100 @@
+import {
+  addMinutes,
+  canChangeStatus,
+  canReschedule,
+  MAX_APPOINTMENT_MINUTES,
+  type Appointment,
+  type AppointmentDetails,
+  type AppointmentStatus,
+  type TimeRange,
+} from '@chartwren/domain';
+import {findRow, getRow, queryRows} from '../readRows';
+import type {RowChanges} from '../RowWriter';
+import {Repository} from './Repository';
+
+/** The patient's fields are null if the appointment was pulled before its patient. */
+export type AppointmentWithPatient = Appointment & {
+  patient_name: string | null;
+  allergies: string[] | null;
+};
+
+export class AppointmentStatusError extends Error {
+  constructor({id, status}: Appointment) {
+    super(`Status ${status} of appointment ${id} does not allow this change`);
+    this.name = 'AppointmentStatusError';
+  }
+}
+
+export class AppointmentRepository extends Repository {
+  findById(id: string): Promise<Appointment | null> {
+    return findRow(this.database, 'appointments', id);
+  }
+
+  /** Returns the appointments that overlap `range`, except those of deleted patients. */
+  listInRange(range: TimeRange): Promise<AppointmentWithPatient[]> {
+    // The maximum length gives the index on starts_at a lower bound.
+    const earliestStart = addMinutes(range.starts_at, -MAX_APPOINTMENT_MINUTES);
+    return queryRows(
+      this.database,
+      `SELECT appointments.*, patients.full_name AS patient_name, patients.allergies
+       FROM appointments
+       LEFT JOIN patients ON patients.id = appointments.patient_id
+       WHERE starts_at > ? AND starts_at < ? AND ends_at > ?
+         AND patients.deleted IS NOT 1
+       ORDER BY starts_at`,
+      [earliestStart, range.ends_at, range.starts_at],
+    );
+  }
+
+  book(patientId: string, details: AppointmentDetails): Promise<Appointment> {
+    return this.database.transaction(transaction =>
+      this.writer.insert(transaction, 'appointments', {
+        ...details,
+        patient_id: patientId,
+        status: 'scheduled',
+      }),
+    );
+  }
+
+  updateReason(id: string, reason: string): Promise<Appointment> {
+    return this.database.transaction(transaction =>
+      this.writer.update(transaction, 'appointments', id, {reason}),
+    );
+  }
+
+  reschedule(
+    id: string,
+    {starts_at, ends_at}: TimeRange,
+  ): Promise<Appointment> {
+    return this.updateIfAllowed(id, {starts_at, ends_at}, canReschedule);
+  }
+
+  reassign(id: string, staffId: string): Promise<Appointment> {
+    return this.updateIfAllowed(id, {staff_id: staffId}, canReschedule);
+  }
+
+  /** The other two transitions also write a visit; see `VisitRepository`. */
+  changeStatus(
+    id: string,
+    status: 'cancelled' | 'no_show',
+  ): Promise<Appointment> {
+    return this.updateIfAllowed(id, {status}, currentStatus =>
+      canChangeStatus(currentStatus, status),
+    );
+  }
+
+  /** Checks the stored status, because a sync can change it while a form is open. */
+  private updateIfAllowed(
+    id: string,
+    changes: RowChanges<'appointments'>,
+    isAllowed: (status: AppointmentStatus) => boolean,
+  ): Promise<Appointment> {
+    return this.database.transaction(async transaction => {
+      const appointment = await getRow(transaction, 'appointments', id);
+      if (!isAllowed(appointment.status)) {
+        throw new AppointmentStatusError(appointment);
+      }
+      return this.writer.update(transaction, 'appointments', id, changes);
+    });
+  }
+}
