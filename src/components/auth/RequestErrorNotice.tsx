@@ -1,0 +1,12 @@
+import type {ReactElement} from 'react';
+import {useRequestErrorMessage} from '../../shared/hooks/account/useRequestErrorMessage';
+import {Notice} from '../common/Notice';
+
+type Props = {error: unknown};
+
+export function RequestErrorNotice({error}: Props): ReactElement | null {
+  const getErrorMessage = useRequestErrorMessage();
+  return error ? (
+    <Notice tone="danger" message={getErrorMessage(error)} />
+  ) : null;
+}

@@ -1,0 +1,64 @@
+import {
+  resetPasswordRequestSchema,
+  type ResetPasswordRequest,
+} from '@chartwren/domain';
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {CredentialField} from '../../components/auth/CredentialField';
+import {VerifiedForm} from '../../components/auth/VerifiedForm';
+import type {AuthScreenProps} from '../../routes/types';
+import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
+import {useRuntime} from '../../shared/hooks/account/useRuntime';
+import {useDiscardPrompt} from '../../shared/hooks/useDiscardPrompt';
+import {useToast} from '../../shared/hooks/useToast';
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: AuthScreenProps<'ResetPassword'>): ReactElement {
+  const {t} = useTranslation();
+  const {auth} = useRuntime();
+  const showToast = useToast();
+  const {control, formState, handleSubmit, setValue, watch} = useForm({
+    resolver: zodResolver(resetPasswordRequestSchema),
+    defaultValues: {email: route.params?.email ?? '', code: '', password: ''},
+  });
+  const markSaved = useDiscardPrompt(formState.isDirty);
+  const resetPassword = useFormRequest(
+    async (request: ResetPasswordRequest) => {
+      await auth.api.resetPassword(request);
+      markSaved();
+      showToast(t('auth.resetPassword.done'));
+      navigation.popTo('SignIn');
+    },
+  );
+  const submitForm = handleSubmit(resetPassword.run);
+
+  return (
+    <VerifiedForm
+      title={t('auth.resetPassword.title')}
+      intro={t('auth.resetPassword.intro')}
+      email={watch('email')}
+      onEmailChange={email => setValue('email', email)}
+      submitLabel={t('auth.resetPassword.submit')}
+      request={resetPassword}
+      onSubmit={submitForm}>
+      <CredentialField
+        kind="verificationCode"
+        control={control}
+        name="code"
+        label={t('auth.code.label')}
+      />
+      <CredentialField
+        kind="newPassword"
+        control={control}
+        name="password"
+        label={t('auth.resetPassword.newPassword')}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+    </VerifiedForm>
+  );
+}

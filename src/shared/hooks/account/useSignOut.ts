@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {useAction, type Action} from '../useAction';
+import {useConfirm} from '../useConfirm';
+import {useFormatter} from '../useFormatter';
+import {useAccount} from './useAccount';
+import {useRuntime} from './useRuntime';
+
+/**
+ * Signs out after a confirmation that names what would be lost. The `erase`
+ * variant also resets the phone's preferences.
+ */
+export function useSignOut(variant: 'signOut' | 'erase'): Action<[]> {
+  const {t} = useTranslation();
+  const {formatList} = useFormatter();
+  const confirm = useConfirm();
+  const {auth, preferences} = useRuntime();
+  const {sync} = useAccount();
+
+  async function listUnsentItems(): Promise<string[]> {
+    const counts = [
+      {key: 'changes', count: sync.getState().pendingCount},
+    ] as const;
+    return counts
+      .filter(({count}) => count > 0)
+      .map(({key, count}) => t(`settings.loss.${key}`, {count}));
+  }
+
+  return useAction(async () => {
+    const unsentItems = await listUnsentItems();
+    const hasLoss = unsentItems.length > 0;
+    const isConfirmed = await confirm({
+      title: t(`settings.${variant}.title`),
+      message: hasLoss
+        ? t('settings.loss.warning', {items: formatList(unsentItems)})
+        : t(`settings.${variant}.message`),
+      confirmLabel: t(
+        `settings.${variant}.${hasLoss ? 'confirmLoss' : 'label'}`,
+      ),
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    await auth.signOut();
+    if (variant === 'erase') {
+      await preferences.resetPreferences();
+    }
+  });
+}
