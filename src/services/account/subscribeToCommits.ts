@@ -2,6 +2,7 @@ import {clinicLoaded} from '../../shared/redux/clinicSlice';
 import type {AppStore} from '../../shared/redux/store';
 import type {TableName} from '../database/tableName';
 import type {AccountContext} from './AccountContext';
+import {refreshTimeline, TIMELINE_TABLES} from './refreshTimeline';
 
 export interface QueryCache {
   invalidateTables(changedTables: ReadonlySet<TableName>): void;
@@ -16,6 +17,7 @@ interface StoreRefresher {
 
 const STORE_REFRESHERS: StoreRefresher[] = [
   {tables: ['clinics', 'staff_members'], refresh: refreshClinic},
+  {tables: TIMELINE_TABLES, refresh: refreshTimeline},
 ];
 
 async function refreshClinic(

@@ -134,5 +134,9 @@ export const auth = {
     already_member: 'This account already belongs to a clinic.',
     last_head: 'The clinic needs a head. Make another member head first.',
     mail_failed: 'The e-mail could not be sent. Try again later.',
+    server_restored:
+      'The server was restored from a backup. Sync, then try again.',
+    size_mismatch: 'The file did not arrive whole. Try again.',
+    not_uploaded: 'This file has not been uploaded yet.',
   },
 };

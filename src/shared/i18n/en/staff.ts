@@ -6,15 +6,20 @@ export const staff = {
   roles: {head: 'Head', doctor: 'Doctor', staff: 'Staff'},
   roleHint:
     'Every role sees all of the clinic’s records. Only a head manages staff.',
+  headOnly: 'Only a clinic head can manage staff',
   offline: 'You are offline. Changing staff needs a connection.',
   invite: {
     title: 'Invite a colleague',
-    byEmail: 'By e-mail',
-    byAccount: 'By identifier',
-    emailHint: 'They get a code that works for {{days}} days.',
-    accountHint: 'They see it after signing in. They get access at once.',
-    send: 'Send invitation',
-    grant: 'Grant access',
+    email: {
+      tab: 'By e-mail',
+      hint: 'They get a code that works for {{days}} days.',
+      submit: 'Send invitation',
+    },
+    account: {
+      tab: 'By identifier',
+      hint: 'They see it after signing in. They get access at once.',
+      submit: 'Grant access',
+    },
     sent: 'Invitation sent to {{name}}.',
     granted: '{{name}} now has access.',
     resend: 'Resend invitation',
