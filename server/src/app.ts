@@ -1,14 +1,15 @@
 import {constants} from 'node:zlib';
 import compression from 'compression';
-import express, {type Express, type RequestHandler} from 'express';
+import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAttachmentRouter} from './attachments/attachmentRoutes';
 import {createAuthRouter} from './auth/authRoutes';
 import type {ServerDependencies} from './dependencies';
-import {ApiError, handleError} from './errors';
+import {handleError} from './errors';
 import {createHealthRouter} from './health/healthRoutes';
 import {createHistoryRouter} from './history/historyRoutes';
 import {createRequestLogger} from './logging';
+import {forbidCaching, rejectUnknownRoute} from './middleware';
 import {createStaffRouter} from './staff/staffRoutes';
 import {createSyncRouter} from './sync/syncRoutes';
 
@@ -16,15 +17,6 @@ const MAX_ACCOUNT_BODY_BYTES = 100 * 1024;
 
 // Higher levels take several times longer and save little on JSON rows.
 const COMPRESSION_LEVEL = 1;
-
-const forbidCaching: RequestHandler = (_request, response, next) => {
-  response.setHeader('Cache-Control', 'no-store');
-  next();
-};
-
-const rejectUnknownRoute: RequestHandler = () => {
-  throw new ApiError(404, 'not_found', 'The route does not exist');
-};
 
 export function createApp(dependencies: ServerDependencies): Express {
   const app = express();

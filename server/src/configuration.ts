@@ -69,3 +69,14 @@ export function readConfiguration<Values>(
   }
   return result.data;
 }
+
+/** Returns a rejection handler that attributes a start-up failure to `variable`. */
+export function rethrowAsConfigurationError(
+  variable: string,
+): (error: NodeJS.ErrnoException) => never {
+  return error => {
+    throw new ConfigurationError(
+      `${variable} is not usable: ${error.message || error.code}`,
+    );
+  };
+}

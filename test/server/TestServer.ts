@@ -16,6 +16,7 @@ import type {ServerDependencies} from '../../server/src/dependencies';
 import {startHttpServer, type HttpServer} from '../../server/src/httpServer';
 import {createLogger} from '../../server/src/logging';
 import {insertClinic} from '../../server/src/staff/clinics';
+import {renewSyncGenerations} from '../../server/src/sync/syncGeneration';
 import {writeRows, type RowsToWrite} from '../../server/src/sync/writeRows';
 import {buildClinic, buildStaffMember} from '../factories';
 import {FakeMailer} from './FakeMailer';
@@ -145,6 +146,11 @@ export class TestServer {
     return withTransaction(this.pool, client =>
       writeRows(client, clinicId, rows, this.clock.now()),
     );
+  }
+
+  /** Does what `npm run sync:reset` does. */
+  async resetSync() {
+    await renewSyncGenerations(this.pool);
   }
 
   private async listen(port: number) {

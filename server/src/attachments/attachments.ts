@@ -25,12 +25,15 @@ export async function getAttachment(
   return rows[0];
 }
 
-export function checkFileSize(attachment: Attachment, sizeBytes: number): void {
-  if (sizeBytes !== attachment.size_bytes) {
+export function checkFileSize(
+  file: TemporaryFile,
+  expectedBytes: number,
+): void {
+  if (file.sizeBytes !== expectedBytes) {
     throw new ApiError(
       400,
       'size_mismatch',
-      `file has ${sizeBytes} bytes, but size_bytes is ${attachment.size_bytes}`,
+      `file has ${file.sizeBytes} bytes, but size_bytes is ${expectedBytes}`,
     );
   }
 }
@@ -41,7 +44,7 @@ export async function storeAttachmentFile(
   attachment: Attachment,
   file: TemporaryFile,
 ): Promise<string> {
-  checkFileSize(attachment, file.sizeBytes);
+  checkFileSize(file, attachment.size_bytes);
   const {id, clinic_id: clinicId} = attachment;
   const storagePath = attachment.storage_path ?? `${clinicId}/${id}`;
   await file.persist(storagePath);

@@ -40,7 +40,7 @@ function toUploadError(error: NodeJS.ErrnoException): Error {
 export async function receiveUpload(
   request: Request,
   response: Response,
-  fileStore: FileStore,
+  fileStore: Pick<FileStore, 'createTemporaryFile'>,
 ): Promise<TemporaryFile> {
   if (Number(request.get('Content-Length')) > MAX_BODY_BYTES) {
     throw createTooLargeError();

@@ -1,4 +1,4 @@
-import type {WritableTable} from '../rows';
+import {WRITABLE_TABLES, type WritableTable} from '../rows';
 import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
 import {getLaterTimestamp} from './mergeFields';
@@ -18,7 +18,6 @@ import {
 } from './pushState';
 import {mergeIntoRow, resolveChange} from './resolveChange';
 import {ChangeError} from './validateChange';
-import {WRITABLE_TABLES} from '../rows';
 
 export interface PushOutcome {
   /** One per change, in request order, without `row`. */

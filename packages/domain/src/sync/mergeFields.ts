@@ -114,12 +114,14 @@ function resolveField(input: MergeInput, field: string): FieldResolution {
 }
 
 /** A patient with an allergy cannot also have "no known allergies". */
+export function hasAllergyContradiction(row: FieldValues): boolean {
+  return (
+    row.no_known_allergies === true && (row.allergies as string[]).length > 0
+  );
+}
+
 function clearNoKnownAllergies(input: MergeInput, merge: FieldMerge): void {
-  const patient = {...input.row, ...merge.values};
-  if (
-    patient.no_known_allergies &&
-    (patient.allergies as string[]).length > 0
-  ) {
+  if (hasAllergyContradiction({...input.row, ...merge.values})) {
     merge.values.no_known_allergies = false;
     if (input.payload.no_known_allergies === true) {
       merge.lostFields.push('no_known_allergies');

@@ -16,6 +16,7 @@ import {
   parseRowPayload,
   parseUpdatePayload,
   parseValues,
+  restoreMetadataSchema,
   updateMetadataSchema,
 } from './validateChange';
 
@@ -36,8 +37,8 @@ type Resolver = (
 
 const IDENTITY_FIELDS = ['id', 'clinic_id', 'patient_id', 'updated_at'];
 
-function clampUpdatedAt(payload: UpdatePayload, now: Timestamp): UpdatePayload {
-  return payload.updated_at > now ? {...payload, updated_at: now} : payload;
+function clampUpdatedAt(payload: UpdatePayload, max: Timestamp): UpdatePayload {
+  return payload.updated_at > max ? {...payload, updated_at: max} : payload;
 }
 
 function getExistingRow(change: Change, state: PushState): StoredRow {
@@ -158,16 +159,29 @@ const resolveDelete: Resolver = (change, state, context) => {
 };
 
 /**
- * Inserts a phone's copy of a row, or merges it into the server's. The copy is
- * not an edit, so it deletes no stored patient and never reports a conflict.
+ * Inserts a phone's copy of a row, or merges it into the server's. The copy may
+ * be stale, so it counts as no newer than its `synced_at`, removes no list item,
+ * deletes no stored patient and reports no conflict.
  */
 const resolveRestore: Resolver = (change, state, context) => {
+  const copy = parseValues(restoreMetadataSchema, change.payload);
+  const payload = clampUpdatedAt(
+    {...change.payload, ...copy},
+    copy.synced_at ?? copy.updated_at,
+  );
   const row = state.rows[change.table].get(change.row_id);
   if (!row) {
-    return resolveInsert(change, state, context);
+    return resolveInsert({...change, payload}, state, context);
   }
-  const payload = filterFields(change.payload, field => field !== 'deleted');
-  const resolution = resolveUpdate({...change, payload}, state, context);
+  const update = {
+    ...filterFields(payload, field => field !== 'deleted'),
+    previous_values: {allergies: [], conditions: []},
+  };
+  const resolution = resolveUpdate(
+    {...change, payload: update},
+    state,
+    context,
+  );
   const author = row.created_by === null && getServerFields(change, context);
   return {...resolution, row: {...resolution.row, ...author}, lostValues: {}};
 };

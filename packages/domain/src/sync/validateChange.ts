@@ -6,8 +6,8 @@ import {
   type WritableTable,
 } from '../rows';
 import {isEditableField} from './editableFields';
-import {filterFields, isEqualValue} from './fieldValues';
-import {listChangedFields} from './mergeFields';
+import {filterFields, isEqualValue, pickFields} from './fieldValues';
+import {hasAllergyContradiction, listChangedFields} from './mergeFields';
 import type {Change, FieldValues, PushErrorReason, UpdatePayload} from './push';
 import {REFERENCED_TABLES, type PushState, type StoredRow} from './pushState';
 
@@ -43,6 +43,11 @@ export const updateMetadataSchema = z.object({
   previous_values: listsSchema.optional(),
 });
 
+export const restoreMetadataSchema = z.object({
+  updated_at: timestampSchema,
+  synced_at: timestampSchema.nullish(),
+});
+
 export function parseValues<Values>(
   schema: z.ZodType<Values>,
   values: unknown,
@@ -76,7 +81,9 @@ export function parseRowPayload(
   if (values.clinic_id !== clinicId) {
     throw new ChangeError('wrong_clinic', 'clinic_id', 'is another clinic');
   }
-  return values;
+  return hasAllergyContradiction(values)
+    ? {...values, no_known_allergies: false}
+    : values;
 }
 
 /** Validates an update by checking the row that it would produce. */
@@ -87,7 +94,7 @@ export function parseUpdatePayload(
 ): UpdatePayload {
   const metadata = parseValues(updateMetadataSchema, payload);
   const changedFields = listChangedFields(omitIgnoredFields(payload));
-  const values = filterFields(payload, field => changedFields.includes(field));
+  const values = pickFields(payload, changedFields);
   parseValues<unknown>(ROW_SCHEMAS[table], {
     ...omitIgnoredFields(row),
     ...values,
