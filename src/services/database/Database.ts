@@ -1,0 +1,138 @@
+import {Mutex} from 'async-mutex';
+import type {
+  DatabaseConnection,
+  SqlRow,
+  SqlValue,
+  Unsubscribe,
+} from '../interfaces';
+import type {TableName} from './tableName';
+
+/** A `Database` or a `Transaction`. */
+export type SqlReader = Pick<Transaction, 'query'>;
+
+export type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
+
+export class DatabaseClosedError extends Error {
+  constructor() {
+    super('The database is closed');
+    this.name = 'DatabaseClosedError';
+  }
+}
+
+export class Transaction {
+  readonly changedTables = new Set<TableName>();
+
+  constructor(private readonly connection: DatabaseConnection) {}
+
+  async query<Row = SqlRow>(
+    sql: string,
+    parameters: SqlValue[] = [],
+  ): Promise<Row[]> {
+    const {rows} = await this.connection.execute(sql, parameters);
+    return rows as Row[];
+  }
+
+  /** Runs a statement that writes to `table`. Returns the affected row count. */
+  async execute(
+    table: TableName,
+    sql: string,
+    parameters: SqlValue[] = [],
+  ): Promise<number> {
+    const {rowsAffected} = await this.connection.execute(sql, parameters);
+    if (rowsAffected > 0) {
+      this.changedTables.add(table);
+    }
+    return rowsAffected;
+  }
+}
+
+/**
+ * Serializes all access to one connection. Reads take the mutex too; otherwise
+ * they would run inside another caller's open transaction.
+ */
+export class Database {
+  private readonly mutex = new Mutex();
+  private readonly listeners = new Set<CommitListener>();
+  private isClosed = false;
+
+  constructor(private readonly connection: DatabaseConnection) {}
+
+  query<Row = SqlRow>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    return this.runExclusive(() =>
+      new Transaction(this.connection).query<Row>(sql, parameters),
+    );
+  }
+
+  /** Runs one statement that writes to `table` in its own transaction. */
+  execute(
+    table: TableName,
+    sql: string,
+    parameters?: SqlValue[],
+  ): Promise<number> {
+    return this.transaction(transaction =>
+      transaction.execute(table, sql, parameters),
+    );
+  }
+
+  /**
+   * Commits if `callback` resolves and rolls back if it rejects. `callback` must
+   * use only `transaction`: a call to this `Database` would deadlock.
+   */
+  async transaction<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const transaction = new Transaction(this.connection);
+    const result = await this.runExclusive(() =>
+      this.runAtomically(() => callback(transaction)),
+    );
+    if (transaction.changedTables.size > 0) {
+      this.listeners.forEach(listener => listener(transaction.changedTables));
+    }
+    return result;
+  }
+
+  /** Calls `listener` once after each commit that changed a row. */
+  subscribe(listener: CommitListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  /** Waits for earlier calls. Later calls reject with `DatabaseClosedError`. */
+  close(): Promise<void> {
+    this.listeners.clear();
+    return this.mutex.runExclusive(async () => {
+      if (!this.isClosed) {
+        this.isClosed = true;
+        await this.connection.close();
+      }
+    });
+  }
+
+  private runExclusive<Result>(
+    callback: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.mutex.runExclusive(() => {
+      if (this.isClosed) {
+        throw new DatabaseClosedError();
+      }
+      return callback();
+    });
+  }
+
+  private async runAtomically<Result>(
+    callback: () => Promise<Result>,
+  ): Promise<Result> {
+    await this.connection.execute('BEGIN');
+    try {
+      const result = await callback();
+      await this.connection.execute('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await this.connection.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+}

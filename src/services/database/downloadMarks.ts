@@ -1,0 +1,77 @@
+import type {CalendarDate, Timestamp} from '@chartwren/domain';
+import type {SqlReader, Transaction} from './Database';
+
+/** Returns the members of `dates` that are not downloaded, in the same order. */
+export async function filterMissingDates(
+  reader: SqlReader,
+  dates: CalendarDate[],
+): Promise<CalendarDate[]> {
+  const rows = await reader.query<{value: CalendarDate}>(
+    `SELECT value FROM json_each(?)
+     WHERE value NOT IN (SELECT date FROM downloaded_days) ORDER BY key`,
+    [JSON.stringify(dates)],
+  );
+  return rows.map(row => row.value);
+}
+
+/** Before the first pull ends, a marked day can still lack its patients. */
+export async function isDayDownloaded(
+  reader: SqlReader,
+  date: CalendarDate,
+): Promise<boolean> {
+  const rows = await reader.query(
+    `SELECT 1 FROM downloaded_days, sync_checkpoint
+     WHERE date = ? AND last_pulled_at IS NOT NULL`,
+    [date],
+  );
+  return rows.length > 0;
+}
+
+export async function isChartDownloaded(
+  reader: SqlReader,
+  patientId: string,
+): Promise<boolean> {
+  const rows = await reader.query(
+    'SELECT 1 FROM downloaded_charts WHERE patient_id = ?',
+    [patientId],
+  );
+  return rows.length > 0;
+}
+
+export async function markDaysDownloaded(
+  transaction: Transaction,
+  dates: CalendarDate[],
+): Promise<void> {
+  await transaction.execute(
+    'downloaded_days',
+    'INSERT OR IGNORE INTO downloaded_days (date) SELECT value FROM json_each(?)',
+    [JSON.stringify(dates)],
+  );
+}
+
+export async function markChartsDownloaded(
+  transaction: Transaction,
+  patientIds: string[],
+  downloadedAt: Timestamp,
+): Promise<void> {
+  await transaction.execute(
+    'downloaded_charts',
+    `INSERT OR IGNORE INTO downloaded_charts (patient_id, last_used_at)
+     SELECT value, ? FROM json_each(?)`,
+    [downloadedAt, JSON.stringify(patientIds)],
+  );
+}
+
+/** Postpones a chart's eviction. Returns false if it is not downloaded. */
+export async function markChartOpened(
+  transaction: Transaction,
+  patientId: string,
+  openedAt: Timestamp,
+): Promise<boolean> {
+  const rowCount = await transaction.execute(
+    'downloaded_charts',
+    'UPDATE downloaded_charts SET last_used_at = ? WHERE patient_id = ?',
+    [openedAt, patientId],
+  );
+  return rowCount > 0;
+}

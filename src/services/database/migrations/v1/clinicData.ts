@@ -1,0 +1,93 @@
+const COMMON_COLUMNS = `
+  id TEXT NOT NULL PRIMARY KEY,
+  clinic_id TEXT NOT NULL,
+  updated_at TEXT NOT NULL,
+  synced_at TEXT`;
+
+/**
+ * A row can arrive before its parent, so there are no foreign keys. Booleans are
+ * 0 or 1, and lists are JSON arrays.
+ */
+export const CLINIC_DATA_STATEMENTS: string[] = [
+  `CREATE TABLE clinics (${COMMON_COLUMNS},
+    name TEXT NOT NULL,
+    timezone TEXT NOT NULL,
+    created_at TEXT NOT NULL
+  )`,
+  `CREATE TABLE staff_members (${COMMON_COLUMNS},
+    user_id TEXT,
+    display_name TEXT NOT NULL,
+    role TEXT NOT NULL,
+    status TEXT NOT NULL,
+    invited_email TEXT,
+    created_at TEXT NOT NULL
+  )`,
+  `CREATE TABLE patients (${COMMON_COLUMNS},
+    full_name TEXT NOT NULL,
+    birth_date TEXT NOT NULL,
+    sex TEXT NOT NULL,
+    phone TEXT,
+    record_number TEXT,
+    allergies TEXT NOT NULL,
+    no_known_allergies INTEGER NOT NULL,
+    conditions TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    created_by TEXT,
+    search_text TEXT NOT NULL
+  )`,
+  `CREATE TABLE appointments (${COMMON_COLUMNS},
+    patient_id TEXT NOT NULL,
+    staff_id TEXT NOT NULL,
+    starts_at TEXT NOT NULL,
+    ends_at TEXT NOT NULL,
+    reason TEXT NOT NULL,
+    status TEXT NOT NULL
+  )`,
+  `CREATE TABLE visits (${COMMON_COLUMNS},
+    appointment_id TEXT,
+    patient_id TEXT NOT NULL,
+    staff_id TEXT NOT NULL,
+    started_at TEXT NOT NULL,
+    ended_at TEXT,
+    entered_in_error INTEGER NOT NULL,
+    complaint TEXT NOT NULL,
+    diagnosis TEXT NOT NULL,
+    notes TEXT NOT NULL
+  )`,
+  `CREATE TABLE prescriptions (${COMMON_COLUMNS},
+    visit_id TEXT NOT NULL,
+    patient_id TEXT NOT NULL,
+    drug TEXT NOT NULL,
+    dose TEXT NOT NULL,
+    frequency TEXT NOT NULL,
+    duration_days INTEGER,
+    start_date TEXT NOT NULL,
+    status TEXT NOT NULL,
+    entered_in_error INTEGER NOT NULL,
+    created_by TEXT
+  )`,
+  `CREATE TABLE attachments (${COMMON_COLUMNS},
+    visit_id TEXT NOT NULL,
+    patient_id TEXT NOT NULL,
+    file_name TEXT NOT NULL,
+    mime TEXT NOT NULL,
+    size_bytes INTEGER NOT NULL,
+    entered_in_error INTEGER NOT NULL,
+    storage_path TEXT,
+    upload_state TEXT NOT NULL
+  )`,
+  `CREATE TABLE measurements (${COMMON_COLUMNS},
+    patient_id TEXT NOT NULL,
+    visit_id TEXT,
+    type TEXT NOT NULL,
+    systolic INTEGER,
+    diastolic INTEGER,
+    pulse INTEGER,
+    weight_kg REAL,
+    glucose_mmol REAL,
+    measured_at TEXT NOT NULL,
+    source TEXT NOT NULL,
+    device_name TEXT,
+    entered_in_error INTEGER NOT NULL
+  )`,
+];

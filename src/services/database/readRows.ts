@@ -1,0 +1,70 @@
+import type {RowByTable, SyncedTable} from '@chartwren/domain';
+import type {SqlRow, SqlValue} from '../interfaces';
+import {BOOLEAN_COLUMNS, COLUMNS, LIST_COLUMNS} from './columns';
+import type {SqlReader} from './Database';
+
+function decodeRowInPlace(sqlRow: SqlRow): unknown {
+  const row: Record<string, unknown> = sqlRow;
+  for (const column of BOOLEAN_COLUMNS) {
+    if (typeof row[column] === 'number') {
+      row[column] = row[column] === 1;
+    }
+  }
+  for (const column of LIST_COLUMNS) {
+    const value = row[column];
+    if (typeof value === 'string') {
+      row[column] = JSON.parse(value);
+    }
+  }
+  return row;
+}
+
+/**
+ * Runs any SELECT, such as a join, and decodes the result columns that are named
+ * like a synced table's boolean or list column.
+ */
+export async function queryRows<Row>(
+  reader: SqlReader,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Row[]> {
+  const sqlRows = await reader.query(sql, parameters);
+  return sqlRows.map(decodeRowInPlace) as Row[];
+}
+
+/** Returns whole rows of `table`. `clauses` is the SQL after `FROM table`. */
+export function selectRows<Table extends SyncedTable>(
+  reader: SqlReader,
+  table: Table,
+  clauses = '',
+  parameters?: SqlValue[],
+): Promise<RowByTable[Table][]> {
+  const columns = COLUMNS[table].map(column => `${table}.${column}`).join(', ');
+  return queryRows(
+    reader,
+    `SELECT ${columns} FROM ${table} ${clauses}`,
+    parameters,
+  );
+}
+
+export async function findRow<Table extends SyncedTable>(
+  reader: SqlReader,
+  table: Table,
+  id: string,
+): Promise<RowByTable[Table] | null> {
+  const rows = await selectRows(reader, table, 'WHERE id = ?', [id]);
+  return rows[0] ?? null;
+}
+
+/** Like `findRow`, but rejects if the row is missing. */
+export async function getRow<Table extends SyncedTable>(
+  reader: SqlReader,
+  table: Table,
+  id: string,
+): Promise<RowByTable[Table]> {
+  const row = await findRow(reader, table, id);
+  if (row === null) {
+    throw new Error(`Table ${table} has no row with id ${id}`);
+  }
+  return row;
+}

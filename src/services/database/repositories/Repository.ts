@@ -1,0 +1,21 @@
+import type {Clock} from '../../interfaces';
+import type {Database} from '../Database';
+import {RowWriter} from '../RowWriter';
+
+export interface RepositoryContext {
+  database: Database;
+  clock: Clock;
+  clinicId: string;
+  /** The signed-in member. */
+  staffId: string;
+}
+
+export abstract class Repository {
+  protected readonly database: Database;
+  protected readonly writer: RowWriter;
+
+  constructor(protected readonly context: RepositoryContext) {
+    this.database = context.database;
+    this.writer = new RowWriter(context);
+  }
+}

@@ -1,0 +1,15 @@
+import type {SyncedTable} from '@chartwren/domain';
+
+/** The tables that exist only on the phone. */
+type LocalTable =
+  | 'pending_changes'
+  | 'conflicts'
+  | 'sync_checkpoint'
+  | 'downloaded_days'
+  | 'downloaded_charts'
+  | 'settings'
+  | 'typed_texts'
+  | 'devices'
+  | 'readings';
+
+export type TableName = SyncedTable | LocalTable;

@@ -1,0 +1,121 @@
+import {MAX_CHART_PATIENT_COUNT, type ChartsReply} from '@chartwren/domain';
+import {markChartsDownloaded} from '../database/downloadMarks';
+import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {AdaptiveBatchSize} from './AdaptiveBatchSize';
+import {
+  getOverlapParameters,
+  getWindow,
+  OVERLAP_CONDITION,
+  type DownloadScope,
+} from './dateWindows';
+import {downloadBatches} from './downloadBatches';
+import {storeServerRows} from './storeServerRows';
+import type {SyncContext} from './syncContext';
+
+interface ChartBatch {
+  patientIds: string[];
+  reply: ChartsReply;
+}
+
+/** Downloads the charts that the user opened and those of booked patients. */
+export class ChartDownloader {
+  private readonly batchSize: AdaptiveBatchSize;
+  /** In download order. An id stays until its batch is stored. */
+  private queuedPatientIds = new Set<string>();
+  /** Lets a sync that changed no appointment skip the search for missing charts. */
+  private scannedScope: DownloadScope | null = null;
+
+  constructor(private readonly context: SyncContext) {
+    this.batchSize = new AdaptiveBatchSize(
+      context.clock,
+      MAX_CHART_PATIENT_COUNT,
+    );
+    context.database.subscribe(changedTables => {
+      if (
+        changedTables.has('appointments') ||
+        changedTables.has('downloaded_days')
+      ) {
+        this.scannedScope = null;
+      }
+    });
+  }
+
+  prioritizeChart(patientId: string): void {
+    this.queuedPatientIds = new Set([patientId, ...this.queuedPatientIds]);
+  }
+
+  async downloadCharts(scope: DownloadScope): Promise<void> {
+    if (
+      scope.today !== this.scannedScope?.today ||
+      scope.selectedDate !== this.scannedScope.selectedDate
+    ) {
+      await this.enqueueMissingCharts(scope);
+    }
+    let completedCount = 0;
+    await downloadBatches<ChartBatch>(
+      previous => this.fetchBatch(new Set(previous?.patientIds)),
+      async batch => {
+        await this.storeBatch(batch);
+        completedCount += batch.patientIds.length;
+        const totalCount = completedCount + this.queuedPatientIds.size;
+        if (completedCount < totalCount) {
+          this.context.reportProgress({
+            phase: 'charts',
+            completedCount,
+            totalCount,
+          });
+        }
+      },
+    );
+  }
+
+  private enqueueMissingCharts(scope: DownloadScope): Promise<void> {
+    const centerDates = [...new Set([scope.today, scope.selectedDate])];
+    const rangesByPriority = [
+      ...centerDates.map(date => ({from: date, to: date})),
+      ...centerDates.map(getWindow),
+    ];
+    // The transaction keeps a booking from falling between the queries.
+    return this.context.database.transaction(async transaction => {
+      for (const range of rangesByPriority) {
+        const rows = await transaction.query<{patient_id: string}>(
+          `SELECT patient_id FROM appointments
+           WHERE ${OVERLAP_CONDITION}
+             AND patient_id NOT IN (SELECT patient_id FROM downloaded_charts)
+           ORDER BY starts_at`,
+          getOverlapParameters(range, scope.timezone),
+        );
+        rows.forEach(row => this.queuedPatientIds.add(row.patient_id));
+      }
+      this.scannedScope = scope;
+    });
+  }
+
+  private async fetchBatch(
+    excludedIds: Set<string>,
+  ): Promise<ChartBatch | null> {
+    const patientIds = [...this.queuedPatientIds]
+      .filter(id => !excludedIds.has(id))
+      .slice(0, this.batchSize.value);
+    if (patientIds.length === 0) {
+      return null;
+    }
+    const reply = await this.batchSize.measureRequest(() =>
+      this.context.api.fetchCharts(patientIds),
+    );
+    return {patientIds, reply};
+  }
+
+  private async storeBatch({patientIds, reply}: ChartBatch): Promise<void> {
+    const {database, clock} = this.context;
+    await database.transaction(async transaction => {
+      const now = estimateServerTime(
+        await readCheckpoint(transaction),
+        clock.now(),
+      );
+      await storeServerRows(transaction, reply);
+      await markChartsDownloaded(transaction, reply.patient_ids, now);
+    });
+    patientIds.forEach(id => this.queuedPatientIds.delete(id));
+  }
+}

@@ -1,0 +1,117 @@
+import {
+  listDates,
+  MAX_SYNC_PAGE_ROW_COUNT,
+  type SyncReply,
+} from '@chartwren/domain';
+import {
+  filterMissingDates,
+  markDaysDownloaded,
+} from '../database/downloadMarks';
+import {
+  updateCheckpoint,
+  type SyncCheckpoint,
+} from '../database/syncCheckpoint';
+import {AdaptiveBatchSize} from './AdaptiveBatchSize';
+import {getWindow, type DateRange, type DownloadScope} from './dateWindows';
+import {downloadBatches} from './downloadBatches';
+import {listServerRows, storeServerRows} from './storeServerRows';
+import type {SyncContext} from './syncContext';
+
+type PullPosition = Pick<
+  SyncCheckpoint,
+  'cursor' | 'baseline_cursor' | 'sync_generation'
+>;
+
+interface Page {
+  reply: SyncReply;
+  /** The days whose appointments `reply` includes. */
+  range: DateRange | undefined;
+  clockOffsetMs: number;
+}
+
+/** Pulls the rows that changed after the cursor, and the missing days. */
+export class RowPuller {
+  private readonly pageSize: AdaptiveBatchSize;
+
+  constructor(private readonly context: SyncContext) {
+    this.pageSize = new AdaptiveBatchSize(
+      context.clock,
+      MAX_SYNC_PAGE_ROW_COUNT,
+    );
+  }
+
+  async pullRows(start: PullPosition, scope: DownloadScope): Promise<void> {
+    const ranges = await this.listMissingRanges(scope);
+    let completedCount = 0;
+    await downloadBatches<Page>(
+      async previous =>
+        previous === null || previous.reply.has_more || ranges.length > 0
+          ? this.fetchPage(previous?.reply ?? start, ranges.shift())
+          : null,
+      async page => {
+        await this.storePage(page);
+        if (page.reply.has_more) {
+          completedCount += listServerRows(page.reply).length;
+          this.context.reportProgress({phase: 'rows', completedCount});
+        }
+      },
+    );
+  }
+
+  /** Returns, for each window, the range from its first to its last missing day. */
+  private async listMissingRanges(scope: DownloadScope): Promise<DateRange[]> {
+    const ranges: DateRange[] = [];
+    for (const centerDate of new Set([scope.today, scope.selectedDate])) {
+      const {from, to} = getWindow(centerDate);
+      const missingDates = await filterMissingDates(
+        this.context.database,
+        listDates(from, to),
+      );
+      const dates = missingDates.filter(date =>
+        ranges.every(range => date < range.from || date > range.to),
+      );
+      if (dates.length > 0) {
+        ranges.push({from: dates[0], to: dates[dates.length - 1]});
+      }
+    }
+    return ranges;
+  }
+
+  private async fetchPage(
+    position: PullPosition,
+    range: DateRange | undefined,
+  ): Promise<Page> {
+    const {api, clock} = this.context;
+    const reply = await this.pageSize.measureRequest(() =>
+      api.fetchPage({
+        since: position.cursor ?? undefined,
+        baseline_cursor: position.baseline_cursor ?? undefined,
+        sync_generation: position.sync_generation ?? undefined,
+        limit: this.pageSize.value,
+        ...range,
+      }),
+    );
+    return {
+      reply,
+      range,
+      clockOffsetMs: Date.parse(reply.server_time) - clock.now(),
+    };
+  }
+
+  /** One transaction, so the cursor never passes a row that is not stored. */
+  private storePage({reply, range, clockOffsetMs}: Page): Promise<void> {
+    return this.context.database.transaction(async transaction => {
+      await storeServerRows(transaction, reply);
+      if (range) {
+        await markDaysDownloaded(transaction, listDates(range.from, range.to));
+      }
+      await updateCheckpoint(transaction, {
+        cursor: reply.cursor,
+        baseline_cursor: reply.baseline_cursor,
+        sync_generation: reply.sync_generation,
+        clock_offset_ms: clockOffsetMs,
+        ...(!reply.has_more && {last_pulled_at: reply.server_time}),
+      });
+    });
+  }
+}

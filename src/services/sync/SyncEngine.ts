@@ -1,0 +1,68 @@
+import {
+  serverRestoredErrorSchema,
+  toClinicDate,
+  type CalendarDate,
+} from '@chartwren/domain';
+import {getRow} from '../database/readRows';
+import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {ChangePusher} from './ChangePusher';
+import {ChartDownloader} from './ChartDownloader';
+import {recoverFromRestore} from './recoverFromRestore';
+import {RowPuller} from './RowPuller';
+import type {SyncContext} from './syncContext';
+import {isFailedRequest, isServerRestoredError} from './syncErrors';
+
+/** The steps of one sync: push the queue, pull changed rows, download charts. */
+export class SyncEngine {
+  readonly charts: ChartDownloader;
+  private readonly pusher: ChangePusher;
+  private readonly puller: RowPuller;
+
+  constructor(private readonly context: SyncContext) {
+    this.pusher = new ChangePusher(context);
+    this.puller = new RowPuller(context);
+    this.charts = new ChartDownloader(context);
+  }
+
+  /** A null `selectedDate` is today. The caller runs one sync at a time. */
+  async runSync(selectedDate: CalendarDate | null): Promise<void> {
+    try {
+      await this.pushAndPull(selectedDate);
+    } catch (error) {
+      if (!isServerRestoredError(error)) {
+        throw error;
+      }
+      const restore = serverRestoredErrorSchema.parse(error.body);
+      await recoverFromRestore(this.context, restore);
+      await this.pushAndPull(selectedDate);
+    }
+  }
+
+  private async pushAndPull(selectedDate: CalendarDate | null): Promise<void> {
+    try {
+      await this.pusher.pushChanges();
+    } catch (error) {
+      // An upload that keeps failing must not keep the day out of date.
+      if (isFailedRequest(error)) {
+        await this.pullRowsAndCharts(selectedDate);
+      }
+      throw error;
+    }
+    await this.pullRowsAndCharts(selectedDate);
+  }
+
+  private async pullRowsAndCharts(
+    selectedDate: CalendarDate | null,
+  ): Promise<void> {
+    const {database, clock, clinicId} = this.context;
+    const checkpoint = await readCheckpoint(database);
+    const {timezone} = await getRow(database, 'clinics', clinicId);
+    const today = toClinicDate(
+      estimateServerTime(checkpoint, clock.now()),
+      timezone,
+    );
+    const scope = {timezone, today, selectedDate: selectedDate ?? today};
+    await this.puller.pullRows(checkpoint, scope);
+    await this.charts.downloadCharts(scope);
+  }
+}
