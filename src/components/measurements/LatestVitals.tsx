@@ -9,8 +9,8 @@ import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {QueryView} from '../common/QueryView';
+import {EmptyChartText} from '../visit/EmptyChartText';
 import {MeasurementValue} from './MeasurementValue';
-import {NoMeasurementsText} from './NoMeasurementsText';
 import {RangeBadges} from './RangeBadges';
 
 /** A compact card with the newest value of each vital. */
@@ -37,7 +37,10 @@ export function LatestVitals({patient}: {patient: Patient}): ReactElement {
         {() => (
           <View style={styles.values}>
             {measurements.length === 0 && (
-              <NoMeasurementsText patientId={patient.id} />
+              <EmptyChartText
+                patientId={patient.id}
+                text={t('measurements.emptyTitle')}
+              />
             )}
             {measurements.map((measurement, index) => (
               <View accessible key={measurement.id} style={styles.value}>

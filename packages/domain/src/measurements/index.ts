@@ -1,3 +1,4 @@
 export * from './measurementForm';
+export * from './trend';
 export * from './units';
 export * from './usualRanges';

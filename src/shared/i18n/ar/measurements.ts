@@ -11,7 +11,6 @@ export const measurements: Translation<typeof english> = {
   today: 'اليوم',
   pulse: 'النبض {{pulse}}',
   emptyTitle: 'لا توجد قياسات',
-  notDownloaded: 'لم تُنزَّل إلى هذا الهاتف بعد',
   emptyMessage: 'خذ قراءة من جهاز، أو أدخلها يدويًا.',
   types: {bp: 'ضغط الدم', weight: 'الوزن', glucose: 'سكر الدم'},
   levels: {high: 'مرتفع', low: 'منخفض'},

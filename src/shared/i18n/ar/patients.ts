@@ -62,9 +62,8 @@ export const patients: Translation<typeof english> = {
     recordNumber: 'رقم الملف (اختياري)',
     addAllergy: 'أضف حساسية',
     addCondition: 'أضف مرضًا مزمنًا',
-    addItem: 'إضافة {{item}}',
+    addAnother: 'إضافة أخرى',
     save: 'حفظ بيانات المريض',
-    saved: 'حُفظت بيانات المريض',
     birthDateErrors: {
       incomplete_date: 'أدخل اليوم والشهر والسنة.',
       incomplete_year: 'أدخل أرقام السنة الأربعة.',
@@ -74,10 +73,9 @@ export const patients: Translation<typeof english> = {
     },
   },
   duplicates: {
-    title: 'قد يكون لهذا المريض ملف سابق',
-    message: 'تاريخ الميلاد نفسه والاسم مشابه.',
+    title: 'قد يكون الملف مكررًا',
+    message: 'يوجد ملف لمريض له تاريخ الميلاد نفسه واسم مشابه.',
     openChart: 'فتح الملف',
-    select: 'حجز',
     saveAnyway: 'حفظ كمريض جديد',
   },
   chart: {

@@ -8,7 +8,6 @@ export const measurements = {
   today: 'today',
   pulse: 'pulse {{pulse}}',
   emptyTitle: 'No measurements',
-  notDownloaded: 'Not on this phone yet',
   emptyMessage: 'Take a reading from a device, or enter one by hand.',
   types: {bp: 'Blood pressure', weight: 'Weight', glucose: 'Glucose'},
   levels: {high: 'High', low: 'Low'},

@@ -48,9 +48,8 @@ export const patients = {
     recordNumber: 'Record number (optional)',
     addAllergy: 'Add an allergy',
     addCondition: 'Add a condition',
-    addItem: 'Add {{item}}',
+    addAnother: 'Add another',
     save: 'Save patient',
-    saved: 'Patient saved',
     birthDateErrors: {
       incomplete_date: 'Enter the day, month and year.',
       incomplete_year: 'Enter all four digits of the year.',
@@ -59,10 +58,10 @@ export const patients = {
     },
   },
   duplicates: {
-    title: 'This patient may already have a chart',
-    message: 'The birth date is the same and the name is similar.',
+    title: 'Possible duplicate',
+    message:
+      'A patient with this birth date and a similar name already has a chart.',
     openChart: 'Open chart',
-    select: 'Book',
     saveAnyway: 'Save as a new patient',
   },
   chart: {

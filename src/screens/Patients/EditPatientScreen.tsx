@@ -1,0 +1,57 @@
+import type {Patient, PatientDetails} from '@chartwren/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/common/Button';
+import {Screen} from '../../components/common/Screen';
+import {PatientFormFields} from '../../components/patients/PatientFormFields';
+import {PatientLoader} from '../../components/patients/PatientLoader';
+import type {AppScreenProps} from '../../routes/types';
+import {useAccount} from '../../shared/hooks/account/useAccount';
+import {usePatientForm} from '../../shared/hooks/patients/usePatientForm';
+import {useAction} from '../../shared/hooks/useAction';
+
+type FormProps = {patient: Patient; onSaved: () => void};
+
+function EditPatientForm({patient, onSaved}: FormProps): ReactElement {
+  const {t} = useTranslation();
+  const {repositories} = useAccount();
+  // A sync can change `patient`. Edits are relative to the row first shown.
+  const [initialPatient] = useState(patient);
+  const form = usePatientForm(initialPatient);
+
+  const save = useAction(async (details: PatientDetails) => {
+    await repositories.patients.update(initialPatient, details);
+    form.markSaved();
+    onSaved();
+  });
+
+  return (
+    <Screen
+      title={t('patients.editPatient')}
+      footer={
+        <Button
+          label={t('patients.form.save')}
+          isLoading={save.isRunning}
+          onPress={form.handleSubmit(save.run)}
+        />
+      }>
+      <PatientFormFields form={form} />
+    </Screen>
+  );
+}
+
+export function EditPatientScreen({
+  navigation,
+  route,
+}: AppScreenProps<'EditPatient'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <PatientLoader
+      patientId={route.params.patientId}
+      title={t('patients.editPatient')}>
+      {patient => (
+        <EditPatientForm patient={patient} onSaved={navigation.goBack} />
+      )}
+    </PatientLoader>
+  );
+}
