@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
+import {useStaffMembers} from '../../shared/hooks/account/useStaffMembers';
+import {useFormatter} from '../../shared/hooks/useFormatter';
+import {spacing} from '../../styles';
+import {AppText} from '../common/AppText';
+import {VisitStatusBadge} from './VisitStatusBadge';
+
+type Props = {visit: VisitMetadata; hasStatus: boolean};
+
+/** A visit's start time and clinician, and optionally its status. */
+export function VisitCaption({visit, hasStatus}: Props): ReactElement {
+  const {formatDateTime, formatDetails} = useFormatter();
+  const clinician = useStaffMembers().find(({id}) => id === visit.staff_id);
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="textSecondary">
+        {formatDetails([
+          formatDateTime(visit.started_at),
+          clinician?.display_name,
+        ])}
+      </AppText>
+      {hasStatus && <VisitStatusBadge visit={visit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+});

@@ -1,0 +1,79 @@
+import {
+  isPrescriptionActive,
+  type CalendarDate,
+  type Prescription,
+  type PrescriptionDetails,
+} from '@chartwren/domain';
+import {getRow, selectRows} from '../readRows';
+import {Repository} from './Repository';
+
+export interface NewPrescription extends PrescriptionDetails {
+  visit_id: string;
+  start_date: CalendarDate;
+}
+
+export class PrescriptionRepository extends Repository {
+  /** Returns the patient's prescriptions, newest first. */
+  listByPatient(patientId: string): Promise<Prescription[]> {
+    return selectRows(
+      this.database,
+      'prescriptions',
+      'WHERE patient_id = ? ORDER BY start_date DESC, updated_at DESC',
+      [patientId],
+    );
+  }
+
+  listByVisit(visitId: string): Promise<Prescription[]> {
+    return selectRows(
+      this.database,
+      'prescriptions',
+      `WHERE patient_id = (SELECT patient_id FROM visits WHERE id = ?)
+         AND visit_id = ?
+       ORDER BY rowid`,
+      [visitId, visitId],
+    );
+  }
+
+  /** Returns the drug names on this phone, most prescribed first. */
+  async listDrugNames(): Promise<string[]> {
+    const rows = await this.database.query<{drug: string}>(
+      `SELECT drug FROM prescriptions WHERE entered_in_error = 0
+       GROUP BY drug ORDER BY count(*) DESC, drug`,
+    );
+    return rows.map(({drug}) => drug);
+  }
+
+  /** Stores `values` and ends the prescription `renewedId` if it is active. */
+  create(values: NewPrescription, renewedId?: string): Promise<Prescription> {
+    return this.database.transaction(async transaction => {
+      if (renewedId !== undefined) {
+        const renewed = await getRow(transaction, 'prescriptions', renewedId);
+        if (isPrescriptionActive(renewed, values.start_date)) {
+          await this.writer.update(transaction, 'prescriptions', renewedId, {
+            status: 'ended',
+          });
+        }
+      }
+      const visit = await getRow(transaction, 'visits', values.visit_id);
+      return this.writer.insert(transaction, 'prescriptions', {
+        ...values,
+        patient_id: visit.patient_id,
+        status: 'active',
+      });
+    });
+  }
+
+  stop(id: string): Promise<Prescription> {
+    return this.database.transaction(transaction =>
+      this.writer.update(transaction, 'prescriptions', id, {status: 'ended'}),
+    );
+  }
+
+  markEnteredInError(id: string): Promise<Prescription> {
+    return this.database.transaction(transaction =>
+      this.writer.update(transaction, 'prescriptions', id, {
+        entered_in_error: true,
+      }),
+    );
+  }
+}
