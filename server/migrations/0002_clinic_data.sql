@@ -157,7 +157,8 @@ CREATE TABLE change_log (
   clinic_id uuid NOT NULL,
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   patient_id uuid NOT NULL,
-  staff_id uuid NOT NULL,
+  -- Null for an imported patient.
+  staff_id uuid,
   "table" text NOT NULL,
   row_id uuid NOT NULL,
   op text NOT NULL CHECK (op IN ('insert', 'update', 'delete', 'restore')),

@@ -39,7 +39,9 @@ export function parseRequest<Value>(
   return result.data;
 }
 
-function toApiError(error: Error & {status?: number}): ApiError {
+function toApiError(
+  error: Error & {status?: number; limit?: number},
+): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -48,7 +50,11 @@ function toApiError(error: Error & {status?: number}): ApiError {
   }
   // Express and its body parser put the HTTP status on their errors.
   if (error.status === 413) {
-    return new ApiError(413, 'payload_too_large', 'The body is too large');
+    return new ApiError(
+      413,
+      'payload_too_large',
+      `The body exceeds ${error.limit} bytes`,
+    );
   }
   if (error.status !== undefined && error.status < 500) {
     return new ApiError(400, 'invalid_request', 'The URL or body is malformed');

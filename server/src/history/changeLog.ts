@@ -34,7 +34,7 @@ export async function readHistory(
   const {rows} = await database.query<HistoryEntry>(
     `SELECT entry.*, author.display_name AS staff_name
      FROM change_log AS entry
-     JOIN staff_members AS author ON author.id = entry.staff_id
+     LEFT JOIN staff_members AS author ON author.id = entry.staff_id
      WHERE entry.clinic_id = $1 AND entry.patient_id = $2 AND entry.sequence < $3
        AND (entry.new_values::text <> '{}' OR entry.lost_values::text <> '{}')
      ORDER BY entry.sequence DESC

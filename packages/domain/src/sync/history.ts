@@ -10,8 +10,8 @@ export interface ChangeLogEntry {
   id: string;
   clinic_id: string;
   patient_id: string;
-  /** The author. */
-  staff_id: string;
+  /** The author. Null for an imported patient. */
+  staff_id: string | null;
   table: WritableTable;
   row_id: string;
   op: ChangeOperation;
@@ -32,7 +32,7 @@ export interface ChangeLogEntry {
 export interface HistoryEntry extends ChangeLogEntry {
   /** Rises with each entry of the clinic. */
   sequence: number;
-  staff_name: string;
+  staff_name: string | null;
 }
 
 export const historyQuerySchema = z.object({

@@ -1,5 +1,6 @@
 export * from './applyChanges';
 export * from './editableFields';
+export * from './fieldValues';
 export * from './history';
 export * from './mergeFields';
 export * from './pull';

@@ -1,0 +1,28 @@
+import {randomUUID} from 'node:crypto';
+import {CHART_TABLES} from '@chartwren/domain';
+import {pushRelatedRows} from '../server';
+import type {ContractServer} from './support';
+
+export function defineChartTests(server: ContractServer) {
+  it.each(CHART_TABLES)(
+    "returns only the requested patient's %s",
+    async table => {
+      const {head} = await server.createClinic();
+      const rows = await pushRelatedRows(head);
+      await pushRelatedRows(head);
+
+      const reply = await head.client.getCharts([rows.patients.id]);
+
+      expect(reply[table]).toMatchObject([{id: rows[table].id}]);
+    },
+  );
+
+  it('lists only the patients that exist', async () => {
+    const {head} = await server.createClinic();
+    const {patients: patient} = await pushRelatedRows(head);
+
+    const reply = await head.client.getCharts([randomUUID(), patient.id]);
+
+    expect(reply.patient_ids).toEqual([patient.id]);
+  });
+}

@@ -1,0 +1,51 @@
+import {
+  chartsQuerySchema,
+  historyQuerySchema,
+  idSchema,
+  pushRequestSchema,
+  syncQuerySchema,
+  toTimestamp,
+} from '@chartwren/domain';
+import {Router} from 'express';
+import {checkSyncGeneration} from '../../server/src/sync/syncGeneration';
+import type {FakeStore} from './FakeStore';
+import {pullRows, readCharts} from './readClinic';
+
+export function createClinicRouter(store: FakeStore): Router {
+  const router = Router();
+
+  router.get('/sync', (request, response) => {
+    const {clinic} = store.requireMembership(request);
+    const query = syncQuerySchema.parse(request.query);
+    checkSyncGeneration(clinic, query.sync_generation);
+    response.json(pullRows(clinic, query, toTimestamp(store.clock.now())));
+  });
+
+  router.post('/sync/push', (request, response) => {
+    const {clinic, member} = store.requireMembership(request);
+    const body = pushRequestSchema.parse(request.body);
+    checkSyncGeneration(clinic, body.sync_generation);
+    response.json({results: clinic.pushChanges(member.id, body.changes)});
+  });
+
+  router.get('/charts', (request, response) => {
+    const {clinic} = store.requireMembership(request);
+    response.json(
+      readCharts(clinic, chartsQuerySchema.parse(request.query).patient_ids),
+    );
+  });
+
+  router.get('/patients/:id/history', (request, response) => {
+    const {clinic} = store.requireMembership(request);
+    const patientId = idSchema.parse(request.params.id);
+    response.json(
+      clinic.readHistory(patientId, historyQuerySchema.parse(request.query)),
+    );
+  });
+
+  router.get('/health', (_request, response) => {
+    response.json({status: 'ok'});
+  });
+
+  return router;
+}

@@ -1,0 +1,2 @@
+export * from './FakeServer';
+export * from './FaultInjector';
