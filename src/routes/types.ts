@@ -1,4 +1,4 @@
-import type {CalendarDate, MeasurementType, Timestamp} from '@chartwren/domain';
+import type {CalendarDate, MeasurementType, TimeRange} from '@chartwren/domain';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -13,9 +13,9 @@ export type AuthStackParamList = {
 /** Initial values of the booking form. */
 export type BookingParams = {
   date?: CalendarDate;
-  startsAt?: Timestamp;
-  /** The end of the tapped gap, which limits the default duration. */
-  gapEndsAt?: Timestamp;
+  /** The tapped gap, which limits the initial time and length. */
+  gap?: TimeRange;
+  staffId?: string;
   patientId?: string;
   reason?: string;
 };
