@@ -12,6 +12,9 @@ export async function getClinic(
     `SELECT ${CLINIC_COLUMNS} FROM clinics WHERE id = $1`,
     [clinicId],
   );
+  if (rows.length === 0) {
+    throw new Error(`clinic ${clinicId} does not exist`);
+  }
   return rows[0];
 }
 
