@@ -82,7 +82,10 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
     <Card>
       <View accessible>
         <AppText variant="caption" color="textSecondary">
-          {formatDetails([entry.staff_name, formatDateTime(entry.updated_at)])}
+          {formatDetails([
+            entry.staff_name ?? t('history.imported'),
+            formatDateTime(entry.updated_at),
+          ])}
         </AppText>
         <AppText variant="heading">
           {t(`history.${entry.op === 'insert' ? 'insert' : 'update'}.${table}`)}

@@ -9,7 +9,7 @@ import {
   type Sex,
 } from '../rows';
 import type {EditableField} from '../sync';
-import {parseInteger} from '../text';
+import {collapseSpaces, parseInteger} from '../text';
 import type {CalendarDate} from '../time';
 
 /** The fields of a patient that staff enter. */
@@ -37,10 +37,6 @@ export interface PatientFormValues {
   allergies: ListInput;
   no_known_allergies: boolean;
   conditions: ListInput;
-}
-
-function collapseSpaces(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
 }
 
 /** Returns `items` and then `draft`, unless `draft` is blank or already listed. */

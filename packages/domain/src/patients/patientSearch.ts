@@ -1,3 +1,4 @@
+import {MAX_SHORT_TEXT_LENGTH} from '../limits';
 import type {Patient} from '../rows';
 import {normalizeSearchText} from '../text';
 import {
@@ -72,7 +73,9 @@ function parseNamedMonthDate(
  * `query`, and its numbers. An ambiguous date matches both orders.
  */
 export function parsePatientQuery(query: string): SearchTerm[] {
-  const text = normalizeSearchText(query).replace(ORDINAL_SUFFIXES, '');
+  const text = normalizeSearchText(
+    query.slice(0, MAX_SHORT_TEXT_LENGTH),
+  ).replace(ORDINAL_SUFFIXES, '');
   const numbers = text.match(/\d+/g) ?? [];
   const wordTerms = (text.match(/[^\d ]+/g) ?? []).map(word => [word]);
   if (numbers.length === 0) {

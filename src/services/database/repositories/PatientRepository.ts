@@ -6,7 +6,7 @@ import {
   type SearchTerm,
 } from '@chartwren/domain';
 import type {SqlReader} from '../Database';
-import {filterMissingCharts} from '../downloadMarks';
+import {isChartDownloaded} from '../downloadMarks';
 import {findRow, selectRows} from '../readRows';
 import {Repository} from './Repository';
 
@@ -32,8 +32,7 @@ async function findDeletionBlocker(
   if (visits.length > 0) {
     return 'has_visits';
   }
-  const missingCharts = await filterMissingCharts(reader, [id]);
-  return missingCharts.length > 0 ? 'chart_not_downloaded' : null;
+  return (await isChartDownloaded(reader, id)) ? null : 'chart_not_downloaded';
 }
 
 export class PatientRepository extends Repository {

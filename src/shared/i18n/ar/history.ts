@@ -30,6 +30,7 @@ export const history: Translation<typeof english> = {
     appointment_id: 'مرتبطة بموعد',
   },
   values: {yes: 'نعم', no: 'لا', empty: '(فارغ)'},
+  imported: 'استيراد من قائمة مرضى',
   replacedValue: 'القيمة السابقة: {{value}}',
   lostValue: 'لم تُعتمد هذه القيمة لأن هاتفًا آخر عدّلها أيضًا',
   restoredPatient: 'أعاد هذا التغيير المريض المحذوف.',

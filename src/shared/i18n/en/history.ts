@@ -27,6 +27,7 @@ export const history = {
     appointment_id: 'Linked to an appointment',
   },
   values: {yes: 'Yes', no: 'No', empty: '(empty)'},
+  imported: 'Imported from a patient list',
   replacedValue: 'Was: {{value}}',
   lostValue: 'Not kept, because another phone also changed this',
   restoredPatient: 'This change restored the deleted patient.',

@@ -1,0 +1,67 @@
+import type {Measurement} from '@chartwren/domain';
+import {buildMeasurement, buildVisit} from '../../../../test/factories';
+import {createTestStore} from '../../../../test/phone/createTestStore';
+
+const visit = buildVisit();
+const patientId = visit.patient_id;
+
+function buildReading(date: string, overrides: Partial<Measurement> = {}) {
+  return buildMeasurement({
+    patient_id: patientId,
+    measured_at: `${date}T09:00:00.000Z`,
+    ...overrides,
+  });
+}
+
+async function createRepositoryWith(...measurements: Measurement[]) {
+  const store = await createTestStore();
+  await store.storeRows('visits', [visit]);
+  await store.storeRows('measurements', measurements);
+  return store.repositories.measurements;
+}
+
+describe('MeasurementRepository', () => {
+  const older = buildReading('2026-10-09');
+  const newer = buildReading('2027-01-08');
+
+  it('lists the latest measurement of each type', async () => {
+    const weight = buildReading('2025-05-01', {type: 'weight'});
+    const measurements = await createRepositoryWith(newer, older, weight);
+
+    expect(await measurements.listLatest(patientId, 1)).toMatchObject({
+      bp: [{id: newer.id}],
+      weight: [{id: weight.id}],
+      glucose: [],
+    });
+  });
+
+  it('leaves a measurement entered in error out of the latest vitals', async () => {
+    const measurements = await createRepositoryWith(older, newer);
+
+    await measurements.markEnteredInError(newer.id);
+
+    expect(await measurements.listLatest(patientId, 10)).toMatchObject({
+      bp: [{id: older.id}],
+    });
+  });
+
+  it('keeps a measurement entered in error in the history', async () => {
+    const measurements = await createRepositoryWith(older, newer);
+
+    await measurements.markEnteredInError(newer.id);
+
+    expect(await measurements.listByType(patientId, 'bp', 10)).toMatchObject([
+      {id: newer.id, entered_in_error: true},
+      {id: older.id},
+    ]);
+  });
+
+  it('lists only the measurements linked to a visit', async () => {
+    const linked = buildReading('2027-01-08', {visit_id: visit.id});
+    const measurements = await createRepositoryWith(older, linked);
+
+    expect(await measurements.listByVisit(visit.id)).toMatchObject([
+      {id: linked.id},
+    ]);
+  });
+});
