@@ -78,6 +78,8 @@ module.exports = {
       excludedFiles: ['*.test.ts', '*.test.tsx'],
       rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
     },
+    // Bluetooth packets are bit fields.
+    {files: ['**/bluetooth/**'], rules: {'no-bitwise': 'off'}},
     {files: ['test/**'], env: {jest: true, node: true}},
     restrictImports(
       ['{server,packages}/**/*.ts', 'src/services/native/**'],

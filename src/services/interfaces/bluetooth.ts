@@ -55,7 +55,10 @@ export interface BluetoothConnection {
 export interface BluetoothAdapter {
   /** Calls `listener` with the current state, then with every change. */
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe;
-  /** Starts the only scan. A device is reported repeatedly while it advertises. */
+  /**
+   * Replaces any earlier scan, whose `Unsubscribe` then has no effect. A device
+   * is reported repeatedly while it advertises.
+   */
   startScan(
     serviceUuids: string[],
     onAdvertisement: (advertisement: Advertisement) => void,

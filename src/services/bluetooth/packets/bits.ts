@@ -1,0 +1,3 @@
+export function isBitSet(value: number, bitIndex: number): boolean {
+  return (value & (1 << bitIndex)) !== 0;
+}
