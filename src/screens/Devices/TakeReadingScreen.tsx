@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {QueryView} from '../../components/common/QueryView';
+import {Screen} from '../../components/common/Screen';
+import {DeviceConnections} from '../../components/devices/DeviceConnections';
+import {ManualReadingButton} from '../../components/devices/ManualReadingButton';
+import {ReadingResults} from '../../components/devices/ReadingResults';
+import {ScanProblemCard} from '../../components/devices/ScanProblemCard';
+import {UnassignedReadingsCard} from '../../components/devices/UnassignedReadingsCard';
+import {PatientBanner} from '../../components/patients/PatientBanner';
+import type {AppScreenProps} from '../../routes/types';
+import {useDevices} from '../../shared/hooks/devices/useDevices';
+import {useReadingReceiver} from '../../shared/hooks/devices/useReadingReceiver';
+import {useReadingTargets} from '../../shared/hooks/devices/useReadingTargets';
+
+export function TakeReadingScreen({
+  navigation,
+  route,
+}: AppScreenProps<'TakeReading'>): ReactElement {
+  const {t} = useTranslation();
+  const devicesQuery = useDevices();
+  const targetsQuery = useReadingTargets(route.params);
+  const {status, connectionStates, results, removeResult} = useReadingReceiver(
+    route.params.visitId,
+  );
+  const patient = targetsQuery.data?.patient;
+
+  return (
+    <Screen
+      title={t('devices.takeReading')}
+      header={patient && <PatientBanner patient={patient} />}
+      footer={
+        targetsQuery.data && <ManualReadingButton targets={targetsQuery.data} />
+      }>
+      <QueryView query={targetsQuery}>
+        {targets => (
+          <>
+            <ReadingResults
+              results={results}
+              targets={targets}
+              onRemove={removeResult}
+            />
+            <ScanProblemCard status={status} />
+            <QueryView query={devicesQuery}>
+              {devices => (
+                <DeviceConnections
+                  devices={devices}
+                  connectionStates={connectionStates}
+                  isAwaitingReading={
+                    status === 'scanning' && results.length === 0
+                  }
+                  onManage={() =>
+                    navigation.navigate('Devices', undefined, {pop: true})
+                  }
+                />
+              )}
+            </QueryView>
+            <UnassignedReadingsCard
+              targets={targets}
+              excludedIds={results.map(({readingId}) => readingId)}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
