@@ -1,9 +1,11 @@
 import {AppointmentRepository} from './repositories/AppointmentRepository';
 import {AttachmentRepository} from './repositories/AttachmentRepository';
 import {ClinicRepository} from './repositories/ClinicRepository';
+import {ConflictRepository} from './repositories/ConflictRepository';
 import {DeviceRepository} from './repositories/DeviceRepository';
 import {MeasurementRepository} from './repositories/MeasurementRepository';
 import {PatientRepository} from './repositories/PatientRepository';
+import {PendingChangeRepository} from './repositories/PendingChangeRepository';
 import {PrescriptionRepository} from './repositories/PrescriptionRepository';
 import {ReadingRepository} from './repositories/ReadingRepository';
 import type {RepositoryContext} from './repositories/Repository';
@@ -25,6 +27,8 @@ export interface Repositories {
   devices: DeviceRepository;
   readings: ReadingRepository;
   settings: SettingsRepository;
+  pendingChanges: PendingChangeRepository;
+  conflicts: ConflictRepository;
 }
 
 export function createRepositories(context: RepositoryContext): Repositories {
@@ -41,5 +45,7 @@ export function createRepositories(context: RepositoryContext): Repositories {
     devices: new DeviceRepository(context),
     readings: new ReadingRepository(context),
     settings: new SettingsRepository(context),
+    pendingChanges: new PendingChangeRepository(context),
+    conflicts: new ConflictRepository(context),
   };
 }

@@ -1,0 +1,90 @@
+import {filterFields, type FieldValues} from '@chartwren/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PendingItem} from '../../services/database/repositories/PendingChangeRepository';
+import {useAccount} from '../../shared/hooks/account/useAccount';
+import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
+import {useAction} from '../../shared/hooks/useAction';
+import {useConfirm} from '../../shared/hooks/useConfirm';
+import {Button} from '../common/Button';
+import {ButtonRow} from '../common/ButtonRow';
+import {Notice} from '../common/Notice';
+import {FieldValueList} from './FieldValueList';
+
+type Props = {item: PendingItem};
+
+/** Leaves out a new row's empty fields. In an update, an empty value is an edit. */
+function getEnteredValues({op, payload}: PendingItem): FieldValues {
+  return op === 'update'
+    ? payload
+    : filterFields(payload, field => {
+        const value = payload[field];
+        return Array.isArray(value) ? value.length > 0 : Boolean(value);
+      });
+}
+
+export function FailedItemDetails({item}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {repositories, sync} = useAccount();
+  const confirm = useConfirm();
+  const title = useItemTitle(item);
+  const isRejected = item.status === 'rejected';
+  // A newer server can send a reason that this build cannot translate.
+  const reason = t([
+    `sync.reasons.${item.last_error ?? 'unexpected'}`,
+    'sync.reasons.request_refused',
+  ]);
+
+  const retry = useAction(async () => {
+    await repositories.pendingChanges.retryFailedChanges();
+    await sync.syncNow();
+  });
+  const discard = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('sync.discardPrompt.title'),
+      message: t('sync.discardPrompt.message', {item: title}),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await repositories.pendingChanges.discardChange(item.id);
+    }
+  });
+
+  return (
+    <>
+      <FieldValueList values={getEnteredValues(item)} />
+      {isRejected ? (
+        <Notice tone="danger" message={reason} />
+      ) : (
+        <Notice
+          tone="warning"
+          title={reason}
+          message={t('sync.retriesAutomatically')}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.retry')}
+          accessibilityLabel={t('sync.itemAction', {
+            action: t('common.retry'),
+            item: title,
+          })}
+          onPress={retry.run}
+        />
+        {isRejected && (
+          <Button
+            variant="danger"
+            label={t('common.discard')}
+            accessibilityLabel={t('sync.itemAction', {
+              action: t('common.discard'),
+              item: title,
+            })}
+            onPress={discard.run}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}

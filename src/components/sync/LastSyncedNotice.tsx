@@ -1,0 +1,39 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isPhoneClockWrong, isSyncStale} from '../../services/sync/syncHealth';
+import {useLastSyncedText} from '../../shared/hooks/sync/useLastSyncedText';
+import {useClockValue} from '../../shared/hooks/useClockValue';
+import {useAppSelector} from '../../shared/redux/hooks';
+import {Notice} from '../common/Notice';
+
+/** Warns that the data on screen may be out of date. Normally renders nothing. */
+export function LastSyncedNotice(): ReactElement | null {
+  const {t} = useTranslation();
+  const sync = useAppSelector(state => state.sync);
+  const isStale = useClockValue(nowMs => isSyncStale(sync, nowMs));
+  const isClockWrong = useClockValue(nowMs => isPhoneClockWrong(sync, nowMs));
+  const lastSyncedText = useLastSyncedText();
+
+  if (sync.failure === 'storage_full') {
+    return (
+      <Notice
+        tone="danger"
+        title={lastSyncedText}
+        message={t('sync.reasons.storage_full')}
+      />
+    );
+  }
+  if (isClockWrong) {
+    return (
+      <Notice
+        tone="danger"
+        title={t('sync.wrongDate.title')}
+        message={`${t('sync.wrongDate.message')}\n${lastSyncedText}`}
+      />
+    );
+  }
+  return isStale ? (
+    <Notice tone="warning" icon={CloudOff} message={lastSyncedText} />
+  ) : null;
+}
