@@ -58,6 +58,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     customAttributeKeys: {reqId: 'request_id'},
+    customLogLevel: (_request, {statusCode}) =>
+      statusCode >= 500 ? 'error' : 'info',
     wrapSerializers: false,
     serializers: {err: serializeError},
     customSuccessObject: (request, response, {responseTime}) =>

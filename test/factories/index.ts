@@ -1,3 +1,4 @@
 export * from './changes';
 export * from './chart';
+export * from './pushFixture';
 export * from './rows';

@@ -49,7 +49,9 @@ export class DiskFileStore implements FileStore {
     const discard = (): Promise<void> => fs.rm(temporaryPath, {force: true});
     try {
       await this.prepareDirectory();
-      await fs.writeFile(temporaryPath, content, {mode: FILE_MODE});
+      // Destroying the stream would make a write error look like the sender's.
+      const chunks = content.iterator({destroyOnReturn: false});
+      await fs.writeFile(temporaryPath, chunks, {mode: FILE_MODE});
       return {
         sizeBytes: (await fs.stat(temporaryPath)).size,
         persist: storagePath => this.persistFile(temporaryPath, storagePath),

@@ -9,7 +9,7 @@ const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Socket errors, and the SQLSTATEs of a lost, refused or terminated connection. */
 const CONNECTION_ERROR_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|08...|53300|57P0.)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|08...|53300|55000|57P0.)$/;
 
 /** pg gives its own connection errors no code. */
 const CONNECTION_ERROR_MESSAGE = /connection (terminated|error)|timeout/i;
