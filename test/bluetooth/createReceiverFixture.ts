@@ -1,4 +1,4 @@
-import {createFakeServices} from '../../dev/fakes';
+import {createFakeServices, FakeDatabaseAdapter} from '../../dev/fakes';
 import {addResult} from '../../src/services/bluetooth/batchResult';
 import {ReadingReceiver} from '../../src/services/bluetooth/ReadingReceiver';
 import {buildPatient, buildVisit} from '../factories';
@@ -13,8 +13,9 @@ export function getDeviceIdentity({id, type, name}) {
 
 /** A phone with an open visit, and the three simulated devices. */
 export async function createReceiverFixture() {
-  const services = createFakeServices();
-  const store = await createTestStore(services);
+  const database = new FakeDatabaseAdapter();
+  const store = await createTestStore(database);
+  const services = {...createFakeServices({clock: store.clock}), database};
   const {repositories, clinicId: clinic_id} = store;
   const patient = buildPatient({clinic_id});
   const visit = buildVisit({clinic_id, patient_id: patient.id});
@@ -49,7 +50,7 @@ export async function createReceiverFixture() {
     monitor: services.bluetooth.monitor,
     scale: services.bluetooth.scale,
     meter: services.bluetooth.meter,
-    storeRows: store.storeRows,
+    store,
     startReceiver,
     advanceTime: (durationMs = TRANSFER_MS) =>
       services.clock.advance(durationMs),

@@ -170,7 +170,7 @@ describe('a reading stays unassigned', () => {
 
   it('if a sync has completed the visit', async () => {
     await phone.startReceiver();
-    await phone.storeRows('visits', [
+    await phone.store.storeRows('visits', [
       {
         ...phone.visit,
         ended_at: '2027-02-10T09:20:00.000Z',
