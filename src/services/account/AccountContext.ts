@@ -37,10 +37,8 @@ export async function openAccountContext(
   options: AccountOptions,
 ): Promise<AccountContext> {
   const account = createAccountContext(options);
-  const {clinic, staff_member} = options.membership;
   try {
-    await account.repositories.clinic.storeClinic(clinic);
-    await account.repositories.staff.storeMembers([staff_member]);
+    await ensureMembershipRows(account.repositories, options.membership);
     await account.sync.start();
     return account;
   } catch (error) {
@@ -55,6 +53,17 @@ export async function closeAccountContext(
 ): Promise<void> {
   account.abortController.abort();
   await account.database.close();
+}
+
+/** Writes only to a new database, so that the app also starts on a full disk. */
+async function ensureMembershipRows(
+  repositories: Repositories,
+  {clinic, staff_member}: Membership,
+): Promise<void> {
+  if (!(await repositories.staff.findById(staff_member.id))) {
+    await repositories.clinic.storeClinic(clinic);
+    await repositories.staff.storeMembers([staff_member]);
+  }
 }
 
 function createAccountContext(options: AccountOptions): AccountContext {

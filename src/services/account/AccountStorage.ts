@@ -57,6 +57,8 @@ export class AccountStorage {
 
   /** Opens or creates the database of `userId`. One of another clinic is erased first. */
   async openDatabase(userId: string, clinicId: string): Promise<Database> {
+    // An erasure left pending would delete the new database at the next start.
+    await this.finishPendingErasures();
     let key = await this.readKey(userId);
     if (key && key.clinicId !== clinicId) {
       await this.eraseAccount(userId);

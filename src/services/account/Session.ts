@@ -46,8 +46,11 @@ export class Session implements Profile {
 
   /** Stores this session as the one that the next app start restores. */
   async storeAsCurrent(): Promise<void> {
-    await this.storage.endedSessions.removeItem(this.identity.user_id);
-    await this.saveTokens(this.tokens);
+    const stored = await this.storage.currentSession.read();
+    if (stored?.tokens.refresh_token !== this.tokens.refresh_token) {
+      await this.storage.endedSessions.removeItem(this.identity.user_id);
+      await this.saveTokens(this.tokens);
+    }
   }
 
   /** Keeps only the access token, with which a later revocation is detected. */

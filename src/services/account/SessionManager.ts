@@ -56,15 +56,18 @@ export class SessionManager {
   /** Reopens `session` with a changed `profile`. */
   updateSession(session: Session, profile: Profile): Promise<void> {
     return this.runIfCurrent(session, () =>
-      this.openSession(profile, session.tokens),
+      profile.membership
+        ? this.openSession(profile, session.tokens)
+        : this.endSession(session, 'no_membership'),
     );
   }
 
   eraseSession(): Promise<void> {
     return this.runTransition(async () => {
-      if (this.session) {
-        await this.eraseAccount(this.session.identity.user_id);
-      }
+      // Without a membership the user was not shown what an erase would lose.
+      await (this.session?.membership
+        ? this.eraseAccount(this.session.identity.user_id)
+        : this.closeSession());
       return {status: 'signed_out'};
     });
   }

@@ -1,5 +1,6 @@
 import type {
   InviteRequest,
+  Language,
   StaffListReply,
   StaffMemberReply,
   StaffRole,
@@ -14,8 +15,12 @@ export class StaffApi {
     return this.client.get('/staff');
   }
 
-  inviteMember(request: InviteRequest): Promise<StaffMemberReply> {
-    return this.client.post('/staff', request);
+  /** `language` is that of the invitation e-mail, if one is sent. */
+  inviteMember(
+    request: InviteRequest,
+    language: Language,
+  ): Promise<StaffMemberReply> {
+    return this.client.post('/staff', {...request, language});
   }
 
   setRole(staffId: string, role: StaffRole): Promise<StaffMemberReply> {

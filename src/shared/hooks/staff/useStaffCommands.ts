@@ -42,7 +42,7 @@ export function useStaffCommands(): StaffCommands {
   async function inviteMember(request: InviteRequest): Promise<void> {
     try {
       const member = await storeReply(
-        await api.staff.inviteMember({...request, language}),
+        await api.staff.inviteMember(request, language),
       );
       const outcome = member.status === 'active' ? 'granted' : 'sent';
       const name = isolateText(member.display_name);

@@ -1,0 +1,60 @@
+import {existsSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import type {
+  DatabaseAdapter,
+  DatabaseConnection,
+  SqlResult,
+  SqlRow,
+  SqlValue,
+} from '../../src/services/interfaces';
+
+const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
+
+function executeStatement(
+  database: Sqlite.Database,
+  sql: string,
+  parameters: SqlValue[],
+): SqlResult {
+  const statement = database.prepare(sql);
+  return statement.reader
+    ? {rows: statement.all(parameters) as SqlRow[], rowsAffected: 0}
+    : {rows: [], rowsAffected: statement.run(parameters).changes};
+}
+
+/** Database files in `directory`, in the SQLCipher 4 format that the phone writes. */
+export class CipherDatabaseAdapter implements DatabaseAdapter {
+  constructor(private readonly directory: string) {}
+
+  async exists(name: string): Promise<boolean> {
+    return existsSync(path.join(this.directory, name));
+  }
+
+  async open(name: string, encryptionKey: string): Promise<DatabaseConnection> {
+    const database = new Sqlite(path.join(this.directory, name));
+    try {
+      database.pragma("cipher = 'sqlcipher'");
+      database.pragma('legacy = 4');
+      database.pragma(`key = "x'${encryptionKey}'"`);
+      // This is the first read, so it fails for a wrong key.
+      database.pragma('journal_mode = WAL');
+    } catch (error) {
+      database.close();
+      throw error;
+    }
+    return {
+      execute: async (sql, parameters = []) =>
+        executeStatement(database, sql, parameters),
+      close: async () => {
+        database.close();
+      },
+    };
+  }
+
+  async delete(name: string): Promise<void> {
+    for (const suffix of FILE_SUFFIXES) {
+      await rm(path.join(this.directory, name + suffix), {force: true});
+    }
+  }
+}
