@@ -1,8 +1,6 @@
 import {MIN_APPOINTMENT_MINUTES} from '../limits';
 import type {Appointment, TimeRange} from '../rows';
 import {
-  addDays,
-  addMonths,
   countMinutesBetween,
   fromClinicTime,
   MINUTE_MS,
@@ -111,20 +109,4 @@ export function findNextFreeRange(
     }
   }
   return range;
-}
-
-export const FOLLOW_UP_INTERVALS = [
-  {unit: 'week', count: 1},
-  {unit: 'week', count: 2},
-  {unit: 'month', count: 1},
-  {unit: 'month', count: 3},
-] as const;
-
-export type FollowUpInterval = (typeof FOLLOW_UP_INTERVALS)[number];
-
-export function getFollowUpDate(
-  date: CalendarDate,
-  {unit, count}: FollowUpInterval,
-): CalendarDate {
-  return unit === 'week' ? addDays(date, 7 * count) : addMonths(date, count);
 }

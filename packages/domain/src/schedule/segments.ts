@@ -1,7 +1,12 @@
 import type {Appointment, TimeRange} from '../rows';
-import {addMinutes, type Timestamp} from '../time';
+import {addMinutes, toTimestamp, type Instant, type Timestamp} from '../time';
 import type {DayTimeline, TimelineBlock} from './timeline';
-import {clipRange, getDurationMinutes} from './timeRange';
+import {
+  clipRange,
+  containsInstant,
+  getDurationMinutes,
+  getElapsedFraction,
+} from './timeRange';
 
 /**
  * One row of the timeline. Segments are drawn one below the other, so they cannot
@@ -60,4 +65,35 @@ export function listHourStarts(span: TimeRange): Timestamp[] {
   return Array.from({length: hourCount}, (_, index) =>
     addMinutes(span.starts_at, index * 60),
   );
+}
+
+export interface TimelinePosition {
+  segmentIndex: number;
+  /** 0 at the top of the segment, 1 at its bottom. */
+  fraction: number;
+}
+
+/**
+ * Returns where a day opens: at `now` if it is in `dayBounds`, and otherwise at
+ * the first block.
+ */
+export function findInitialPosition(
+  segments: TimelineSegment[],
+  dayBounds: TimeRange,
+  now: Instant,
+): TimelinePosition {
+  if (!containsInstant(dayBounds, now)) {
+    const blockIndex = segments.findIndex(({kind}) => kind === 'block');
+    return {segmentIndex: Math.max(0, blockIndex), fraction: 0};
+  }
+  const segmentIndex = segments.findIndex(
+    ({ends_at}) => ends_at > toTimestamp(now),
+  );
+  if (segmentIndex === -1) {
+    return {segmentIndex: segments.length - 1, fraction: 1};
+  }
+  return {
+    segmentIndex,
+    fraction: Math.max(0, getElapsedFraction(segments[segmentIndex], now)),
+  };
 }

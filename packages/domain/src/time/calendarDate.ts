@@ -34,3 +34,12 @@ export function listDates(
     addDays(from, index),
   );
 }
+
+/** Returns the week that contains `date`. `firstWeekday` is 0 for Sunday. */
+export function listWeekDates(
+  date: CalendarDate,
+  firstWeekday: number,
+): CalendarDate[] {
+  const dayIndex = (new Date(date).getUTCDay() - firstWeekday + 7) % 7;
+  return listDates(addDays(date, -dayIndex), addDays(date, 6 - dayIndex));
+}

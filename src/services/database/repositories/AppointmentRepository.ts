@@ -9,7 +9,7 @@ import {
   type TimeRange,
 } from '@chartwren/domain';
 import {findRow, getRow, queryRows} from '../readRows';
-import type {RowChanges} from '../RowWriter';
+import type {RowChanges} from '../rowFields';
 import {Repository} from './Repository';
 
 /** The patient's fields are null if the appointment was pulled before its patient. */

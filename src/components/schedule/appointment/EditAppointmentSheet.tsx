@@ -1,0 +1,60 @@
+import type {Appointment, AppointmentDetails} from '@chartwren/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAccount} from '../../../shared/hooks/account/useAccount';
+import {useAppointmentForm} from '../../../shared/hooks/schedule/useAppointmentForm';
+import {BottomSheet} from '../../common/BottomSheet';
+import {Button} from '../../common/Button';
+import {ReasonField} from '../form/ReasonField';
+import {TimeFields} from '../form/TimeFields';
+
+type Props = {
+  appointment: Appointment;
+  field: 'time' | 'reason';
+  onClose: () => void;
+};
+
+export function EditAppointmentSheet({
+  appointment,
+  field,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {appointments} = useAccount().repositories;
+  const {control, isDirty, isSaving, submit} = useAppointmentForm(appointment);
+  const isTime = field === 'time';
+
+  async function saveDetails(details: AppointmentDetails): Promise<void> {
+    // An untouched form must not undo an edit that was synced while it was open.
+    if (isDirty) {
+      await (isTime
+        ? appointments.reschedule(appointment.id, details)
+        : appointments.updateReason(appointment.id, details.reason));
+    }
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      title={t(`schedule.appointment.${isTime ? 'editTime' : 'editReason'}`)}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isSaving}
+          onPress={() => submit(saveDetails)}
+        />
+      }>
+      {isTime ? (
+        <TimeFields
+          control={control}
+          patientId={appointment.patient_id}
+          appointmentId={appointment.id}
+        />
+      ) : (
+        <ReasonField control={control} autoFocus />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {canReschedule, type Appointment} from '@chartwren/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAccount} from '../../../shared/hooks/account/useAccount';
+import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppointmentErrorToast';
+import {useClinicians} from '../../../shared/hooks/schedule/useClinicians';
+import {useAction} from '../../../shared/hooks/useAction';
+import {Button} from '../../common/Button';
+import {ClinicianSheet} from '../ClinicianSheet';
+
+type Props = {appointment: Appointment};
+
+export function ReassignButton({appointment}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const {appointments} = useAccount().repositories;
+  const {hasSeveralClinicians} = useClinicians();
+  const showError = useAppointmentErrorToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const reassign = useAction(
+    (staffId: string) => appointments.reassign(appointment.id, staffId),
+    showError,
+  );
+  if (!hasSeveralClinicians || !canReschedule(appointment.status)) {
+    return null;
+  }
+  const label = t('schedule.appointment.reassign');
+  return (
+    <>
+      <Button
+        variant="link"
+        label={label}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ClinicianSheet
+          title={label}
+          selectedStaffId={appointment.staff_id}
+          onSelect={reassign.run}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

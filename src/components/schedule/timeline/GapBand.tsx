@@ -1,0 +1,54 @@
+import {getDurationMinutes, type TimeRange} from '@chartwren/domain';
+import {useNavigation} from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {AppNavigation} from '../../../routes/types';
+import {useTimelineFilter} from '../../../shared/hooks/schedule/useTimelineFilter';
+import {useFormatter} from '../../../shared/hooks/useFormatter';
+import {createStyles, radius, spacing} from '../../../styles';
+import {AppText} from '../../common/AppText';
+import {Icon} from '../../common/Icon';
+import {Touchable} from '../../common/Touchable';
+
+export function GapBand({gap}: {gap: TimeRange}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<AppNavigation>();
+  const {formatDetails, formatDuration, formatTimeRange} = useFormatter();
+  const staffId = useTimelineFilter().filterStaffId ?? undefined;
+  const label = t('schedule.timeline.free', {
+    duration: formatDuration(getDurationMinutes(gap)),
+  });
+  return (
+    <Touchable
+      aria-label={formatDetails([
+        label,
+        formatTimeRange(gap.starts_at, gap.ends_at),
+      ])}
+      accessibilityHint={t('schedule.timeline.bookGap')}
+      onPress={() => navigation.navigate('Booking', {gap, staffId})}
+      style={styles.band}>
+      <Icon icon={Plus} size="sm" color="primary" />
+      <AppText variant="label" color="primary">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  band: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
+}));
