@@ -19,6 +19,7 @@ export const schedule: Translation<typeof english> = {
     settings: 'الإعدادات',
     addAppointment: 'إضافة موعد',
     noAppointments: 'لا توجد مواعيد',
+    loadFailed: 'تعذّر تحميل هذا اليوم',
     emptyTitle: 'هذا اليوم شاغر',
     emptyMessage: 'اضغط + لحجز موعد، أو اسحب للانتقال إلى يوم آخر.',
     endsAt: 'ينتهي {{time}}',

@@ -16,6 +16,7 @@ export const schedule = {
     settings: 'Settings',
     addAppointment: 'Add appointment',
     noAppointments: 'No appointments',
+    loadFailed: 'This day could not be loaded',
     emptyTitle: 'The day is free',
     emptyMessage: 'Tap + to book an appointment, or swipe to another day.',
     endsAt: 'Ends at {{time}}',
