@@ -2,6 +2,11 @@
 
 -- Every key includes clinic_id, so no row can reference another clinic's row,
 -- and an id that one clinic uses says nothing to another.
+--
+-- The indexes that start with clinic_id have a predicate that is always true, so
+-- only queries on their second column can use them. Otherwise the planner, which
+-- has no statistics for a new clinic, picks them for foreign key checks and reads
+-- the whole clinic once per inserted row.
 
 CREATE TABLE patients (
   id uuid NOT NULL,
@@ -23,7 +28,8 @@ CREATE TABLE patients (
   FOREIGN KEY (clinic_id, created_by) REFERENCES staff_members (clinic_id, id)
 );
 
-CREATE INDEX patients_sync_index ON patients (clinic_id, synced_at);
+CREATE INDEX patients_sync_index ON patients (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
 
 CREATE TABLE appointments (
   id uuid NOT NULL,
@@ -45,9 +51,11 @@ CREATE TABLE appointments (
   CHECK (ends_at - starts_at BETWEEN '5 minutes' AND '480 minutes')
 );
 
-CREATE INDEX appointments_sync_index ON appointments (clinic_id, synced_at);
-CREATE INDEX appointments_day_index ON appointments (clinic_id, starts_at);
-CREATE INDEX appointments_chart_index ON appointments (patient_id, clinic_id);
+CREATE INDEX appointments_sync_index ON appointments (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
+CREATE INDEX appointments_day_index ON appointments (clinic_id, starts_at)
+  WHERE starts_at IS NOT NULL;
+CREATE INDEX appointments_chart_index ON appointments (patient_id);
 
 CREATE TABLE visits (
   id uuid NOT NULL,
@@ -70,8 +78,9 @@ CREATE TABLE visits (
   FOREIGN KEY (clinic_id, staff_id) REFERENCES staff_members (clinic_id, id)
 );
 
-CREATE INDEX visits_sync_index ON visits (clinic_id, synced_at);
-CREATE INDEX visits_chart_index ON visits (patient_id, clinic_id);
+CREATE INDEX visits_sync_index ON visits (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
+CREATE INDEX visits_chart_index ON visits (patient_id);
 
 CREATE TABLE prescriptions (
   id uuid NOT NULL,
@@ -95,8 +104,9 @@ CREATE TABLE prescriptions (
   FOREIGN KEY (clinic_id, created_by) REFERENCES staff_members (clinic_id, id)
 );
 
-CREATE INDEX prescriptions_sync_index ON prescriptions (clinic_id, synced_at);
-CREATE INDEX prescriptions_chart_index ON prescriptions (patient_id, clinic_id);
+CREATE INDEX prescriptions_sync_index ON prescriptions (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
+CREATE INDEX prescriptions_chart_index ON prescriptions (patient_id);
 
 CREATE TABLE attachments (
   id uuid NOT NULL,
@@ -118,8 +128,9 @@ CREATE TABLE attachments (
   CHECK ((upload_state = 'uploaded') = (storage_path IS NOT NULL))
 );
 
-CREATE INDEX attachments_sync_index ON attachments (clinic_id, synced_at);
-CREATE INDEX attachments_chart_index ON attachments (patient_id, clinic_id);
+CREATE INDEX attachments_sync_index ON attachments (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
+CREATE INDEX attachments_chart_index ON attachments (patient_id);
 
 CREATE TABLE measurements (
   id uuid NOT NULL,
@@ -148,10 +159,12 @@ CREATE TABLE measurements (
   CHECK (systolic > diastolic)
 );
 
-CREATE INDEX measurements_sync_index ON measurements (clinic_id, synced_at);
-CREATE INDEX measurements_chart_index ON measurements (patient_id, clinic_id);
+CREATE INDEX measurements_sync_index ON measurements (clinic_id, synced_at)
+  WHERE synced_at IS NOT NULL;
+CREATE INDEX measurements_chart_index ON measurements (patient_id);
 
--- Makes a repeated change harmless, and is the audit trail.
+-- Makes a repeated change harmless, and is the audit trail. It has no foreign
+-- keys: each entry is written together with the row that it describes.
 CREATE TABLE change_log (
   id uuid NOT NULL,
   clinic_id uuid NOT NULL,
@@ -169,10 +182,7 @@ CREATE TABLE change_log (
   replaced_values json NOT NULL,
   lost_values json NOT NULL,
   restored_patient boolean NOT NULL,
-  PRIMARY KEY (id, clinic_id),
-  FOREIGN KEY (patient_id, clinic_id) REFERENCES patients,
-  FOREIGN KEY (clinic_id, staff_id) REFERENCES staff_members (clinic_id, id)
+  PRIMARY KEY (id, clinic_id)
 );
 
-CREATE INDEX change_log_history_index
-  ON change_log (patient_id, clinic_id, sequence);
+CREATE INDEX change_log_history_index ON change_log (patient_id, sequence);
