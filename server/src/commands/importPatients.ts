@@ -1,0 +1,106 @@
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {idSchema, toClinicDate} from '@chartwren/domain';
+import type {Pool} from 'pg';
+import {z} from 'zod';
+import {configurationSchema, readConfiguration} from '../configuration';
+import {createPool} from '../database/pool';
+import {systemClock} from '../dependencies';
+import {DATE_ORDERS} from '../import/birthDates';
+import type {ImportPlan} from '../import/importPlan';
+import {parsePatientList} from '../import/patientList';
+import {readTextFile} from '../import/readTextFile';
+import {previewImport, storePatients} from '../import/storePatients';
+import {getClinic} from '../staff/clinics';
+import {parseOptions} from './parseOptions';
+import {runCommand} from './runCommand';
+
+const USAGE =
+  'npm run patients:import -- --clinic-id ID [--encoding NAME] [--date-order dmy|mdy] [--dry-run] FILE';
+
+const optionsSchema = z.object({
+  'clinic-id': z.string().toLowerCase().pipe(idSchema),
+  encoding: z.string().default('utf-8'),
+  'date-order': z.string().toLowerCase().pipe(z.enum(DATE_ORDERS)).optional(),
+  'dry-run': z.boolean().default(false),
+});
+
+type Options = z.infer<typeof optionsSchema> & {filePath: string};
+
+function readOptions(): Options {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    options: {
+      'clinic-id': {type: 'string'},
+      encoding: {type: 'string'},
+      'date-order': {type: 'string'},
+      'dry-run': {type: 'boolean'},
+    },
+  });
+  if (positionals.length !== 1) {
+    throw new Error(
+      `expected one FILE, received ${positionals.length}\nUsage: ${USAGE}`,
+    );
+  }
+  // npm runs a script in the project root, and keeps the caller's directory in INIT_CWD.
+  const filePath = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
+  return {...parseOptions(optionsSchema, values, USAGE), filePath};
+}
+
+function printProgress(writtenCount: number, totalCount: number): void {
+  console.error(`Writing: ${writtenCount} of ${totalCount}`);
+}
+
+function printSummary(plan: ImportPlan, isDryRun: boolean): void {
+  console.log(
+    `${isDryRun ? 'Would import' : 'Imported'}: ${plan.newPatients.length}`,
+  );
+  console.log(`Already in the clinic: ${plan.existingCount}`);
+  if (plan.repeatedCount > 0) {
+    console.log(`Repeated in the file: ${plan.repeatedCount}`);
+  }
+  for (const line of plan.differingLines) {
+    console.log(
+      `line ${line}: differs from the patient in the clinic, who was left unchanged`,
+    );
+  }
+  if (isDryRun) {
+    console.log('Dry run: nothing was imported.');
+  }
+}
+
+async function importFile(pool: Pool, options: Options): Promise<void> {
+  const {id: clinicId, timezone} = await getClinic(pool, options['clinic-id']);
+  const nowMs = systemClock.now();
+
+  console.error(`Reading ${options.filePath}`);
+  const text = await readTextFile(options.filePath, options.encoding);
+  const {patients, ignoredColumns} = parsePatientList(text, {
+    today: toClinicDate(nowMs, timezone),
+    dateOrder: options['date-order'],
+  });
+  console.log(`Rows: ${patients.length}`);
+  if (ignoredColumns.length > 0) {
+    console.log(`Ignored columns: ${ignoredColumns.join(', ')}`);
+  }
+
+  const plan = options['dry-run']
+    ? await previewImport(pool, patients, clinicId)
+    : await storePatients(pool, patients, {
+        clinicId,
+        nowMs,
+        onProgress: printProgress,
+      });
+  printSummary(plan, options['dry-run']);
+}
+
+async function importPatients(): Promise<void> {
+  const options = readOptions();
+  const {DATABASE_URL} = readConfiguration(
+    configurationSchema.pick({DATABASE_URL: true}),
+  );
+  const pool = createPool(DATABASE_URL);
+  await importFile(pool, options).finally(() => pool.end());
+}
+
+runCommand(importPatients);

@@ -1,0 +1,119 @@
+import {collapseSpaces, sexSchema, type Sex} from '@chartwren/domain';
+import {quoteValue, RowError} from './ImportError';
+import {
+  EMPTY_LIST_KEYWORDS,
+  MISSING_VALUE_KEYWORDS,
+  SEX_KEYWORDS,
+  toKeyword,
+} from './keywords';
+
+/** Control characters other than white space, and the mark of a failed decoding. */
+const UNREADABLE_CHARACTER = /(?!\s)[\p{Cc}\ufffd]/u;
+/** Zero-width spaces and direction marks. Joiners are part of a spelling. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const SPREADSHEET_ERROR = /^#([A-Z/0]+[!?]|##+)$/;
+
+const LIST_SEPARATOR = /[;؛|\r\n](?![^()]{0,255}\))/;
+/** A comma, unless it is inside parentheses or a number. */
+const LIST_COMMA = /[,،](?![^()]{0,255}\))(?!(?<=\d,)\d)/;
+/** Text after a comma that continues the item, as in `Diabetes, type 2`. */
+const QUALIFIER =
+  /^ ?((type|stage|grade|class) \w+|mild|moderate|severe|chronic|unspecified)$/i;
+
+export interface ListValue {
+  items: string[];
+  /** Whether every cell says that there are none, as opposed to being blank. */
+  isKnownEmpty: boolean;
+}
+
+export function cleanText(cell: string): string {
+  if (UNREADABLE_CHARACTER.test(cell)) {
+    throw new RowError(
+      `${quoteValue(
+        cell,
+      )} contains a control or replacement character; check the value and --encoding`,
+    );
+  }
+  if (SPREADSHEET_ERROR.test(cell)) {
+    throw new RowError(
+      `${quoteValue(cell)} is a spreadsheet error, not a value`,
+    );
+  }
+  return collapseSpaces(cell.replace(INVISIBLE_CHARACTERS, '')).normalize(
+    'NFC',
+  );
+}
+
+/** Returns whether `text` is blank, only punctuation, or a placeholder such as N/A. */
+function isMissingValue(text: string): boolean {
+  const keyword = toKeyword(text);
+  return keyword === '' || MISSING_VALUE_KEYWORDS.includes(keyword);
+}
+
+export function parseSex(cell: string): Sex {
+  const keyword = toKeyword(cell);
+  const sex = sexSchema.options.find(option =>
+    SEX_KEYWORDS[option].includes(keyword),
+  );
+  if (!sex && !isMissingValue(cell)) {
+    throw new RowError(
+      `sex ${quoteValue(cell)} is not female, male, other or unknown`,
+    );
+  }
+  return sex ?? 'unknown';
+}
+
+/** Reads a phone or record number, which exports protect as `="007"` or `'007`. */
+export function parseIdentifier(cell: string): string | null {
+  const text = cleanText(cell)
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'/, '');
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
+    throw new RowError(
+      `number ${quoteValue(
+        text,
+      )} lost digits to scientific notation; format the column as text`,
+    );
+  }
+  return isMissingValue(text) ? null : text;
+}
+
+function splitAtCommas(text: string): string[] {
+  const items: string[] = [];
+  for (const part of text.split(LIST_COMMA)) {
+    const continuesItem = items.length > 0 && QUALIFIER.test(part);
+    items.push(continuesItem ? `${items.pop()},${part}` : part);
+  }
+  return items;
+}
+
+/** A comma separates items only in a cell that has no other separator. */
+function splitList(cell: string): string[] {
+  const items = cell.trim().split(LIST_SEPARATOR);
+  return items.length > 1 ? items : splitAtCommas(items[0]);
+}
+
+/** Matches `None`, and also `NKDA (no known drug allergies)`. */
+function isEmptyListKeyword(entry: string): boolean {
+  return entry
+    .split(/[()/]/)
+    .map(toKeyword)
+    .every(keyword => keyword === '' || EMPTY_LIST_KEYWORDS.includes(keyword));
+}
+
+export function parseList(cells: string[]): ListValue {
+  const entriesByCell = cells.map(cell =>
+    splitList(cell)
+      .map(cleanText)
+      .filter(entry => !isMissingValue(entry)),
+  );
+  const items = entriesByCell
+    .flat()
+    .filter(entry => !isEmptyListKeyword(entry));
+  const isRecorded =
+    cells.length > 0 && entriesByCell.every(entries => entries.length > 0);
+  return {
+    items: [...new Set(items)],
+    isKnownEmpty: isRecorded && items.length === 0,
+  };
+}
