@@ -32,7 +32,10 @@ export class FakeClock implements Clock {
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimer {
-    const timer = {dueTime: this.monotonicTime + delayMs, callback};
+    const timer = {
+      dueTime: this.monotonicTime + Math.max(0, delayMs),
+      callback,
+    };
     this.timers.add(timer);
     return () => {
       this.timers.delete(timer);
@@ -57,6 +60,13 @@ export class FakeClock implements Clock {
       timer = this.findNextTimer(endTime);
     }
     this.moveTo(endTime);
+  }
+
+  /** Returns Infinity if no timer is set. */
+  getNextTimerDelay(): number {
+    return (
+      (this.findNextTimer(Infinity)?.dueTime ?? Infinity) - this.monotonicTime
+    );
   }
 
   getTimerCount(): number {

@@ -3,11 +3,14 @@ import type {
   DeviceAuthenticationAdapter,
 } from '../../src/services/interfaces';
 
-export type AuthenticationResult =
-  | 'success'
-  | 'cancelled'
-  | 'lockout'
-  | 'no_passcode';
+export const AUTHENTICATION_RESULTS = [
+  'success',
+  'cancelled',
+  'lockout',
+  'no_passcode',
+] as const;
+
+export type AuthenticationResult = (typeof AUTHENTICATION_RESULTS)[number];
 
 export class FakeDeviceAuthentication implements DeviceAuthenticationAdapter {
   /** The result of every prompt until it is changed. */

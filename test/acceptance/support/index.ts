@@ -1,0 +1,3 @@
+export * from './environment';
+export * from './interactions';
+export type {TestPhone} from './TestPhone';
