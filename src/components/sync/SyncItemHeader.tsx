@@ -35,7 +35,7 @@ export function SyncItemHeader({item}: Props): ReactElement {
     t('sync.savedAt', {time: formatDateTime(item.created_at, 'dayMonth')}),
   ];
   if (item.row && item.table !== 'patients') {
-    lines.unshift(describeRow(item.table, item.row));
+    lines.unshift(describeRow<WritableTable>(item.table, item.row));
   }
   return (
     <ListRow

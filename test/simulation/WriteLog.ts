@@ -1,0 +1,32 @@
+import type {Change, PushResult} from '@chartwren/domain';
+import type {TestPhone} from '../phone/TestPhone';
+
+export interface LoggedWrite {
+  phone: TestPhone;
+  change: Change;
+  /** Every result that the server gave, delivered or not. */
+  results: PushResult[];
+  isDiscarded: boolean;
+}
+
+/** Records each change that a phone saved, independently of the server's log. */
+export class WriteLog {
+  private readonly writesById = new Map<string, LoggedWrite>();
+
+  /** Returns the entry of `change`, and creates it on first use. */
+  recordChange(phone: TestPhone, change: Change): LoggedWrite {
+    const write = this.writesById.get(change.id) ?? {
+      phone,
+      change,
+      results: [],
+      isDiscarded: false,
+    };
+    this.writesById.set(change.id, write);
+    return write;
+  }
+
+  /** Returns the writes in the order in which they were saved. */
+  listWrites(): LoggedWrite[] {
+    return [...this.writesById.values()];
+  }
+}

@@ -1,0 +1,185 @@
+import type {Appointment} from '@chartwren/domain';
+import {buildAttachment, buildMeasurement, buildPatient} from '../factories';
+import type {TestPhone} from '../phone/TestPhone';
+import {createRowAction, createUniqueText, pickTimeRange} from './editSupport';
+import {
+  addTrace,
+  type Simulation,
+  type SimulationAction,
+} from './simulationState';
+
+const isScheduled = (appointment: Appointment) =>
+  appointment.status === 'scheduled';
+
+const PATIENT_EDITS: Record<string, SimulationAction> = {
+  createPatient: {
+    weight: 2,
+    run: (_simulation, phone) => phone.insertRow('patients', buildPatient()),
+  },
+  editPhoneNumber: createRowAction({
+    weight: 3,
+    table: 'patients',
+    run: (patient, {repositories}, simulation) =>
+      repositories.patients.update(patient, {
+        ...patient,
+        phone: createUniqueText(simulation),
+      }),
+  }),
+  addAllergy: createRowAction({
+    weight: 5,
+    table: 'patients',
+    run: (patient, {repositories}, simulation) =>
+      repositories.patients.update(patient, {
+        ...patient,
+        allergies: [...patient.allergies, createUniqueText(simulation)],
+      }),
+  }),
+  removeAllergy: createRowAction({
+    weight: 1,
+    table: 'patients',
+    isEligible: patient => patient.allergies.length > 0,
+    run: (patient, {repositories}) =>
+      repositories.patients.update(patient, {
+        ...patient,
+        allergies: patient.allergies.slice(1),
+      }),
+  }),
+  deletePatient: createRowAction({
+    weight: 3,
+    table: 'patients',
+    run: async ({id}, {repositories: {patients}}) => {
+      if ((await patients.findDeletionBlocker(id)) === null) {
+        await patients.delete(id);
+      }
+    },
+  }),
+};
+
+const APPOINTMENT_EDITS: Record<string, SimulationAction> = {
+  bookAppointment: createRowAction({
+    weight: 3,
+    table: 'patients',
+    run: ({id}, {repositories, staffId}, simulation) =>
+      repositories.appointments.book(id, {
+        ...pickTimeRange(simulation),
+        staff_id: staffId,
+        reason: createUniqueText(simulation),
+      }),
+  }),
+  editReason: createRowAction({
+    weight: 3,
+    table: 'appointments',
+    run: ({id}, {repositories}, simulation) =>
+      repositories.appointments.updateReason(id, createUniqueText(simulation)),
+  }),
+  rescheduleAppointment: createRowAction({
+    weight: 2,
+    table: 'appointments',
+    isEligible: isScheduled,
+    run: ({id}, {repositories}, simulation) =>
+      repositories.appointments.reschedule(id, pickTimeRange(simulation)),
+  }),
+  changeStatus: createRowAction({
+    weight: 2,
+    table: 'appointments',
+    isEligible: isScheduled,
+    run: ({id}, {repositories}, {random}) =>
+      repositories.appointments.changeStatus(
+        id,
+        random.pickBoolean() ? 'cancelled' : 'no_show',
+      ),
+  }),
+  startVisit: createRowAction({
+    weight: 2,
+    table: 'appointments',
+    isEligible: isScheduled,
+    run: ({id}, {repositories}) => repositories.visits.startForAppointment(id),
+  }),
+};
+
+const CHART_EDITS: Record<string, SimulationAction> = {
+  startWalkIn: createRowAction({
+    weight: 1,
+    table: 'patients',
+    run: ({id}, {repositories}) => repositories.visits.startWalkIn(id, ''),
+  }),
+  completeVisit: createRowAction({
+    weight: 2,
+    table: 'visits',
+    isEligible: visit => visit.ended_at === null,
+    run: ({id}, {repositories}) => repositories.visits.complete(id),
+  }),
+  editNotes: createRowAction({
+    weight: 4,
+    table: 'visits',
+    run: (visit, {repositories}, simulation) =>
+      repositories.typedTexts.saveText(visit.id, {
+        field: 'notes',
+        text: createUniqueText(simulation),
+        baseText: visit.notes,
+      }),
+  }),
+  addPrescription: createRowAction({
+    weight: 2,
+    table: 'visits',
+    run: ({id}, {repositories}, simulation) =>
+      repositories.prescriptions.create({
+        visit_id: id,
+        drug: createUniqueText(simulation),
+        dose: '5 mg',
+        frequency: 'Once daily',
+        duration_days: null,
+        start_date: '2027-03-07',
+      }),
+  }),
+  stopPrescription: createRowAction({
+    weight: 1,
+    table: 'prescriptions',
+    run: ({id}, {repositories}) => repositories.prescriptions.stop(id),
+  }),
+  addMeasurement: createRowAction({
+    weight: 2,
+    table: 'patients',
+    run: ({id}, phone, {random}) =>
+      phone.insertRow(
+        'measurements',
+        buildMeasurement({
+          patient_id: id,
+          type: random.pickItem(['bp', 'weight', 'glucose'] as const),
+        }),
+      ),
+  }),
+  markMeasurementEnteredInError: createRowAction({
+    weight: 1,
+    table: 'measurements',
+    run: ({id}, {repositories}) =>
+      repositories.measurements.markEnteredInError(id),
+  }),
+  addAttachment: createRowAction({
+    weight: 1,
+    table: 'visits',
+    run: ({id, patient_id}, phone) =>
+      phone.insertRow(
+        'attachments',
+        buildAttachment({visit_id: id, patient_id}),
+      ),
+  }),
+};
+
+const EDITS = {...PATIENT_EDITS, ...APPOINTMENT_EDITS, ...CHART_EDITS};
+
+export async function runRandomEdit(simulation: Simulation, phone: TestPhone) {
+  const [name, edit] = simulation.random.pickWeighted(EDITS);
+  addTrace(simulation, phone, name);
+  try {
+    await edit.run(simulation, phone);
+    for (const change of await phone.listChanges()) {
+      simulation.writeLog.recordChange(phone, change);
+      simulation.rowIds.add(change.row_id);
+    }
+  } catch (error) {
+    if (phone.isRunning && !phone.services.database.isDiskFull) {
+      simulation.violations.push(`edit ${name} failed: ${error}`);
+    }
+  }
+}

@@ -1,0 +1,176 @@
+import type {PushReply, PushRequest} from '@chartwren/domain';
+import type {AxiosResponse, InternalAxiosRequestConfig} from 'axios';
+import {
+  createNetworkError,
+  flushPromises,
+  respondWithStatus,
+} from '../../dev/fakes';
+import {respondWithApiError} from '../phone/networkFaults';
+import type {TestPhone} from '../phone/TestPhone';
+import {runRandomEdit} from './edits';
+import type {Weighted} from './SeededRandom';
+import {addTrace, type Simulation} from './simulationState';
+
+interface Exchange {
+  simulation: Simulation;
+  phone: TestPhone;
+  request: InternalAxiosRequestConfig;
+  send: () => Promise<AxiosResponse>;
+}
+
+interface Fault extends Weighted {
+  run(exchange: Exchange): Promise<AxiosResponse>;
+}
+
+const isPush = (request: InternalAxiosRequestConfig) =>
+  request.url === '/sync/push';
+
+function killAfterStatements(phone: TestPhone, statementCount: number) {
+  const {database} = phone.services;
+  let remainingCount = statementCount;
+  database.beforeExecute = () => {
+    if (remainingCount-- === 0) {
+      phone.kill();
+    }
+  };
+}
+
+const FAULTS: Record<string, Fault> = {
+  none: {weight: 48, run: ({send}) => send()},
+  dropRequest: {
+    weight: 3,
+    run: ({request}) => Promise.reject(createNetworkError(request)),
+  },
+  loseReply: {
+    weight: 5,
+    run: async ({request, send}) => {
+      await send();
+      throw createNetworkError(request);
+    },
+  },
+  delayRequest: {
+    weight: 2,
+    run: async ({simulation, request, send}) => {
+      if (isPush(request)) {
+        simulation.delayedPushes.push(send);
+      }
+      throw createNetworkError(request);
+    },
+  },
+  respondWith503: {
+    weight: 2,
+    run: ({request}) => respondWithApiError(request, 503),
+  },
+  respondWith413: {
+    weight: 2,
+    run: ({request}) => respondWithApiError(request, 413),
+  },
+  respondWithCaptivePortal: {
+    weight: 1,
+    run: ({simulation, request}) =>
+      respondWithStatus(
+        request,
+        simulation.random.pickItem([200, 400, 401, 403]),
+        '<html></html>',
+      ),
+  },
+  killApp: {
+    weight: 3,
+    run: async ({simulation, phone, send}) => {
+      const response = await send();
+      killAfterStatements(phone, simulation.random.pickInteger(0, 8));
+      return response;
+    },
+  },
+  fillDisk: {
+    weight: 1,
+    run: async ({phone, send}) => {
+      const response = await send();
+      phone.services.database.isDiskFull = true;
+      return response;
+    },
+  },
+  editBeforeReply: {
+    weight: 5,
+    run: async ({simulation, phone, send}) => {
+      const response = await send();
+      await runRandomEdit(simulation, phone);
+      return response;
+    },
+  },
+  syncOtherPhoneBeforeReply: {
+    weight: 3,
+    run: async ({simulation, send}) => {
+      const response = await send();
+      const otherPhone = simulation.random.pickItem(simulation.phones);
+      const isBusy = [...simulation.activeRequests.values()].includes(
+        otherPhone,
+      );
+      if (otherPhone.isRunning && !isBusy) {
+        await runRandomEdit(simulation, otherPhone);
+        await otherPhone.sync.syncNow();
+      }
+      return response;
+    },
+  },
+};
+
+async function sendAndRecordResults({
+  simulation,
+  phone,
+  request,
+  send,
+}: Exchange) {
+  const response = await send();
+  if (isPush(request) && response.status === 200) {
+    const {changes}: PushRequest = JSON.parse(request.data);
+    const {results}: PushReply = JSON.parse(response.data);
+    changes.forEach((change, index) =>
+      simulation.writeLog
+        .recordChange(phone, change)
+        .results.push(results[index]),
+    );
+  }
+  if (![200, 401].includes(response.status)) {
+    simulation.violations.push(
+      `${request.url} returned status ${response.status}`,
+    );
+  }
+  return response;
+}
+
+function sendWithFault(exchange: Exchange): Promise<AxiosResponse> {
+  const {simulation, phone, request} = exchange;
+  const send = () => sendAndRecordResults(exchange);
+  if (!simulation.areFaultsEnabled) {
+    return send();
+  }
+  if (request.url === '/sync') {
+    // Small pages let faults fall between the pages of a pull.
+    request.params.limit = simulation.random.pickInteger(2, 12);
+  }
+  const [name, fault] = simulation.random.pickWeighted(FAULTS);
+  addTrace(simulation, phone, `request ${request.url}, fault ${name}`);
+  return fault.run({...exchange, send});
+}
+
+/** Passes each request of `phone` through a random fault. */
+export function installFaults(simulation: Simulation, phone: TestPhone) {
+  phone.services.network.addInterceptor((request, send) => {
+    const response = sendWithFault({simulation, phone, request, send});
+    simulation.activeRequests.set(response, phone);
+    return response.finally(() => simulation.activeRequests.delete(response));
+  });
+}
+
+/** Waits for requests that outlived their sync, then ends the storage faults. */
+export async function clearFaults(simulation: Simulation) {
+  do {
+    await Promise.allSettled(simulation.activeRequests.keys());
+    await flushPromises();
+  } while (simulation.activeRequests.size > 0);
+  for (const {services} of simulation.phones) {
+    services.database.isDiskFull = false;
+    services.database.beforeExecute = undefined;
+  }
+}

@@ -1,0 +1,34 @@
+import type {Clinic} from '@chartwren/domain';
+import type {TestPhone} from '../phone/TestPhone';
+import type {TestServer} from '../server';
+import type {SeededRandom, Weighted} from './SeededRandom';
+import type {WriteLog} from './WriteLog';
+
+export interface Simulation {
+  server: TestServer;
+  clinic: Clinic;
+  phones: TestPhone[];
+  random: SeededRandom;
+  writeLog: WriteLog;
+  /** Ids are random, so rows are picked in this creation order instead. */
+  rowIds: Set<string>;
+  /** What happened, for the failure report. */
+  trace: string[];
+  violations: string[];
+  areFaultsEnabled: boolean;
+  activeRequests: Map<Promise<unknown>, TestPhone>;
+  /** Each sends a push that its phone has already given up on. */
+  delayedPushes: (() => Promise<unknown>)[];
+}
+
+export interface SimulationAction extends Weighted {
+  run(simulation: Simulation, phone: TestPhone): Promise<unknown>;
+}
+
+export function addTrace(
+  simulation: Simulation,
+  phone: TestPhone,
+  text: string,
+) {
+  simulation.trace.push(`phone ${simulation.phones.indexOf(phone)}: ${text}`);
+}
