@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
-import {Divider} from '../common/Divider';
 import {Notice} from '../common/Notice';
 import {PatientBanner} from './PatientBanner';
 
@@ -35,9 +34,8 @@ export function DuplicatePatientsSheet({
           onPress={onSaveAnyway}
         />
       </Notice>
-      {patients.map((patient, index) => (
+      {patients.map(patient => (
         <Fragment key={patient.id}>
-          {index > 0 && <Divider />}
           <PatientBanner patient={patient} />
           <ButtonRow>
             <Button

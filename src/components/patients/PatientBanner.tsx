@@ -7,6 +7,9 @@ import {AppText} from '../common/AppText';
 import {AllergyBadge} from './AllergyBadge';
 import {PatientAvatar} from './PatientAvatar';
 
+/** The banner does not scroll, so it must leave room for the content. */
+const MAX_FONT_SCALE = 1.5;
+
 /** Identifies the patient on every screen that reads or writes their chart. */
 export function PatientBanner({patient}: {patient: Patient}): ReactElement {
   const {formatDetails} = usePatientFormatter();
@@ -15,8 +18,13 @@ export function PatientBanner({patient}: {patient: Patient}): ReactElement {
       <View style={styles.identity}>
         <PatientAvatar name={patient.full_name} />
         <View style={styles.text}>
-          <AppText variant="heading">{patient.full_name}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {patient.full_name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatDetails(patient)}
           </AppText>
         </View>

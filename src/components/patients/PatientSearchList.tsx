@@ -2,7 +2,7 @@ import type {Patient} from '@chartwren/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {usePatientSearch} from '../../shared/hooks/patients/usePatientSearch';
@@ -40,8 +40,14 @@ export function PatientSearchList({
   const hasEveryPatient = useAppSelector(
     state => state.sync.lastSyncedAt !== null,
   );
+  const list = useRef<SectionList<Patient, Section>>(null);
   const isSearching = searchText.trim() !== '';
   const searchedName = /\p{Nd}/u.test(searchText) ? '' : searchText.trim();
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    list.current?.getScrollResponder()?.scrollTo({y: 0, animated: false});
+  }
 
   function buildSections(patients: Patient[]): Section[] {
     if (isSearching || !suggestions?.patients.length) {
@@ -82,7 +88,7 @@ export function PatientSearchList({
         <SearchField
           label={t('patients.search.label')}
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={changeSearchText}
           autoFocus={autoFocus}
         />
         {!hasEveryPatient && (
@@ -93,6 +99,7 @@ export function PatientSearchList({
         <QueryView query={query}>
           {patients => (
             <SectionList
+              ref={list}
               sections={buildSections(patients).filter(
                 ({data}) => data.length > 0,
               )}

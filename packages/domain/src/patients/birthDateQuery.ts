@@ -19,6 +19,8 @@ const MONTH_NAMES = [
 
 const MIN_MONTH_ABBREVIATION_LENGTH = 3;
 
+const POSSIBLE_DATE_FRAGMENT = /^(\d\d|\d{4})?-(0[1-9]|1[0-2])-([0-3]\d)?$/;
+
 const UNSEPARATED_DATE_PATTERNS = [
   /^(\d{4})(\d\d)(\d\d)$/,
   /^(\d\d)(\d\d)(\d{4}|\d\d)$/,
@@ -43,11 +45,7 @@ export function parseMonthName(word: string): string | null {
   return index === -1 ? null : String(index + 1);
 }
 
-/**
- * Returns a date fragment for each way to read `numbers` as a date.
- * An impossible reading needs no check: it matches no stored date.
- */
-export function listDateFragments(numbers: string[]): string[] {
+function listDateReadings(numbers: string[]): string[] {
   if (numbers.length > 3) {
     return [];
   }
@@ -55,7 +53,7 @@ export function listDateFragments(numbers: string[]): string[] {
   if (numbers.length === 1) {
     return UNSEPARATED_DATE_PATTERNS.flatMap(pattern => {
       const match = pattern.exec(first);
-      return match ? listDateFragments(match.slice(1)) : [];
+      return match ? listDateReadings(match.slice(1)) : [];
     });
   }
   if (first.length === 4) {
@@ -68,4 +66,11 @@ export function listDateFragments(numbers: string[]): string[] {
     buildDateFragment(third, second, first),
     buildDateFragment(third, first, second),
   ];
+}
+
+/** Returns a date fragment for each way to read `numbers` as a date. */
+export function listDateFragments(numbers: string[]): string[] {
+  return listDateReadings(numbers).filter(fragment =>
+    POSSIBLE_DATE_FRAGMENT.test(fragment),
+  );
 }

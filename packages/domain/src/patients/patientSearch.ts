@@ -7,7 +7,10 @@ import {
   parseMonthName,
 } from './birthDateQuery';
 
-/** A search text matches a term if it contains any of these substrings. */
+/**
+ * A search text matches a term if it contains any of these substrings, which
+ * consist of letters, digits and hyphens only.
+ */
 export type SearchTerm = string[];
 
 /** The last digits identify a phone number with or without its country code. */

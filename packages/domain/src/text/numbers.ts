@@ -1,5 +1,5 @@
 const DIGIT = /\p{Nd}/u;
-const NON_ASCII_DIGITS = /(?![0-9])\p{Nd}/gu;
+const NON_ASCII_DIGITS = /(?![ -~])\p{Nd}/gu;
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
 /** Comma, Arabic decimal separator, Arabic comma, and their full-width forms. */
 const DECIMAL_SEPARATORS = /[,\u066b\u060c\uff0c\uff0e]/g;

@@ -3,7 +3,7 @@ import {toAsciiDigits} from './numbers';
 const NORMALIZED_ASCII = /^[a-z0-9]+( [a-z0-9]+)*$/;
 
 /** Latin, Hebrew and Arabic diacritics. Other scripts' marks are part of the spelling. */
-const DIACRITICS = /(?=\p{M})[\u0300-\u06ff]/gu;
+const DIACRITICS = /(?=[\u0300-\u06ff])\p{M}/gu;
 
 /** Apostrophes, the Arabic hamza and tatweel, and invisible format characters. */
 const IGNORED_CHARACTERS = /['`´‘’ʹʻʼʾʿ′\u0621\u0640\p{Cf}]/gu;

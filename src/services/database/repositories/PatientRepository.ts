@@ -12,12 +12,10 @@ import {Repository} from './Repository';
 
 export type DeletionBlocker = 'has_visits' | 'chart_not_downloaded';
 
-/** Returns a condition with one placeholder for each substring of `terms`. */
+/** Returns a condition with one pattern placeholder for each substring of `terms`. */
 function buildMatchCondition(terms: SearchTerm[]): string {
   return terms
-    .map(
-      term => `(${term.map(() => 'instr(search_text, ?) > 0').join(' OR ')})`,
-    )
+    .map(term => `(${term.map(() => 'search_text GLOB ?').join(' OR ')})`)
     .join(' AND ');
 }
 
@@ -60,14 +58,14 @@ export class PatientRepository extends Repository {
       return [];
     }
     const condition = buildMatchCondition(terms);
-    const substrings = terms.flat();
-    const wordPrefixes = substrings.map(substring => ` ${substring}`);
+    const anywherePatterns = terms.flat().map(text => `*${text}*`);
+    const wordStartPatterns = terms.flat().map(text => `* ${text}*`);
     return selectRows(
       this.database,
       'patients',
       `WHERE deleted = 0 AND ${condition}
        ORDER BY (${condition}) DESC, search_text LIMIT ?`,
-      [...substrings, ...wordPrefixes, limit],
+      [...anywherePatterns, ...wordStartPatterns, limit],
     );
   }
 

@@ -30,6 +30,7 @@ export const patients: Translation<typeof english> = {
   recordNumber: 'رقم {{recordNumber}}',
   allergies: {
     listed: 'الحساسية: {{list}}',
+    truncated: '{{label}} و{{hiddenCount}} أخرى. عرض الكل',
     none_known: 'لا توجد حساسية معروفة',
     not_recorded: 'لم تُسجَّل الحساسية',
   },

@@ -15,6 +15,7 @@ export const patients = {
   recordNumber: 'No. {{recordNumber}}',
   allergies: {
     listed: 'Allergies: {{list}}',
+    truncated: '{{label}} and {{hiddenCount}} more. Show all',
     none_known: 'No known allergies',
     not_recorded: 'Allergies not recorded',
   },
