@@ -1,9 +1,17 @@
-import type {LoginRequest} from '@chartwren/domain';
+import {
+  patientSchema,
+  type LoginRequest,
+  type Patient,
+} from '@chartwren/domain';
 import type {FakeServices} from '../../dev/fakes';
 import {AppRuntime} from '../../src/services/account/AppRuntime';
 import type {AppServices} from '../../src/services/interfaces';
 import type {SessionState} from '../../src/shared/redux/sessionSlice';
 import {buildPatient} from '../factories';
+
+export function buildPatientDetails(overrides?: Partial<Patient>) {
+  return patientSchema.strip().parse(buildPatient(overrides));
+}
 
 /** One phone that runs the app without its screens. */
 export class RuntimePhone<Services extends AppServices = FakeServices> {
@@ -39,25 +47,9 @@ export class RuntimePhone<Services extends AppServices = FakeServices> {
 
   /** Creates a patient. It stays pending until a sync, which needs the clock to move. */
   createPatient(fullName = 'Maeve Lindqvist') {
-    const {
-      birth_date,
-      sex,
-      phone,
-      record_number,
-      allergies,
-      no_known_allergies,
-      conditions,
-    } = buildPatient();
-    return this.account.repositories.patients.create({
-      full_name: fullName,
-      birth_date,
-      sex,
-      phone,
-      record_number,
-      allergies,
-      no_known_allergies,
-      conditions,
-    });
+    return this.account.repositories.patients.create(
+      buildPatientDetails({full_name: fullName}),
+    );
   }
 
   async listPatientNames() {

@@ -6,6 +6,8 @@ import {
 import {setUpTestServer, type TestAccount} from '../server';
 import {RuntimePhone} from './RuntimePhone';
 
+export {buildPatientDetails} from './RuntimePhone';
+
 /** Returns the names of the phone's database files, secure entries and temporary files. */
 export function listStoredItems({
   database,
