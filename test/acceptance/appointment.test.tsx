@@ -1,0 +1,184 @@
+import {screen} from '@testing-library/react-native';
+import {buildMeasurement, buildPrescription, buildVisit} from '../factories';
+import {buildAppointmentAt} from '../factories/schedule';
+import {
+  countTaps,
+  doubleTap,
+  pickValue,
+  setUpAcceptanceTests,
+  startHeadlessPhone,
+  startPhone,
+  tap,
+  typeText,
+} from './support';
+import {createSchedule} from './support/createSchedule';
+
+const server = setUpAcceptanceTests();
+
+async function createAppointment() {
+  const {clinic, head, patients, appointments} = await createSchedule(server, {
+    'Jonas Weber': buildAppointmentAt('09:00-09:30'),
+  });
+  return {clinic, head, patient: patients[0], appointment: appointments[0]};
+}
+
+async function openAppointment() {
+  const {clinic, head, appointment} = await createAppointment();
+  const colleague = await server.addMember(clinic.id, 'doctor', 'Dr Aziz');
+  const phone = await startPhone(head);
+  await tap('Jonas Weber');
+  return {phone, colleague, appointmentId: appointment.id};
+}
+
+it('shows allergies, last visit, prescriptions and vitals 1 tap from Today', async () => {
+  const {clinic, head, patient} = await createAppointment();
+  const visit = buildVisit({
+    patient_id: patient.id,
+    staff_id: head.staffId,
+    started_at: '2026-10-09T09:00:00.000Z',
+    ended_at: '2026-10-09T09:20:00.000Z',
+    diagnosis: 'Hypertension',
+  });
+  await server.insertRows(clinic.id, {
+    patients: [{...patient, allergies: ['Latex']}],
+    visits: [visit],
+    prescriptions: [
+      buildPrescription({patient_id: patient.id, visit_id: visit.id}),
+    ],
+    measurements: [
+      buildMeasurement({patient_id: patient.id, measured_at: visit.started_at}),
+    ],
+  });
+  await startPhone(head);
+
+  await tap(/^Jonas Weber.*Allergies: Latex$/);
+
+  for (const text of [/Latex/, /Hypertension/, /Amoxicillin/, /120\/80/]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('starts one visit in 2 taps from Today, even if the second is doubled', async () => {
+  const {head, appointment} = await createAppointment();
+  const {account} = await startPhone(head);
+
+  const tapCount = await countTaps(async () => {
+    await tap('Jonas Weber');
+    await doubleTap('Start visit');
+  });
+  await tap('Back');
+
+  expect(
+    await account.repositories.visits.listByAppointment(appointment.id),
+  ).toHaveLength(1);
+  expect(screen.getByText('Continue visit')).toBeOnTheScreen();
+  expect(tapCount).toBe(2);
+});
+
+it('completes a visit that a colleague started', async () => {
+  const {phone, colleague, appointmentId} = await openAppointment();
+  const colleaguePhone = await startHeadlessPhone(colleague);
+  await colleaguePhone.account.repositories.visits.startForAppointment(
+    appointmentId,
+  );
+  await colleaguePhone.syncNow();
+  await phone.syncNow();
+
+  await tap('Complete');
+  await tap('Complete visit');
+
+  expect(screen.getByText('Done')).toBeOnTheScreen();
+  expect(screen.getByText('Completed visit')).toBeOnTheScreen();
+});
+
+it('lists a cancelled appointment under the timeline', async () => {
+  await openAppointment();
+
+  await tap('Cancel');
+  expect(
+    screen.getByText('Cancel the appointment of Jonas Weber?'),
+  ).toBeOnTheScreen();
+  await tap('Cancel appointment');
+  await tap('Back');
+
+  expect(screen.getByText('No appointments')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Jonas Weber.*Cancelled/)).toBeOnTheScreen();
+});
+
+it('books a no-show again with the same reason', async () => {
+  await openAppointment();
+  await tap('Mark no-show');
+  await tap('Mark no-show');
+
+  await tap('Book again');
+  await tap('Book appointment');
+
+  expect(screen.getByText('Scheduled')).toBeOnTheScreen();
+  expect(screen.getByText('Check-up')).toBeOnTheScreen();
+});
+
+it('edits the time and length', async () => {
+  await openAppointment();
+
+  await tap('Edit time');
+  await tap('Time: 09:00');
+  await pickValue('11:15');
+  await tap('45 min');
+  await tap('Save');
+
+  expect(screen.getByText('11:15–12:00')).toBeOnTheScreen();
+});
+
+it('explains a time edit that a synced cancellation prevents', async () => {
+  const {phone, colleague, appointmentId} = await openAppointment();
+  await tap('Edit time');
+  await tap('45 min');
+  const colleaguePhone = await startHeadlessPhone(colleague);
+  await colleaguePhone.account.repositories.appointments.changeStatus(
+    appointmentId,
+    'cancelled',
+  );
+  await colleaguePhone.syncNow();
+  await phone.syncNow();
+
+  await tap('Save');
+
+  expect(
+    screen.getByText(/status was changed on another phone/),
+  ).toBeOnTheScreen();
+});
+
+it('reassigns the appointment to a colleague', async () => {
+  await openAppointment();
+
+  await tap('Reassign');
+  await tap('Dr Aziz');
+
+  expect(screen.getByText('Wed 10 Feb · Dr Aziz')).toBeOnTheScreen();
+});
+
+it.each(['A', 'B'])(
+  'keeps done from phone A and a later reason from phone B when %s syncs first',
+  async firstPhone => {
+    const {phone: phoneB, colleague, appointmentId} = await openAppointment();
+    const phoneA = await startHeadlessPhone(colleague);
+    await phoneA.setAirplaneMode(true);
+    await phoneB.setAirplaneMode(true);
+    await phoneA.account.repositories.visits.startForAppointment(appointmentId);
+    await phoneA.account.repositories.visits.completeAppointment(appointmentId);
+    await tap('Edit reason');
+    await typeText('Reason', 'Chest pain');
+    await tap('Save');
+
+    const phones = firstPhone === 'A' ? [phoneA, phoneB] : [phoneB, phoneA];
+    await phones[0].setAirplaneMode(false);
+    await phones[1].setAirplaneMode(false);
+    await phones[0].syncNow();
+
+    for (const {account} of phones) {
+      expect(
+        await account.repositories.appointments.findById(appointmentId),
+      ).toMatchObject({status: 'done', reason: 'Chest pain'});
+    }
+  },
+);
