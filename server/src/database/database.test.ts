@@ -1,3 +1,4 @@
+import {WRITABLE_TABLES} from '@chartwren/domain';
 import {escapeIdentifier} from 'pg';
 import {withAdministrationClient} from '../../../dev/database/administration';
 import {buildInsert, buildPatient, buildUpdate} from '../../../test/factories';
@@ -152,3 +153,15 @@ it('reads dates and timestamps as text, and decimals as numbers', async () => {
     68.5,
   ]);
 });
+
+it.each(WRITABLE_TABLES)(
+  'checks a reference to %s by primary key, also without statistics',
+  async table => {
+    const {rows} = await server.pool.query(
+      `EXPLAIN SELECT FROM ${table} WHERE id = $1 AND clinic_id = $1 FOR KEY SHARE`,
+      [head.clinicId],
+    );
+
+    expect(JSON.stringify(rows)).toContain(`${table}_pkey`);
+  },
+);

@@ -24,11 +24,13 @@ function buildUpsertSql(table: Table): string {
   const assignments = columns
     .filter(column => column !== 'id' && column !== 'clinic_id')
     .map(column => `${column} = excluded.${column}`);
+  const values = columns.map(column =>
+    column === 'field_updated_at' ? `coalesce(${column}, '{}')` : column,
+  );
   return `
     INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${columns.join(
-      ', ',
-    )} FROM json_populate_recordset(NULL::${table}, $1)
+    SELECT ${values.join(', ')}
+    FROM json_populate_recordset(NULL::${table}, $1)
     ON CONFLICT (id, clinic_id) DO UPDATE SET ${assignments.join(', ')}`;
 }
 
@@ -62,9 +64,7 @@ export async function writeRows<Rows extends RowsToWrite>(
       await client.query({
         name: `upsert-${table}`,
         text: buildUpsertSql(table),
-        values: [
-          JSON.stringify(rows.map(row => ({field_updated_at: {}, ...row}))),
-        ],
+        values: [JSON.stringify(rows)],
       });
     }
   }

@@ -65,7 +65,8 @@ function restorePatient(batch: Batch, chartRow: StoredRow): boolean {
 /** Applies and records a change that is new to the clinic. Returns its lost fields. */
 function applyNewChange(batch: Batch, change: Change): string[] {
   const {state, context} = batch;
-  const {row, ...resolution} = resolveChange(change, state, context);
+  const resolution = resolveChange(change, state, context);
+  const {row} = resolution;
   const isChartRow = change.table !== 'patients';
   const isNewRow = !state.rows[change.table].has(row.id);
   const lostFields = Object.keys(resolution.lostValues);
@@ -150,6 +151,6 @@ export function addCurrentRows(
   return results.map((result, index) => {
     const table = findChangeTable(changes[index]);
     const row = table && rows[table].get(changes[index].row_id as string);
-    return row ? {...result, row: toServerRow(row)} : result;
+    return row ? {row: toServerRow(row), ...result} : result;
   });
 }

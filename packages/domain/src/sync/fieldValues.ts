@@ -12,7 +12,11 @@ export function isEqualValue(first: unknown, second: unknown): boolean {
 }
 
 export function pickFields(values: FieldValues, fields: string[]): FieldValues {
-  return Object.fromEntries(fields.map(field => [field, values[field]]));
+  const picked: FieldValues = {};
+  for (const field of fields) {
+    picked[field] = values[field];
+  }
+  return picked;
 }
 
 export function filterFields(

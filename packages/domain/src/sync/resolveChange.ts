@@ -1,4 +1,5 @@
 import type {WritableTable} from '../rows';
+import type {Timestamp} from '../time';
 import {EDITABLE_FIELDS} from './editableFields';
 import {filterFields, isEqualValue, pickFields} from './fieldValues';
 import {
@@ -8,7 +9,6 @@ import {
 } from './mergeFields';
 import type {Change, ChangeOperation, FieldValues, UpdatePayload} from './push';
 import type {PushContext, PushState, StoredRow} from './pushState';
-import type {Timestamp} from '../time';
 import {
   ChangeError,
   checkReferences,
@@ -53,10 +53,12 @@ function getFieldTimestamps(
   table: WritableTable,
   row: StoredRow,
 ): FieldTimestamps {
-  const insertTimestamps = Object.fromEntries(
-    EDITABLE_FIELDS[table].map(field => [field, row.updated_at]),
-  );
-  return {...insertTimestamps, ...row.field_updated_at};
+  const isNeverUpdated = Object.keys(row.field_updated_at).length === 0;
+  return isNeverUpdated
+    ? Object.fromEntries(
+        EDITABLE_FIELDS[table].map(field => [field, row.updated_at]),
+      )
+    : row.field_updated_at;
 }
 
 export function mergeIntoRow(
@@ -118,10 +120,11 @@ const resolveInsert: Resolver = (change, state, context) => {
   checkReferences(state, values, values.patient_id);
   return {
     row: {
-      ...values,
-      ...getServerFields(change, context),
       id: change.row_id,
       field_updated_at: {},
+      synced_at: null,
+      ...values,
+      ...getServerFields(change, context),
     },
     updatedAt: values.updated_at,
     newValues: filterFields(values, field => !IDENTITY_FIELDS.includes(field)),
