@@ -1,0 +1,44 @@
+import type {
+  Change,
+  FieldValues,
+  Timestamp,
+  WritableTable,
+} from '@chartwren/domain';
+import {CLINIC_ID, getSeedId} from './seedIds';
+
+/** The `updated_at` of a seeded row that nothing has changed since. */
+export const SEED_UPDATED_AT = '2024-01-01T00:00:00.000Z';
+
+// The server applies a change id once, so fixed ids make the seed idempotent.
+
+export function buildInsert(
+  table: WritableTable,
+  id: string,
+  values: FieldValues,
+  updatedAt: Timestamp = SEED_UPDATED_AT,
+): Change {
+  return {
+    id: getSeedId('insert', id),
+    table,
+    row_id: id,
+    op: 'insert',
+    payload: {...values, id, clinic_id: CLINIC_ID, updated_at: updatedAt},
+    created_at: updatedAt,
+  };
+}
+
+export function buildUpdate(
+  table: WritableTable,
+  id: string,
+  values: FieldValues,
+  updatedAt: Timestamp,
+): Change {
+  return {
+    id: getSeedId('update', id),
+    table,
+    row_id: id,
+    op: 'update',
+    payload: {...values, updated_at: updatedAt},
+    created_at: updatedAt,
+  };
+}
