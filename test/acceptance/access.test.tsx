@@ -1,10 +1,9 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
 import {buildPatientDetails, listStoredItems} from '../account';
 import {generateCredentials} from '../server';
+import {executeCommand} from '../server/executeCommand';
 import {getLatestCode} from '../smtp/getLatestCode';
 import {startSmtpServer, type TestSmtpServer} from '../smtp/startSmtpServer';
 import {
@@ -74,18 +73,11 @@ describe('a new clinic', () => {
       '--head-email',
       headEmail,
     ];
-    return promisify(execFile)(
-      'npm',
-      ['run', 'clinic:create', '--', ...options],
-      {
-        env: {
-          ...process.env,
-          DATABASE_URL: server.database.url,
-          SMTP_URL: smtp.url,
-          MAIL_FROM,
-        },
-      },
-    );
+    return executeCommand('createClinic', options, {
+      DATABASE_URL: server.database.url,
+      SMTP_URL: smtp.url,
+      MAIL_FROM,
+    });
   }
 
   async function joinClinic(

@@ -1,4 +1,5 @@
 import {useState, type PropsWithChildren, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Screen} from '../common/Screen';
@@ -7,27 +8,25 @@ import {EmailStep} from './EmailStep';
 import {RequestErrorNotice} from './RequestErrorNotice';
 
 type Props = PropsWithChildren<{
-  title: string;
-  intro: string;
+  purpose: 'createAccount' | 'resetPassword';
   email: string;
   onEmailChange: (email: string) => void;
-  submitLabel: string;
   request: {isRunning: boolean; error: unknown};
   onSubmit: () => void;
 }>;
 
 /** A screen that first e-mails a verification code, then shows the fields in `children`. */
 export function VerifiedForm({
-  title,
-  intro,
+  purpose,
   email,
   onEmailChange,
-  submitLabel,
   request,
   onSubmit,
   children,
 }: Props): ReactElement {
+  const {t} = useTranslation();
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const title = t(`auth.${purpose}.title`);
 
   function handleCodeSent(recipient: string): void {
     onEmailChange(recipient);
@@ -38,7 +37,7 @@ export function VerifiedForm({
     return (
       <EmailStep
         title={title}
-        intro={intro}
+        intro={t(`auth.${purpose}.intro`)}
         initialEmail={email}
         onCodeSent={handleCodeSent}
       />
@@ -51,7 +50,7 @@ export function VerifiedForm({
         <>
           <RequestErrorNotice error={request.error} />
           <Button
-            label={submitLabel}
+            label={t(`auth.${purpose}.submit`)}
             isLoading={request.isRunning}
             onPress={onSubmit}
           />

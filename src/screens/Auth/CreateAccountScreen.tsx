@@ -35,11 +35,9 @@ export function CreateAccountScreen({
 
   return (
     <VerifiedForm
-      title={t('auth.createAccount.title')}
-      intro={t('auth.createAccount.intro')}
+      purpose="createAccount"
       email={watch('email')}
       onEmailChange={email => setValue('email', email)}
-      submitLabel={t('auth.createAccount.title')}
       request={createAccount}
       onSubmit={submitForm}>
       <CredentialField

@@ -38,11 +38,9 @@ export function ResetPasswordScreen({
 
   return (
     <VerifiedForm
-      title={t('auth.resetPassword.title')}
-      intro={t('auth.resetPassword.intro')}
+      purpose="resetPassword"
       email={watch('email')}
       onEmailChange={email => setValue('email', email)}
-      submitLabel={t('auth.resetPassword.submit')}
       request={resetPassword}
       onSubmit={submitForm}>
       <CredentialField

@@ -41,5 +41,13 @@ function reduceRootState(
 }
 
 export function createAppStore(): AppStore {
-  return configureStore({reducer: reduceRootState});
+  return configureStore({
+    reducer: reduceRootState,
+    middleware: getDefaultMiddleware =>
+      // Immer freezes the state, so the development checks need not traverse it.
+      getDefaultMiddleware({
+        immutableCheck: false,
+        serializableCheck: {ignoreState: true},
+      }),
+  });
 }

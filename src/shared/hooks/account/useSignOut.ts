@@ -14,11 +14,13 @@ export function useSignOut(variant: 'signOut' | 'erase'): Action<[]> {
   const {formatList} = useFormatter();
   const confirm = useConfirm();
   const {auth, preferences} = useRuntime();
-  const {sync} = useAccount();
+  const {repositories, sync} = useAccount();
 
   async function listUnsentItems(): Promise<string[]> {
+    const readings = await repositories.readings.listUnassigned();
     const counts = [
       {key: 'changes', count: sync.getState().pendingCount},
+      {key: 'readings', count: readings.length},
     ] as const;
     return counts
       .filter(({count}) => count > 0)

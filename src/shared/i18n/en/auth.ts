@@ -24,6 +24,7 @@ export const auth = {
     title: 'Create account',
     intro:
       'We will e-mail you a code to confirm your address. If you have an invitation, use the address it was sent to.',
+    submit: 'Create account',
     name: 'Your name',
     nameHint: 'As colleagues and prescriptions should show it.',
   },

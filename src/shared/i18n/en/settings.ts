@@ -36,6 +36,8 @@ export const settings = {
       'Not yet uploaded: {{items}}. They exist only on this phone and will be lost for good. To keep them, cancel and sync first.',
     changes_one: '{{count}} pending change',
     changes_other: '{{count}} pending changes',
+    readings_one: '{{count}} unassigned reading',
+    readings_other: '{{count}} unassigned readings',
     uploads_one: '{{count}} file',
     uploads_other: '{{count}} files',
   },
