@@ -2,8 +2,7 @@ import type {Patient} from '@chartwren/domain';
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
@@ -11,8 +10,8 @@ import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useAction} from '../../shared/hooks/useAction';
 import {useConfirm} from '../../shared/hooks/useConfirm';
 import {useFormatter} from '../../shared/hooks/useFormatter';
-import {ActionSheet, type SheetAction} from '../common/ActionSheet';
-import {IconButton} from '../common/IconButton';
+import type {SheetAction} from '../common/ActionSheet';
+import {MenuButton} from '../common/MenuButton';
 
 type Props = {visit: VisitMetadata; patient: Patient};
 
@@ -22,7 +21,6 @@ export function VisitMenu({visit, patient}: Props): ReactElement {
   const confirm = useConfirm();
   const {isolateText} = useFormatter();
   const {visits} = useAccount().repositories;
-  const [isOpen, setIsOpen] = useState(false);
 
   const markEnteredInError = useAction(async () => {
     const isConfirmed = await confirm({
@@ -55,20 +53,5 @@ export function VisitMenu({visit, patient}: Props): ReactElement {
     });
   }
 
-  return (
-    <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
-          title={t('visit.title')}
-          actions={actions}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton title={t('visit.title')} actions={actions} />;
 }
