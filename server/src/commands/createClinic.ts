@@ -21,7 +21,7 @@ import {createSmtpMailer} from '../mail/smtpMailer';
 import {insertClinic} from '../staff/clinics';
 import {createInvitation, type Invitation} from '../staff/invitations';
 import {parseOptions} from './parseOptions';
-import {describeError, runCommand} from './runCommand';
+import {runCommand} from './runCommand';
 
 const USAGE =
   'npm run clinic:create -- --name NAME --timezone Europe/Berlin --head-email EMAIL [--language en|ar]';
@@ -83,11 +83,7 @@ async function sendInvitation(
     );
     console.error(`The invitation was e-mailed to ${email}.`);
   } catch (error) {
-    console.error(
-      `The e-mail failed (${describeError(
-        error as Error,
-      )}). Give the code to the head.`,
-    );
+    console.error(`The e-mail failed (${error}). Give the code to the head.`);
   }
 }
 

@@ -26,3 +26,11 @@ const MAX_QUOTED_LENGTH = 60;
 export function quoteValue(value: string): string {
   return JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH));
 }
+
+export function createValueError(
+  name: string,
+  value: string,
+  cause: string,
+): RowError {
+  return new RowError(`${name} ${quoteValue(value)} ${cause}`);
+}

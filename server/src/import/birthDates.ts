@@ -5,14 +5,17 @@ import {
   toAsciiDigits,
   type CalendarDate,
 } from '@chartwren/domain';
-import {quoteValue, RowError} from './ImportError';
+import {cleanText} from './cellValues';
+import {createValueError, RowError} from './ImportError';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-/** The date that a text means in each order, or null if no such date exists. */
-export type DateReadings = Record<DateOrder, CalendarDate | null>;
+/** The date that `text` means in each order, or null if no such date exists. */
+export interface DateReadings extends Record<DateOrder, CalendarDate | null> {
+  text: string;
+}
 
 const LOCAL_TIME = /[T ]\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[AP]M)?$/i;
 /** Any other time with a zone may belong to the neighbouring day. */
@@ -47,8 +50,8 @@ function buildDate(
   return dateSchema.safeParse(date).success ? date : null;
 }
 
-function createDateError(text: string, cause: string): RowError {
-  return new RowError(`birth date ${quoteValue(text)} ${cause}`);
+export function createDateError(text: string, cause: string): RowError {
+  return createValueError('birth date', text, cause);
 }
 
 function assertCompleteDate(text: string, parts: string[]): void {
@@ -69,7 +72,10 @@ function assertCompleteDate(text: string, parts: string[]): void {
   }
 }
 
-function readDateParts([first, second, third]: string[]): DateReadings {
+function readDateParts([first, second, third]: string[]): Omit<
+  DateReadings,
+  'text'
+> {
   if (/^\d{4}$/.test(first)) {
     const date = buildDate(first, second, third);
     return {dmy: date, mdy: date};
@@ -80,15 +86,16 @@ function readDateParts([first, second, third]: string[]): DateReadings {
   return hasMonthName ? {dmy: dmy ?? mdy, mdy: dmy ?? mdy} : {dmy, mdy};
 }
 
-/** Returns the readings of `text`, of which at least one is a date. */
-export function parseBirthDate(text: string): DateReadings {
+/** Returns the readings of `cell`, of which at least one is a date. */
+export function parseBirthDate(cell: string): DateReadings {
+  const text = cleanText(cell);
   const parts = splitDate(text);
   assertCompleteDate(text, parts);
   const readings = readDateParts(parts);
   if (readings.dmy === null && readings.mdy === null) {
     throw createDateError(text, 'is not a valid date');
   }
-  return readings;
+  return {text, ...readings};
 }
 
 /** Returns the order that some dates require, unless others require the opposite. */

@@ -10,7 +10,7 @@ describe('parseList', () => {
     ['Pain, left knee; Gout', ['Pain, left knee', 'Gout']],
     ['NKDA; Peanuts', ['Peanuts']],
   ])('splits %j', (cell, items) => {
-    expect(parseList([cell])).toEqual({items, isKnownEmpty: false});
+    expect(parseList(cell)).toEqual({items, isKnownEmpty: false});
   });
 
   it.each([
@@ -21,26 +21,15 @@ describe('parseList', () => {
     'NKDA (no known drug allergies)',
     'لا يوجد',
   ])('reads %j as known to be empty', cell => {
-    expect(parseList([cell])).toEqual({items: [], isKnownEmpty: true});
+    expect(parseList(cell)).toEqual({items: [], isKnownEmpty: true});
   });
 
   it.each(['', '-', '?', 'N/A', 'Unknown'])(
     'reads %j as not recorded',
     cell => {
-      expect(parseList([cell])).toEqual({items: [], isKnownEmpty: false});
+      expect(parseList(cell)).toEqual({items: [], isKnownEmpty: false});
     },
   );
-
-  it('merges several columns', () => {
-    expect(parseList(['Codeine', 'Peanuts; Codeine']).items).toEqual([
-      'Codeine',
-      'Peanuts',
-    ]);
-  });
-
-  it('is not known to be empty while one column is not recorded', () => {
-    expect(parseList(['', 'None']).isKnownEmpty).toBe(false);
-  });
 });
 
 describe('parseIdentifier', () => {

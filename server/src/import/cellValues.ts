@@ -1,5 +1,5 @@
 import {collapseSpaces, sexSchema, type Sex} from '@chartwren/domain';
-import {quoteValue, RowError} from './ImportError';
+import {createValueError} from './ImportError';
 import {
   EMPTY_LIST_KEYWORDS,
   MISSING_VALUE_KEYWORDS,
@@ -22,21 +22,23 @@ const QUALIFIER =
 
 export interface ListValue {
   items: string[];
-  /** Whether every cell says that there are none, as opposed to being blank. */
+  /** Whether the cell says that there are none, as opposed to being blank. */
   isKnownEmpty: boolean;
 }
 
 export function cleanText(cell: string): string {
   if (UNREADABLE_CHARACTER.test(cell)) {
-    throw new RowError(
-      `${quoteValue(
-        cell,
-      )} contains a control or replacement character; check the value and --encoding`,
+    throw createValueError(
+      'value',
+      cell,
+      'contains a control or replacement character; check the value and --encoding',
     );
   }
   if (SPREADSHEET_ERROR.test(cell)) {
-    throw new RowError(
-      `${quoteValue(cell)} is a spreadsheet error, not a value`,
+    throw createValueError(
+      'value',
+      cell,
+      'is a spreadsheet error, not a value',
     );
   }
   return collapseSpaces(cell.replace(INVISIBLE_CHARACTERS, '')).normalize(
@@ -56,8 +58,10 @@ export function parseSex(cell: string): Sex {
     SEX_KEYWORDS[option].includes(keyword),
   );
   if (!sex && !isMissingValue(cell)) {
-    throw new RowError(
-      `sex ${quoteValue(cell)} is not female, male, other or unknown`,
+    throw createValueError(
+      'sex',
+      cell,
+      'is not female, male, other or unknown',
     );
   }
   return sex ?? 'unknown';
@@ -69,10 +73,10 @@ export function parseIdentifier(cell: string): string | null {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'/, '');
   if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
-    throw new RowError(
-      `number ${quoteValue(
-        text,
-      )} lost digits to scientific notation; format the column as text`,
+    throw createValueError(
+      'number',
+      text,
+      'lost digits to scientific notation; format the column as text',
     );
   }
   return isMissingValue(text) ? null : text;
@@ -101,19 +105,14 @@ function isEmptyListKeyword(entry: string): boolean {
     .every(keyword => keyword === '' || EMPTY_LIST_KEYWORDS.includes(keyword));
 }
 
-export function parseList(cells: string[]): ListValue {
-  const entriesByCell = cells.map(cell =>
-    splitList(cell)
-      .map(cleanText)
-      .filter(entry => !isMissingValue(entry)),
-  );
-  const items = entriesByCell
-    .flat()
-    .filter(entry => !isEmptyListKeyword(entry));
-  const isRecorded =
-    cells.length > 0 && entriesByCell.every(entries => entries.length > 0);
-  return {
-    items: [...new Set(items)],
-    isKnownEmpty: isRecorded && items.length === 0,
-  };
+export function parseList(cell: string): ListValue {
+  const entries = splitList(cell)
+    .map(cleanText)
+    .filter(entry => !isMissingValue(entry));
+  const items = entries.filter(entry => !isEmptyListKeyword(entry));
+  return {items, isKnownEmpty: entries.length > 0 && items.length === 0};
+}
+
+export function mergeLists(lists: ListValue[]): string[] {
+  return [...new Set(lists.flatMap(list => list.items))];
 }

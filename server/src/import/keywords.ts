@@ -37,7 +37,9 @@ export const HEADER_KEYWORDS = {
     chart, رقم الملف, رقم السجل, رقم المريض`),
   allergies:
     toKeywords(`allergies, allergy, known allergies, allergy list, allergens,
-    drug allergies, medication allergies, food allergies, other allergies, الحساسية`),
+    drug allergies, medication allergies, الحساسية`),
+  // "None" in one of these columns says nothing about drug allergies.
+  other_allergies: toKeywords('food allergies, other allergies'),
   conditions:
     toKeywords(`conditions, condition, chronic conditions, medical conditions,
     chronic diseases, problems, problem list, diagnoses, diagnosis, الأمراض المزمنة`),
@@ -54,12 +56,12 @@ export const SEX_KEYWORDS: Record<Sex, string[]> = {
 
 /** What exports write in place of an empty cell. */
 export const MISSING_VALUE_KEYWORDS = toKeywords(
-  'N/A, null, unknown, unk, not known, not recorded, not asked, غير معروف',
+  'N/A, null, 0, unknown, unk, not known, not recorded, not asked, غير معروف',
 );
 
 /** What people write for a list that is known to be empty. */
 export const EMPTY_LIST_KEYWORDS =
   toKeywords(`none, none known, none reported, no,
-  nil, nil known, NKA, NKDA, no allergies, no known allergies, no known allergy,
+  false, denies, nil, nil known, NKA, NKDA, no allergies, no known allergies, no known allergy,
   no known drug allergies, no known drug allergy, لا, لا يوجد, لا توجد,
   لا توجد حساسية, لا توجد حساسية معروفة`);

@@ -75,6 +75,7 @@ describe('the same list as spreadsheets save it', () => {
     ';;;;;;;;',
     'Surname;Given Name; D.O.B. ;GENDER;Cell phone;Chart #;Allergy;Problem list;Postcode',
     'Núñez;Zoë;04.05.1979;Female;+44 7700 900001;00731;"Codeine; Peanuts";Migraine;N1',
+    ';;;;;;;;N9',
     'de Wit; Piet ;23.9.1952;MALE;N/A;00732;No known allergies;None;N2',
     "O'Shea;Orla;6.12.2020;F;-;00733",
   ].join('\r\n');
@@ -137,6 +138,21 @@ describe('columns', () => {
   );
 });
 
+describe('several allergy columns', () => {
+  it.each([
+    ['Codeine,Peanuts', ['Codeine', 'Peanuts'], false],
+    ['NKDA,Peanuts', ['Peanuts'], false],
+    ['NKDA,None', [], true],
+    [',None', [], false],
+  ])('reads %s', (cells, allergies, noKnownAllergies) => {
+    const text = `Name,DOB,Drug allergies,Food allergies\nZoë,1979-05-04,${cells}`;
+
+    expect(readDetails(text)).toMatchObject([
+      {allergies, no_known_allergies: noKnownAllergies},
+    ]);
+  });
+});
+
 describe('date order', () => {
   it('follows a date that can only be month-first', () => {
     expect(readBirthDates(['5/4/1979', '9/23/1952'])).toEqual([
@@ -188,6 +204,12 @@ describe('bad rows', () => {
         'line 6: birth date "23-Sep-52" has a two-digit year; write all four digits',
         'line 7: birth date "2027-02-11" is in the future',
       ].join('\n'),
+    );
+  });
+
+  it('include a row whose other delimiter puts it in an ignored column', () => {
+    expect(() => parseText('Postcode,Name,DOB\nN1;Zoë;1979-05-04')).toThrow(
+      'line 2: full name is missing',
     );
   });
 

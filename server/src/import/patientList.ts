@@ -1,12 +1,12 @@
 import type {CalendarDate, PatientDetails} from '@chartwren/domain';
-import {inferDateOrder, type DateOrder} from './birthDates';
+import {createDateError, inferDateOrder, type DateOrder} from './birthDates';
 import {
   assertNoProblems,
   quoteValue,
   RowError,
   type RowProblem,
 } from './ImportError';
-import {parsePatientRow, type PatientRow} from './patientRow';
+import {createRowParser, type PatientRow} from './patientRow';
 import {listIgnoredColumns, parseTable} from './table';
 
 export interface ListedPatient {
@@ -52,15 +52,14 @@ function dependsOnDateOrder({birthDates}: PatientRow): boolean {
 function describeUnknownOrder(rows: PatientRow[]): RowProblem {
   const dayFirstRow = rows.find(row => row.birthDates.mdy === null);
   const monthFirstRow = rows.find(row => row.birthDates.dmy === null);
-  const {line, birthDateText} = dayFirstRow ?? rows[0];
+  const {line, birthDates} = dayFirstRow ?? rows[0];
+  const quotedDate = quoteValue(birthDates.text);
   const finding = monthFirstRow
     ? `is day-first, but line ${monthFirstRow.line} is month-first`
     : 'could be day-first or month-first';
   return {
     line,
-    cause: `birth date ${quoteValue(
-      birthDateText,
-    )} ${finding}; pass --date-order dmy or --date-order mdy`,
+    cause: `birth date ${quotedDate} ${finding}; pass --date-order dmy or --date-order mdy`,
   };
 }
 
@@ -74,7 +73,7 @@ function applyDateOrder(
     const cause = birthDate
       ? 'is in the future'
       : `is not a valid date in --date-order ${order}`;
-    throw new RowError(`birth date ${quoteValue(row.birthDateText)} ${cause}`);
+    throw createDateError(row.birthDates.text, cause);
   }
   return {line: row.line, details: {...row.details, birth_date: birthDate}};
 }
@@ -86,9 +85,7 @@ export function parsePatientList(
 ): PatientList {
   const table = parseTable(text);
   const problems: RowProblem[] = [];
-  let rows = mapValidRows(table.rows, problems, row =>
-    parsePatientRow(row, table),
-  );
+  let rows = mapValidRows(table.rows, problems, createRowParser(table));
 
   const dateOrder =
     options.dateOrder ?? inferDateOrder(rows.map(row => row.birthDates));

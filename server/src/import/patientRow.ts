@@ -6,7 +6,13 @@ import {
   type PatientDetails,
 } from '@chartwren/domain';
 import {parseBirthDate, type DateReadings} from './birthDates';
-import {cleanText, parseIdentifier, parseList, parseSex} from './cellValues';
+import {
+  cleanText,
+  mergeLists,
+  parseIdentifier,
+  parseList,
+  parseSex,
+} from './cellValues';
 import type {Field} from './columns';
 import {RowError} from './ImportError';
 import {assertRowAligned, type Table, type TableRow} from './table';
@@ -17,7 +23,6 @@ type UndatedDetails = Omit<PatientDetails, 'birth_date'>;
 export interface PatientRow {
   line: number;
   details: UndatedDetails;
-  birthDateText: string;
   birthDates: DateReadings;
 }
 
@@ -56,41 +61,75 @@ function isPartOfName(part: string, name: string): boolean {
   );
 }
 
-function readFullName(getText: (field: Field) => string): string {
-  const name = getText('full_name');
-  const firstName = getText('first_name');
-  const lastName = getText('last_name');
-  if (name && firstName && lastName) {
+function joinName(name = '', first = '', middle = '', last = ''): string {
+  if (name === '') {
+    return [first, middle, last].filter(Boolean).join(' ');
+  }
+  if (first && last) {
     return name;
   }
   // Beside only "Surname" or only "First name", "Name" holds the rest or the whole.
-  return [firstName, name, getText('middle_name'), lastName]
-    .filter(part => part !== '' && !isPartOfName(part, name))
-    .join(' ');
+  const isExtra = (part: string): boolean =>
+    part !== '' && !isPartOfName(part, name);
+  return [
+    ...[first].filter(isExtra),
+    name,
+    ...[middle, last].filter(isExtra),
+  ].join(' ');
 }
 
-export function parsePatientRow(row: TableRow, table: Table): PatientRow {
-  assertRowAligned(row, table);
-  const getCells = (field: Field): string[] =>
-    table.columns[field].map(index => row.cells[index] ?? '');
-  const getText = (field: Field): string =>
-    cleanText(getCells(field).at(0) ?? '');
+/** Parses each distinct value of `field` once, because most columns repeat theirs. */
+function createFieldReader<Value>(
+  {columns}: Table,
+  field: Field,
+  parseCell: (cell: string) => Value,
+): (row: TableRow) => Value[] {
+  const cache = new Map<string, Value>();
+  const readCell = (cell = ''): Value => {
+    const value = cache.get(cell) ?? parseCell(cell);
+    cache.set(cell, value);
+    return value;
+  };
+  return ({cells}) => columns[field].map(index => readCell(cells[index]));
+}
 
-  const allergies = parseList(getCells('allergies'));
-  const details = validateDetails({
-    full_name: readFullName(getText),
-    sex: parseSex(getText('sex')),
-    phone: getCells('phone').map(parseIdentifier).find(Boolean) ?? null,
-    record_number: parseIdentifier(getText('record_number')),
-    allergies: allergies.items,
-    no_known_allergies: allergies.isKnownEmpty,
-    conditions: parseList(getCells('conditions')).items,
-  });
-  const birthDateText = getText('birth_date');
-  return {
-    line: row.line,
-    details,
-    birthDateText,
-    birthDates: parseBirthDate(birthDateText),
+/** Returns a function that parses one row of `table`, or throws a `RowError`. */
+export function createRowParser(table: Table): (row: TableRow) => PatientRow {
+  const readName = createFieldReader(table, 'full_name', cleanText);
+  const readFirstName = createFieldReader(table, 'first_name', cleanText);
+  const readMiddleName = createFieldReader(table, 'middle_name', cleanText);
+  const readLastName = createFieldReader(table, 'last_name', cleanText);
+  const readBirthDate = createFieldReader(table, 'birth_date', parseBirthDate);
+  const readSex = createFieldReader(table, 'sex', parseSex);
+  const readPhones = createFieldReader(table, 'phone', parseIdentifier);
+  const readRecord = createFieldReader(table, 'record_number', parseIdentifier);
+  const readAllergies = createFieldReader(table, 'allergies', parseList);
+  const readOtherAllergies = createFieldReader(
+    table,
+    'other_allergies',
+    parseList,
+  );
+  const readConditions = createFieldReader(table, 'conditions', parseList);
+
+  return row => {
+    assertRowAligned(row, table);
+    const allergyLists = readAllergies(row);
+    const allergies = mergeLists([...allergyLists, ...readOtherAllergies(row)]);
+    const details = validateDetails({
+      full_name: joinName(
+        readName(row)[0],
+        readFirstName(row)[0],
+        readMiddleName(row)[0],
+        readLastName(row)[0],
+      ),
+      sex: readSex(row).at(0) ?? 'unknown',
+      phone: readPhones(row).find(Boolean) ?? null,
+      record_number: readRecord(row).at(0) ?? null,
+      allergies,
+      no_known_allergies:
+        allergies.length === 0 && allergyLists.some(list => list.isKnownEmpty),
+      conditions: mergeLists(readConditions(row)),
+    });
+    return {line: row.line, details, birthDates: readBirthDate(row)[0]};
   };
 }

@@ -74,16 +74,23 @@ export function parseTable(text: string): Table {
   const [{cells: headers}, ...laterRows] = parseRows(text, delimiter).slice(
     headerIndex,
   );
-  const rows = laterRows.filter(({cells}) =>
-    cells.some((cell, index) => hasText(cell) && cell !== headers[index]),
-  );
+  const columns = mapColumns(headers);
+  const readIndexes = Object.values(columns).flat();
+  const rows = laterRows.filter(({cells}) => {
+    // A row of another length may be shifted, so its ignored columns count too.
+    const indexes =
+      cells.length === headers.length ? readIndexes : [...cells.keys()];
+    return indexes.some(
+      index => hasText(cells[index]) && cells[index] !== headers[index],
+    );
+  });
   const minCellCount = rows.reduce(
     (count, {cells}) => Math.min(count, cells.length),
     Infinity,
   );
   return {
     headers,
-    columns: mapColumns(headers),
+    columns,
     rows,
     maxCellCount: Math.max(headers.length, rows.length > 1 ? minCellCount : 0),
   };
