@@ -23,6 +23,10 @@ export class TestPhone extends TestStore {
     this.tokens = member.tokens;
   }
 
+  get requestLog() {
+    return this.services.network.requestLog;
+  }
+
   /** Starts the app, and waits until its first sync has ended. */
   async start() {
     const {services, clinicId, staffId} = this;

@@ -1,6 +1,8 @@
 import {addMinutes, HOUR_MS, WRITABLE_TABLES} from '@chartwren/domain';
+import {getAdapter, type AxiosAdapter} from 'axios';
 import {createFakeServices, FakeClock} from '../../dev/fakes';
-import {buildPatient, buildRelatedRows, type RelatedRows} from '../factories';
+import {buildPatient} from '../factories';
+import {buildFinishedChart} from '../phone/buildFinishedChart';
 import {TestPhone} from '../phone/TestPhone';
 import type {TestMember, TestServer} from '../server';
 import {SeededRandom} from './SeededRandom';
@@ -12,26 +14,14 @@ const START_TIME = '2027-03-07T15:00:00.000Z';
 const TIMEZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu'];
 const SEEDED_DAY_OFFSETS = [-400, -9, 0, 12];
 
-function buildSeededChart(author: TestMember, dayOffset: number): RelatedRows {
-  const rows = buildRelatedRows(author);
-  const startsAt = addMinutes(START_TIME, dayOffset * 24 * 60);
-  const endsAt = addMinutes(startsAt, 30);
-  return {
-    ...rows,
-    appointments: {...rows.appointments, starts_at: startsAt, ends_at: endsAt},
-    visits: {...rows.visits, started_at: startsAt, ended_at: endsAt},
-    attachments: {
-      ...rows.attachments,
-      upload_state: 'uploaded',
-      storage_path: rows.attachments.id,
-    },
-  };
-}
+/** Node's HTTP client takes less CPU time than `fetch`. */
+const sendOverHttp: AxiosAdapter = request =>
+  getAdapter('http')({...request, proxy: false, maxRedirects: 0});
 
 /** Returns the ids of the stored rows. */
 async function seedClinic(server: TestServer, author: TestMember) {
   const charts = SEEDED_DAY_OFFSETS.map(dayOffset =>
-    buildSeededChart(author, dayOffset),
+    buildFinishedChart(author, addMinutes(START_TIME, dayOffset * 24 * 60)),
   );
   const rows = Object.fromEntries(
     WRITABLE_TABLES.map(table => [table, charts.map(chart => chart[table])]),
@@ -60,7 +50,7 @@ export async function createSimulation(
     const clockErrorMs = random.pickInteger(-9, 9) * HOUR_MS;
     const clock = new FakeClock(server.clock.now() + clockErrorMs);
     return new TestPhone(
-      createFakeServices({apiUrl: server.url, clock}),
+      createFakeServices({apiUrl: server.url, clock, transport: sendOverHttp}),
       clinic,
       member,
     );

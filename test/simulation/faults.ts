@@ -147,7 +147,7 @@ function sendWithFault(exchange: Exchange): Promise<AxiosResponse> {
   }
   if (request.url === '/sync') {
     // Small pages let faults fall between the pages of a pull.
-    request.params.limit = simulation.random.pickInteger(2, 12);
+    request.params.limit = simulation.random.pickItem([2, 5, 100]);
   }
   const [name, fault] = simulation.random.pickWeighted(FAULTS);
   addTrace(simulation, phone, `request ${request.url}, fault ${name}`);

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {parseArgs} from 'node:util';
+import {pino} from 'pino';
 import {startTestServer} from '../server';
 import {runSimulation} from './runSimulation';
 
@@ -28,7 +29,7 @@ function parseOptions() {
 async function main() {
   const {runCount, firstSeed} = parseOptions();
   console.log(`Seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
-  const server = await startTestServer();
+  const server = await startTestServer({logger: pino({enabled: false})});
   let isInterrupted = false;
   process.on('SIGINT', () => {
     isInterrupted = true;

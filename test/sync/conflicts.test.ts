@@ -1,0 +1,132 @@
+import {MINUTE_MS} from '@chartwren/domain';
+import {buildPatient, type RelatedRows} from '../factories';
+import {interceptRequests, respondWithApiError} from '../phone/networkFaults';
+import {setUpPhones} from '../phone/setUpPhones';
+import type {TestPhone} from '../phone/TestPhone';
+
+const {startPhone, seedRows, seedChart, listServerRows, advanceClocks} =
+  setUpPhones();
+
+let chart: RelatedRows;
+let phones: Record<string, TestPhone>;
+
+beforeEach(async () => {
+  chart = await seedChart();
+  phones = {A: await startPhone(), B: await startPhone(-20 * MINUTE_MS)};
+});
+
+async function syncInOrder(phoneNames: string) {
+  for (const name of phoneNames) {
+    await phones[name].sync.syncNow();
+  }
+}
+
+function editPhoneNumber(phone: TestPhone, phoneNumber: string) {
+  return phone.updateRow('patients', chart.patients.id, {phone: phoneNumber});
+}
+
+describe('concurrent edits', () => {
+  it.each(['ABA', 'BAB'])(
+    "keeps A's final status and B's reason in sync order %s",
+    async order => {
+      const {id} = chart.appointments;
+      await phones.A.repositories.visits.startForAppointment(id);
+      await phones.A.repositories.visits.completeAppointment(id);
+      advanceClocks(MINUTE_MS);
+      await phones.B.repositories.appointments.updateReason(id, 'Cough');
+
+      await syncInOrder(order);
+
+      const expected = [{status: 'done', reason: 'Cough'}];
+      expect(await phones.A.listRows('appointments')).toMatchObject(expected);
+      expect(await phones.B.listRows('appointments')).toMatchObject(expected);
+    },
+  );
+
+  it('lists the lost and the kept value on the phone that lost', async () => {
+    await editPhoneNumber(phones.A, '111');
+    advanceClocks(MINUTE_MS);
+    await editPhoneNumber(phones.B, '222');
+
+    await syncInOrder('BA');
+
+    expect(await phones.A.repositories.conflicts.listItems()).toMatchObject([
+      {lost_values: {phone: '111'}, kept_values: {phone: '222'}},
+    ]);
+  });
+
+  it('brings back a deleted patient for whom another phone recorded a visit', async () => {
+    const patient = buildPatient();
+    await seedRows({patients: [patient]});
+    await phones.A.sync.openChart(patient.id);
+    await phones.B.sync.openChart(patient.id);
+    await phones.A.repositories.patients.delete(patient.id);
+    await phones.B.repositories.visits.startUnscheduled(patient.id);
+
+    await syncInOrder('BA');
+
+    expect(await phones.A.repositories.conflicts.listItems()).toMatchObject([
+      {op: 'delete', patient: {deleted: false}},
+    ]);
+  });
+});
+
+describe('wrong clocks', () => {
+  it('keeps a correction from a phone that is 20 minutes slow', async () => {
+    await editPhoneNumber(phones.A, '111');
+    await syncInOrder('AB');
+    await editPhoneNumber(phones.B, '222');
+
+    await syncInOrder('B');
+
+    expect(await listServerRows('patients')).toMatchObject([{phone: '222'}]);
+  });
+
+  it('uploads an edit made after an offline restart in the year 2000', async () => {
+    phones.A.goOffline();
+    phones.A.clock.setTime('2000-01-01T00:00:00.000Z');
+    await phones.A.restart();
+    await phones.A.updateRow('visits', chart.visits.id, {notes: 'Dry cough'});
+
+    await phones.A.goOnline();
+
+    expect(await listServerRows('visits')).toMatchObject([
+      {notes: 'Dry cough'},
+    ]);
+  });
+});
+
+describe('an edit that is still queued', () => {
+  beforeEach(() => {
+    interceptRequests(phones.B, '/sync/push', request =>
+      respondWithApiError(request, 503),
+    );
+  });
+
+  it("does not hide another phone's allergy", async () => {
+    await phones.A.updateRow('patients', chart.patients.id, {
+      allergies: ['Latex'],
+    });
+    await phones.B.updateRow('patients', chart.patients.id, {
+      allergies: ['Egg'],
+    });
+
+    await syncInOrder('AB');
+
+    expect(await phones.B.listRows('patients')).toMatchObject([
+      {allergies: ['Latex', 'Egg']},
+    ]);
+  });
+
+  it("does not hide another phone's final status", async () => {
+    const {id} = chart.appointments;
+    await phones.A.repositories.appointments.changeStatus(id, 'cancelled');
+    await phones.B.repositories.appointments.changeStatus(id, 'no_show');
+
+    await syncInOrder('AB');
+
+    expect(await phones.B.listRows('appointments')).toMatchObject([
+      {status: 'cancelled'},
+    ]);
+  });
+});
