@@ -68,7 +68,8 @@ export function BirthDateField({
           value={field.value[part]}
           inputMode="numeric"
           maxLength={DIGIT_COUNTS[part]}
-          selectTextOnFocus
+          // Selecting in an empty field can land after its first keystroke.
+          selectTextOnFocus={field.value[part].length === DIGIT_COUNTS[part]}
           style={styles.input}
           onChangeText={text => {
             field.onChange({...field.value, [part]: text});

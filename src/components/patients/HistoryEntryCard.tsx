@@ -14,12 +14,13 @@ import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {Notice} from '../common/Notice';
 
-/** A new row's description already covers these. */
+/** A new row's title and description already cover these. */
 const DESCRIBED_FIELDS: ChangedField[] = [
   'full_name',
   'starts_at',
   'started_at',
   'appointment_id',
+  'status',
 ];
 
 function isFilled(value: unknown): boolean {

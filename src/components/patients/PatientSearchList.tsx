@@ -11,6 +11,7 @@ import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {CardListItem} from '../common/CardListItem';
+import {Divider} from '../common/Divider';
 import {EmptyState} from '../common/EmptyState';
 import {Notice} from '../common/Notice';
 import {QueryView} from '../common/QueryView';
@@ -130,6 +131,7 @@ export function PatientSearchList({
           )}
         </QueryView>
       </View>
+      {onNewPatient && <Divider />}
       {onNewPatient && (
         <Button
           icon={UserPlus}

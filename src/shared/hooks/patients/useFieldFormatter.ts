@@ -52,8 +52,13 @@ export interface FieldFormatter {
 
 export function useFieldFormatter(): FieldFormatter {
   const {t} = useTranslation();
-  const {formatDate, formatDateTime, formatDetails, formatList} =
-    useFormatter();
+  const {
+    formatDate,
+    formatDateTime,
+    formatDetails,
+    formatList,
+    isolateLeftToRight,
+  } = useFormatter();
   const {formatMeasurement} = useMeasurementFormatter();
   const {formatName, formatRegimen} = usePrescriptionFormatter();
   const members = useStaffMembers();
@@ -67,6 +72,9 @@ export function useFieldFormatter(): FieldFormatter {
       case 'started_at':
       case 'ended_at':
         return formatDateTime(text);
+      case 'phone':
+      case 'record_number':
+        return isolateLeftToRight(text);
       case 'sex':
         return t(`patients.sex.${text as Sex}`);
       case 'status':
