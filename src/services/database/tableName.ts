@@ -9,6 +9,7 @@ type LocalTable =
   | 'downloaded_charts'
   | 'settings'
   | 'typed_texts'
+  | 'renewals'
   | 'devices'
   | 'readings';
 
