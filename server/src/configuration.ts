@@ -1,9 +1,6 @@
 import express from 'express';
 import {z} from 'zod';
 
-/** A problem that the operator can fix from its message alone. */
-export class ConfigurationError extends Error {}
-
 const requiredSchema = z.string('is not set');
 
 function isValidTrustProxy(value: number | string): boolean {
@@ -65,7 +62,7 @@ export function readConfiguration<Values>(
     const problems = result.error.issues.map(
       issue => `${String(issue.path[0])} ${issue.message}`,
     );
-    throw new ConfigurationError(problems.join('\n'));
+    throw new Error(problems.join('\n'));
   }
   return result.data;
 }
@@ -75,7 +72,7 @@ export function rethrowAsConfigurationError(
   variable: string,
 ): (error: NodeJS.ErrnoException) => never {
   return error => {
-    throw new ConfigurationError(
+    throw new Error(
       `${variable} is not usable: ${error.message || error.code}`,
     );
   };

@@ -28,9 +28,8 @@ interface ClinicFacts {
 // $1 is the clinic id, followed by one array of ids per table.
 const ROWS_SQL = WRITABLE_TABLES.map(
   (table, index) => `
-    SELECT '${table}' AS table_name, ${buildRowJsonSql(
-    table,
-  )} AS row, field_updated_at
+    SELECT '${table}' AS table_name, field_updated_at,
+      ${buildRowJsonSql(table)} AS row
     FROM ${table}
     WHERE clinic_id = $1 AND id = ANY($${index + 2})`,
 ).join(' UNION ALL ');

@@ -27,17 +27,17 @@ function buildChangedRowsSql(table: SyncedTable): string {
   const isChartTable = CHART_TABLES.some(chartTable => chartTable === table);
   const lowerBound = isChartTable ? 'GREATEST($2, $3::timestamptz)' : '$2';
   return `(
-    SELECT '${table}' AS table_name, synced_at, ${buildRowJsonSql(
-    table,
-  )}::text AS json
+    SELECT '${table}' AS table_name, synced_at,
+      ${buildRowJsonSql(table)}::text AS json
     FROM ${table}
     WHERE clinic_id = $1 AND synced_at > ${lowerBound}
     ORDER BY synced_at
   )`;
 }
 
-// One statement reads one snapshot. The parameters are $1 clinic id, $2 since,
-// $3 baseline cursor, $4 row limit, $5 window start and $6 window end.
+// One statement reads one snapshot: the changed rows up to the page's row or byte
+// limit, then the window's appointments that are not already in that page.
+// $1 clinic id, $2 since, $3 baseline cursor, $4 row limit, $5 and $6 the window.
 const PULL_SQL = `
   WITH changed AS (
     ${SYNCED_TABLES.map(buildChangedRowsSql).join(' UNION ALL ')}
