@@ -1,0 +1,154 @@
+import {MINUTE_MS} from '@chartwren/domain';
+import {screen} from '@testing-library/react-native';
+import {buildAppointment, buildPatient} from '../factories';
+import {respondWithApiError} from '../phone/networkFaults';
+import {
+  advanceTime,
+  setUpAcceptanceTests,
+  startHeadlessPhone,
+  startPhone,
+  tap,
+  typeText,
+} from './support';
+
+const server = setUpAcceptanceTests();
+
+async function startClinic() {
+  const {clinic, head} = await server.createClinic();
+  const patient = buildPatient();
+  const appointment = buildAppointment({
+    patient_id: patient.id,
+    staff_id: head.staffId,
+  });
+  await server.insertRows(clinic.id, {
+    patients: [patient],
+    appointments: [appointment],
+  });
+  const otherPhone = await startHeadlessPhone(
+    await server.addMember(clinic.id),
+  );
+  return {phone: await startPhone(head), otherPhone, appointment};
+}
+
+async function editReason(reason: string) {
+  await tap(/^Mara Lindqvist/);
+  await tap('Edit reason');
+  await typeText('Reason', reason);
+  await tap('Save');
+}
+
+async function openSyncStatus() {
+  await tap('Back');
+  await tap(/^Sync status/);
+}
+
+/** Opens Sync status on an edit whose push the server refused once. */
+async function showRejectedEdit() {
+  const {phone} = await startClinic();
+  const stopRefusing = phone.services.network.addInterceptor((request, send) =>
+    request.url === '/sync/push' ? respondWithApiError(request, 400) : send(),
+  );
+  await editReason('Cough');
+  await phone.syncNow();
+  stopRefusing();
+  await openSyncStatus();
+}
+
+describe('two phones', () => {
+  it('keeps the done status and the reason that was edited offline', async () => {
+    const {phone, otherPhone, appointment} = await startClinic();
+    await phone.setAirplaneMode(true);
+    const {visits} = otherPhone.account.repositories;
+    await visits.startForAppointment(appointment.id);
+    await visits.completeAppointment(appointment.id);
+    await otherPhone.syncNow();
+    await editReason('Cough');
+
+    await phone.setAirplaneMode(false);
+
+    const {rows} = await server.pool.query(
+      'SELECT status, reason FROM appointments WHERE id = $1',
+      [appointment.id],
+    );
+    expect(rows).toEqual([{status: 'done', reason: 'Cough'}]);
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+  });
+});
+
+describe('Sync status', () => {
+  it('lists an offline edit as waiting to upload', async () => {
+    const {phone} = await startClinic();
+    await phone.setAirplaneMode(true);
+    await editReason('Cough');
+
+    await openSyncStatus();
+
+    expect(screen.getByText('Waiting to upload (1)')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Appointment change for Mara Lindqvist'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows a rejected edit with its value and reason until Retry uploads it', async () => {
+    await showRejectedEdit();
+    expect(screen.getByText('Reason: Cough')).toBeOnTheScreen();
+    expect(screen.getByText(/refused this change/)).toBeOnTheScreen();
+
+    await tap('Retry');
+
+    expect(screen.getByText('Up to date')).toBeOnTheScreen();
+  });
+
+  it('undoes a rejected edit after Discard is confirmed', async () => {
+    await showRejectedEdit();
+
+    await tap('Discard');
+    await tap('Discard');
+    await tap('Sync now');
+    await tap('Back');
+
+    expect(screen.getByText(/Check-up/)).toBeOnTheScreen();
+  });
+
+  it('shows a value that lost a conflict until it is dismissed', async () => {
+    const {phone, otherPhone, appointment} = await startClinic();
+    await phone.setAirplaneMode(true);
+    await editReason('Cough');
+    await advanceTime(MINUTE_MS);
+    await otherPhone.account.repositories.appointments.updateReason(
+      appointment.id,
+      'Fever',
+    );
+    await otherPhone.syncNow();
+    await phone.setAirplaneMode(false);
+    await openSyncStatus();
+    expect(screen.getByText('Reason: Cough')).toBeOnTheScreen();
+
+    await tap('Dismiss');
+
+    expect(screen.queryByText('Reason: Cough')).toBeNull();
+  });
+});
+
+describe('notices on Today', () => {
+  it('shows the last sync after 3 minutes offline', async () => {
+    const {phone} = await startClinic();
+    await phone.setAirplaneMode(true);
+
+    await advanceTime(3 * MINUTE_MS);
+
+    expect(screen.getByText('Last synced 08:00')).toBeOnTheScreen();
+  });
+
+  it("says that the phone's date is wrong after a restart in the year 2000", async () => {
+    const {phone} = await startClinic();
+    await phone.setAirplaneMode(true);
+    phone.services.clock.setTime('2000-01-01T00:00:00.000Z');
+
+    await phone.launchApp();
+
+    expect(
+      screen.getByText('This phone’s date or time is wrong'),
+    ).toBeOnTheScreen();
+  });
+});
