@@ -46,8 +46,8 @@ it('refuses a numeric code for sex', () => {
   expect(() => parseSex('1')).toThrow('sex "1"');
 });
 
-it.each(['Zo\ufffd', 'Zoë\0'])('refuses the damaged text %j', cell => {
-  expect(() => cleanText(cell)).toThrow('control or replacement character');
+it.each(['Zo\ufffd', 'Zoë\0', 'ZoÃ«'])('refuses the damaged text %j', cell => {
+  expect(() => cleanText(cell)).toThrow('control or misdecoded characters');
 });
 
 it.each(['#REF!', '#NAME?', '########'])(

@@ -9,6 +9,8 @@ import {
 
 /** Control characters other than white space, and the mark of a failed decoding. */
 const UNREADABLE_CHARACTER = /(?!\s)[\p{Cc}\ufffd]/u;
+/** UTF-8 that was read as windows-1252, such as `Ã©` for `é`. */
+const MOJIBAKE = /[ÂÃÐØÙ][\u00a1-\u00b3\u00b5-\u00bf]|â€/;
 /** Zero-width spaces and direction marks. Joiners are part of a spelling. */
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const SPREADSHEET_ERROR = /^#([A-Z/0]+[!?]|##+)$/;
@@ -27,11 +29,11 @@ export interface ListValue {
 }
 
 export function cleanText(cell: string): string {
-  if (UNREADABLE_CHARACTER.test(cell)) {
+  if (UNREADABLE_CHARACTER.test(cell) || MOJIBAKE.test(cell)) {
     throw createValueError(
       'value',
       cell,
-      'contains a control or replacement character; check the value and --encoding',
+      'contains control or misdecoded characters; check the value and --encoding',
     );
   }
   if (SPREADSHEET_ERROR.test(cell)) {

@@ -1,4 +1,5 @@
 import {parsePatientList, type PatientListOptions} from './patientList';
+import {MAX_IMPORT_ROW_COUNT} from './table';
 
 const CLEAN_ROWS = [
   [
@@ -242,4 +243,10 @@ describe('bad rows', () => {
   ])('include %s', (_fault, rows, cause) => {
     expect(() => parseText(header + rows)).toThrow(`line 2: ${cause}`);
   });
+});
+
+it('refuses a file above the row limit', () => {
+  const text = `Name,DOB${'\na,b'.repeat(MAX_IMPORT_ROW_COUNT)}`;
+
+  expect(() => parseText(text)).toThrow('exceeds the limit');
 });

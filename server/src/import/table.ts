@@ -4,6 +4,7 @@ import {ImportError, RowError} from './ImportError';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW = 50;
+export const MAX_IMPORT_ROW_COUNT = 250_000;
 
 const CSV_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -33,6 +34,7 @@ function findHeader(text: string): {delimiter: string; headerIndex: number} {
       ...CSV_OPTIONS,
       delimiter,
       to: MAX_HEADER_ROW,
+      skip_records_with_empty_values: true,
       skip_records_with_error: true,
     }).findIndex(cells => hasRequiredColumns(mapColumns(cells)));
     if (headerIndex !== -1) {
@@ -48,7 +50,14 @@ function parseRows(text: string, delimiter: string): TableRow[] {
   const rows: TableRow[] = [];
   let line = 1;
   const addRow = (cells: string[]): null => {
-    rows.push({line, cells});
+    if (cells.some(hasText)) {
+      rows.push({line, cells});
+    }
+    if (rows.length > MAX_IMPORT_ROW_COUNT) {
+      throw new ImportError(
+        `the file exceeds the limit of ${MAX_IMPORT_ROW_COUNT} rows; split it`,
+      );
+    }
     line += cells.join().split(/\r\n|\n|\r/).length;
     return null;
   };
