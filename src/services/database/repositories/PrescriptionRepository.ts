@@ -1,10 +1,10 @@
-import {
-  isPrescriptionActive,
-  type CalendarDate,
-  type Prescription,
-  type PrescriptionDetails,
+import type {
+  CalendarDate,
+  Prescription,
+  PrescriptionDetails,
 } from '@chartwren/domain';
 import {getRow, selectRows} from '../readRows';
+import {applyRenewal, revertRenewal} from './renewals';
 import {Repository} from './Repository';
 
 export interface NewPrescription extends PrescriptionDetails {
@@ -46,20 +46,20 @@ export class PrescriptionRepository extends Repository {
   /** Stores `values` and ends the prescription `renewedId` if it is active. */
   create(values: NewPrescription, renewedId?: string): Promise<Prescription> {
     return this.database.transaction(async transaction => {
-      if (renewedId !== undefined) {
-        const renewed = await getRow(transaction, 'prescriptions', renewedId);
-        if (isPrescriptionActive(renewed, values.start_date)) {
-          await this.writer.update(transaction, 'prescriptions', renewedId, {
-            status: 'ended',
-          });
-        }
-      }
       const visit = await getRow(transaction, 'visits', values.visit_id);
-      return this.writer.insert(transaction, 'prescriptions', {
-        ...values,
-        patient_id: visit.patient_id,
-        status: 'active',
-      });
+      const prescription = await this.writer.insert(
+        transaction,
+        'prescriptions',
+        {
+          ...values,
+          patient_id: visit.patient_id,
+          status: 'active',
+        },
+      );
+      if (renewedId !== undefined) {
+        await applyRenewal(transaction, this.writer, prescription, renewedId);
+      }
+      return prescription;
     });
   }
 
@@ -69,11 +69,16 @@ export class PrescriptionRepository extends Repository {
     );
   }
 
-  markEnteredInError(id: string): Promise<Prescription> {
-    return this.database.transaction(transaction =>
-      this.writer.update(transaction, 'prescriptions', id, {
-        entered_in_error: true,
-      }),
-    );
+  /** Marks the prescription, and reactivates the one that it renewed. */
+  markEnteredInError(id: string): Promise<void> {
+    return this.database.transaction(async transaction => {
+      const prescription = await this.writer.update(
+        transaction,
+        'prescriptions',
+        id,
+        {entered_in_error: true},
+      );
+      await revertRenewal(transaction, this.writer, prescription);
+    });
   }
 }

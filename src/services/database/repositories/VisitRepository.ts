@@ -11,6 +11,7 @@ import {
 import type {Transaction} from '../Database';
 import {findRow, getRow, selectRows} from '../readRows';
 import {AppointmentStatusError} from './AppointmentRepository';
+import {markContentsEnteredInError} from './markContentsEnteredInError';
 import {Repository} from './Repository';
 import {
   findVisitMetadata,
@@ -27,12 +28,6 @@ const WALK_IN_MINUTES = 15;
 
 /** Starting again within this time continues the member's open visit. */
 export const RESUME_WINDOW_MINUTES = 60;
-
-const CONTENT_TABLES = [
-  'prescriptions',
-  'measurements',
-  'attachments',
-] as const;
 
 function isOpen(visit: Visit): boolean {
   return visit.ended_at === null;
@@ -149,7 +144,7 @@ export class VisitRepository extends Repository {
       const visit = await this.writer.update(transaction, 'visits', id, {
         entered_in_error: true,
       });
-      await this.markContentsEnteredInError(transaction, visit);
+      await markContentsEnteredInError(transaction, this.writer, visit);
       await this.endVisit(transaction, visit);
       if (visit.appointment_id === null) {
         return;
@@ -220,25 +215,6 @@ export class VisitRepository extends Repository {
       await this.writer.update(transaction, 'appointments', id, {
         status: 'done',
       });
-    }
-  }
-
-  private async markContentsEnteredInError(
-    transaction: Transaction,
-    visit: Visit,
-  ): Promise<void> {
-    for (const table of CONTENT_TABLES) {
-      const rows = await selectRows(
-        transaction,
-        table,
-        'WHERE patient_id = ? AND visit_id = ?',
-        [visit.patient_id, visit.id],
-      );
-      for (const {id} of rows) {
-        await this.writer.update(transaction, table, id, {
-          entered_in_error: true,
-        });
-      }
     }
   }
 }
