@@ -240,6 +240,17 @@ describe('Settings', () => {
     },
   );
 
+  it('erases a lost phone at its next sync', async () => {
+    const {head} = await openSettings();
+    const lostPhone = await startHeadlessPhone(head);
+
+    await tap('Erase my other phones');
+    await tap('Erase other phones');
+    await lostPhone.syncNow();
+
+    expect(listStoredItems(lostPhone.services)).toEqual([]);
+  });
+
   it('switches to Arabic at once, and says that the direction needs a restart', async () => {
     await openSettings();
 

@@ -35,11 +35,13 @@ export function BrandScreen({
   const minHeight =
     useWindowDimensions().height * HEADER_HEIGHT_RATIO - insets.top;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[styles.statusBar, {height: insets.top}]} />
-      <FormScrollView
-        contentStyle={{paddingBottom: insets.bottom + spacing.lg}}>
+      <FormScrollView contentStyle={styles.scrollContent}>
         <View style={[styles.header, {minHeight}]}>
           <AppLogo />
           <AppText
@@ -58,6 +60,7 @@ export function BrandScreen({
           {footer}
         </View>
       </FormScrollView>
+      <View style={{height: insets.bottom}} />
     </KeyboardAvoidingView>
   );
 }
@@ -65,6 +68,7 @@ export function BrandScreen({
 const useStyles = createStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   statusBar: {backgroundColor: colors.brand},
+  scrollContent: {paddingBottom: spacing.lg},
   header: {
     alignItems: 'center',
     justifyContent: 'center',

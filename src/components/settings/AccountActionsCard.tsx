@@ -20,6 +20,11 @@ export function AccountActionsCard(): ReactElement {
   const signOut = useSignOut('signOut');
   const eraseLocalData = useSignOut('erase');
   const eraseOtherPhones = useRequestAction(async () => {
+    await api.account.revokeOtherDevices();
+    showToast(t('settings.otherPhones.done'));
+  });
+
+  async function confirmEraseOtherPhones(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('settings.otherPhones.title'),
       message: t('settings.otherPhones.message'),
@@ -27,10 +32,9 @@ export function AccountActionsCard(): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await api.account.revokeOtherDevices();
-      showToast(t('settings.otherPhones.done'));
+      await eraseOtherPhones.run();
     }
-  });
+  }
 
   return (
     <Card title={t('settings.security')}>
@@ -53,7 +57,7 @@ export function AccountActionsCard(): ReactElement {
         subtitle={t('settings.otherPhones.hint')}
         isDestructive
         isLoading={eraseOtherPhones.isRunning}
-        onPress={eraseOtherPhones.run}
+        onPress={confirmEraseOtherPhones}
       />
     </Card>
   );
