@@ -86,6 +86,18 @@ describe('the timeline', () => {
     expect(screen.getByText(/na Berg/)).toHaveTextContent('Gna Berg');
   });
 
+  it('opens a patient in 1 tap from a stack that is about to start', async () => {
+    const {head} = await createSchedule(server, {
+      'Lina Haddad': buildAppointmentAt('08:10-08:40'),
+      'Priya Nair': buildAppointmentAt('08:15-08:45'),
+    });
+    await startPhone(head);
+
+    await tap('Lina Haddad');
+
+    expect(screen.getByText('Start visit')).toBeOnTheScreen();
+  });
+
   it('moves the now-line without rendering the current appointment again', async () => {
     const {head} = await createSchedule(server, {
       'Jonas Weber': buildAppointmentAt('08:00-08:30'),

@@ -9,11 +9,13 @@ export function DaySummary({timeline}: {timeline: DayTimeline}): ReactElement {
   const {formatDetails, formatTime} = useFormatter();
   const {dayBounds, dayEnd, gaps} = timeline;
   if (dayEnd === null) {
-    return <AppText>{t('schedule.today.noAppointments')}</AppText>;
+    return (
+      <AppText variant="label">{t('schedule.today.noAppointments')}</AppText>
+    );
   }
   const time = formatTime(dayEnd);
   return (
-    <AppText>
+    <AppText variant="label">
       {formatDetails([
         dayEnd > dayBounds.ends_at
           ? t('schedule.today.endsNextDay', {time})

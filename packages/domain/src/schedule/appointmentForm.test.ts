@@ -19,15 +19,32 @@ describe('the appointment form', () => {
 
   it('stores the time of the clinic in UTC', () => {
     const details = fromAppointmentForm(
-      appointmentFormSchema.parse(form),
+      appointmentFormSchema.parse({...form, date: '2027-02-11'}),
       'Asia/Kathmandu',
     );
 
     expect(details).toMatchObject({
-      starts_at: '2027-02-10T03:15:00.000Z',
-      ends_at: '2027-02-10T03:45:00.000Z',
+      starts_at: '2027-02-11T03:15:00.000Z',
+      ends_at: '2027-02-11T03:45:00.000Z',
     });
   });
+
+  it.each(['2027-10-31T00:30:00.000Z', '2027-10-31T01:30:00.000Z'])(
+    'keeps the unedited start %s, which Berlin shows as 02:30',
+    starts_at => {
+      const input = toAppointmentForm(
+        buildAppointment({starts_at}),
+        'Europe/Berlin',
+      );
+
+      const details = fromAppointmentForm(
+        appointmentFormSchema.parse(input),
+        'Europe/Berlin',
+      );
+
+      expect(details.starts_at).toBe(starts_at);
+    },
+  );
 
   it.each([
     ['5', 5],

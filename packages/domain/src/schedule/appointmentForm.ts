@@ -3,6 +3,7 @@ import {MAX_APPOINTMENT_MINUTES, MIN_APPOINTMENT_MINUTES} from '../limits';
 import {
   appointmentSchema,
   dateSchema,
+  timestampSchema,
   type Appointment,
   type TimeRange,
 } from '../rows';
@@ -27,6 +28,8 @@ export const appointmentFormSchema = z.object({
         .min(MIN_APPOINTMENT_MINUTES, 'invalid_duration')
         .max(MAX_APPOINTMENT_MINUTES, 'invalid_duration'),
     ),
+  /** Identifies an unedited `time` that occurs twice when clocks go back. */
+  initial_starts_at: timestampSchema,
   staff_id: appointmentSchema.shape.staff_id,
   reason: appointmentSchema.shape.reason.trim(),
 });
@@ -42,15 +45,22 @@ export function toAppointmentForm(
     date: toClinicDate(details.starts_at, timezone),
     time: toClinicTime(details.starts_at, timezone),
     minutes: String(Math.round(getDurationMinutes(details))),
+    initial_starts_at: details.starts_at,
     staff_id: details.staff_id,
     reason: details.reason,
   };
 }
 
 export function fromAppointmentForm(
-  {date, time, minutes, staff_id, reason}: AppointmentFormOutput,
+  form: AppointmentFormOutput,
   timezone: string,
 ): AppointmentDetails {
-  const range = createRange(fromClinicTime(date, time, timezone), minutes);
-  return {...range, staff_id, reason};
+  const {date, time, minutes, initial_starts_at, staff_id, reason} = form;
+  const isStartUnedited =
+    date === toClinicDate(initial_starts_at, timezone) &&
+    time === toClinicTime(initial_starts_at, timezone);
+  const startsAt = isStartUnedited
+    ? initial_starts_at
+    : fromClinicTime(date, time, timezone);
+  return {...createRange(startsAt, minutes), staff_id, reason};
 }

@@ -8,7 +8,6 @@ import {
   toTimestamp,
   type CalendarDate,
   type Instant,
-  type Timestamp,
   type WallTime,
 } from '../time';
 import {groupIntoBlocks} from './timeline';

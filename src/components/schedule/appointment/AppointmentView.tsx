@@ -2,10 +2,12 @@ import type {Appointment, Patient} from '@chartwren/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import type {AppNavigation} from '../../../routes/types';
 import {useAppointmentVisits} from '../../../shared/hooks/schedule/useAppointmentVisits';
 import {useChartDownload} from '../../../shared/hooks/sync/useChartDownload';
 import {Button} from '../../common/Button';
+import {Card} from '../../common/Card';
 import {Screen} from '../../common/Screen';
 import {LatestVitals} from '../../measurements/LatestVitals';
 import {PatientBanner} from '../../patients/PatientBanner';
@@ -18,6 +20,10 @@ import {EditAppointmentSheet} from './EditAppointmentSheet';
 import {InProgressActions} from './InProgressActions';
 import {RebookActions} from './RebookActions';
 import {ScheduledActions} from './ScheduledActions';
+import {StartVisitButton} from './StartVisitButton';
+
+/** Below this width, ScheduledActions would wrap and crowd out the content. */
+const MIN_WIDE_FOOTER_WIDTH = 360;
 
 type Props = {appointment: Appointment; patient: Patient};
 
@@ -27,16 +33,25 @@ export function AppointmentView({appointment, patient}: Props): ReactElement {
   const downloadStatus = useChartDownload(patient.id);
   const {data: visits = []} = useAppointmentVisits(appointment.id);
   const [isEditingTime, setIsEditingTime] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
+  const isFooterWide = width >= MIN_WIDE_FOOTER_WIDTH * fontScale;
+
+  const scheduledActions = appointment.status === 'scheduled' && (
+    <ScheduledActions
+      appointment={appointment}
+      patientName={patient.full_name}
+      onEditTime={() => setIsEditingTime(true)}
+    />
+  );
 
   function renderActions(): ReactElement {
     switch (appointment.status) {
       case 'scheduled':
         return (
-          <ScheduledActions
-            appointment={appointment}
-            patientName={patient.full_name}
-            onEditTime={() => setIsEditingTime(true)}
-          />
+          <>
+            <StartVisitButton appointmentId={appointment.id} />
+            {isFooterWide && scheduledActions}
+          </>
         );
       case 'in_progress':
         return (
@@ -74,6 +89,7 @@ export function AppointmentView({appointment, patient}: Props): ReactElement {
       />
       <ActivePrescriptionsCard patientId={patient.id} />
       <LatestVitals patient={patient} />
+      {!isFooterWide && scheduledActions && <Card>{scheduledActions}</Card>}
       {isEditingTime && (
         <EditAppointmentSheet
           appointment={appointment}

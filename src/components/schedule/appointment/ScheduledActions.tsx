@@ -1,5 +1,4 @@
 import type {Appointment} from '@chartwren/domain';
-import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../../shared/hooks/account/useAccount';
@@ -7,7 +6,6 @@ import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppoin
 import {useAction} from '../../../shared/hooks/useAction';
 import {useConfirm} from '../../../shared/hooks/useConfirm';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {useVisitActions} from '../../../shared/hooks/visit/useVisitActions';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 
@@ -24,15 +22,10 @@ export function ScheduledActions({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {appointments} = useAccount().repositories;
-  const {startAppointmentVisit} = useVisitActions();
   const name = useFormatter().isolateText(patientName);
   const confirm = useConfirm();
   const showError = useAppointmentErrorToast();
 
-  const startVisit = useAction(
-    () => startAppointmentVisit(appointment.id),
-    showError,
-  );
   const changeStatus = useAction(async (status: 'cancelled' | 'no_show') => {
     const isConfirmed = await confirm({
       title: t(`schedule.confirmStatus.${status}.title`, {name}),
@@ -47,30 +40,22 @@ export function ScheduledActions({
   }, showError);
 
   return (
-    <>
+    <ButtonRow>
       <Button
-        icon={Play}
-        label={t('schedule.appointment.startVisit')}
-        isLoading={startVisit.isRunning}
-        onPress={startVisit.run}
+        variant="secondary"
+        label={t('schedule.appointment.editTime')}
+        onPress={onEditTime}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('schedule.appointment.editTime')}
-          onPress={onEditTime}
-        />
-        <Button
-          variant="secondary"
-          label={t('schedule.appointment.markNoShow')}
-          onPress={() => changeStatus.run('no_show')}
-        />
-        <Button
-          variant="danger"
-          label={t('common.cancel')}
-          onPress={() => changeStatus.run('cancelled')}
-        />
-      </ButtonRow>
-    </>
+      <Button
+        variant="secondary"
+        label={t('schedule.appointment.markNoShow')}
+        onPress={() => changeStatus.run('no_show')}
+      />
+      <Button
+        variant="danger"
+        label={t('common.cancel')}
+        onPress={() => changeStatus.run('cancelled')}
+      />
+    </ButtonRow>
   );
 }

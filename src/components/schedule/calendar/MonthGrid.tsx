@@ -5,7 +5,7 @@ import {Calendar, type DateData} from 'react-native-calendars';
 import {useFirstWeekday} from '../../../shared/hooks/schedule/useFirstWeekday';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
 import {useToday} from '../../../shared/hooks/useToday';
-import {useColors} from '../../../styles';
+import {TOUCH_TARGET, useColors} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {DateButton, MAX_DATE_FONT_SCALE} from './DateButton';
 
@@ -79,7 +79,7 @@ export function MonthGrid({
       current={monthDate}
       theme={{calendarBackground: colors.card, weekVerticalMargin: 0}}
       firstDay={firstWeekday}
-      showSixWeeks
+      style={styles.calendar}
       disableMonthChange
       markedDates={{[today]: {today: true}, [selectedDate]: {selected: true}}}
       customHeader={WeekdayHeader}
@@ -90,6 +90,8 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
+  // Fits the header and six weeks, so the month arrows never move.
+  calendar: {minHeight: 6.5 * TOUCH_TARGET},
   weekdays: {flexDirection: 'row'},
   weekday: {flex: 1},
 });

@@ -40,6 +40,6 @@ export function WeekStrip({selectedDate, onSelect}: Props): ReactElement {
 const styles = StyleSheet.create({
   // Extends into the header's padding to widen the days' touch targets.
   viewport: {marginHorizontal: -spacing.sm, overflow: 'hidden'},
-  strip: {flexDirection: 'row'},
+  strip: {flexDirection: 'row', gap: spacing.xxs, paddingBottom: spacing.xs},
   column: {flex: 1},
 });

@@ -34,9 +34,15 @@ export function AppointmentBlock({appointment, isNarrow}: Props): ReactElement {
         styles.block,
         isNarrow && styles.narrowBlock,
         item.isNow && styles.currentBlock,
+        appointment.status === 'cancelled' && styles.cancelledBlock,
       ]}>
       <View style={styles.titleRow}>
-        <PatientName name={item.patientName} hasAllergies={item.hasAllergies} />
+        <View style={styles.name}>
+          <PatientName
+            name={item.patientName}
+            hasAllergies={item.hasAllergies}
+          />
+        </View>
         {!isNarrow && badge}
       </View>
       {detailLines.filter(Boolean).map((line, index) => (
@@ -66,12 +72,17 @@ const useStyles = createStyles(colors => ({
   },
   narrowBlock: {paddingHorizontal: spacing.sm, borderRadius: radius.tile},
   currentBlock: {borderColor: colors.accent},
+  cancelledBlock: {
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
+  // The badge wraps below the name only if it needs over half of the row.
+  name: {flexGrow: 1, flexBasis: '50%'},
   footer: {marginTop: 'auto', paddingTop: spacing.xs},
 }));

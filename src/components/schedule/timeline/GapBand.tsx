@@ -11,6 +11,8 @@ import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
 
+const BORDER_ALPHA_HEX = '70';
+
 export function GapBand({gap}: {gap: TimeRange}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -48,7 +50,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.accent,
+    borderColor: `${colors.accent}${BORDER_ALPHA_HEX}`,
     backgroundColor: colors.background,
   },
 }));

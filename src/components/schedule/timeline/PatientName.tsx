@@ -15,9 +15,7 @@ export function PatientName({
 }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant={variant} numberOfLines={3}>
-        {name}
-      </AppText>
+      <AppText variant={variant}>{name}</AppText>
       {hasAllergies && <Icon icon={TriangleAlert} size="sm" color="danger" />}
     </View>
   );
