@@ -38,42 +38,41 @@ export function VitalRow({measurements, birthDate}: Props): ReactElement {
 
   return (
     <Touchable
-      onPress={() => navigation.navigate('Measurements', {patientId, type})}
-      style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="caption" color="textSecondary">
-          {formatDetails([
-            formatType(type),
-            formatMeasuredDate(newest.measured_at),
-          ])}
-        </AppText>
+      onPress={() => navigation.navigate('Measurements', {patientId, type})}>
+      <AppText variant="caption" color="textSecondary">
+        {formatDetails([
+          formatType(type),
+          formatMeasuredDate(newest.measured_at),
+        ])}
+      </AppText>
+      <View style={styles.row}>
         <View style={styles.value}>
           <MeasurementValue measurement={newest} variant="title" />
           <RangeBadges measurement={newest} birthDate={birthDate} />
+          {pulse !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {t('measurements.pulse', {pulse})}
+            </AppText>
+          )}
         </View>
-        {pulse !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {t('measurements.pulse', {pulse})}
-          </AppText>
+        {measurements.length > 1 ? (
+          <TrendLines
+            trend={buildTrend(measurements, glucoseUnit)}
+            width={96}
+            height={40}
+          />
+        ) : (
+          <Icon icon={ChevronRight} color="textSecondary" isDirectional />
         )}
       </View>
-      {measurements.length > 1 ? (
-        <TrendLines
-          trend={buildTrend(measurements, glucoseUnit)}
-          width={96}
-          height={48}
-        />
-      ) : (
-        <Icon icon={ChevronRight} color="textSecondary" isDirectional />
-      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  text: {flex: 1},
   value: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,20 +1,18 @@
 import type {Patient} from '@chartwren/domain';
 import {useNavigation} from '@react-navigation/native';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
 import {useDeletePatient} from '../../shared/hooks/patients/useDeletePatient';
-import {ActionSheet, type SheetAction} from '../common/ActionSheet';
-import {IconButton} from '../common/IconButton';
+import type {SheetAction} from '../common/ActionSheet';
+import {MenuButton} from '../common/MenuButton';
 
 export function ChartMenu({patient}: {patient: Patient}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const [isOpen, setIsOpen] = useState(false);
 
   /** Also closes the deleted patient's appointment, if that led here. */
   function leaveChart(): void {
@@ -46,20 +44,5 @@ export function ChartMenu({patient}: {patient: Patient}): ReactElement {
     },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
-          title={patient.full_name}
-          actions={actions}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <MenuButton title={patient.full_name} actions={actions} />;
 }

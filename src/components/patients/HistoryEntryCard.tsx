@@ -1,4 +1,4 @@
-import type {HistoryEntry} from '@chartwren/domain';
+import {isRowCreation, type HistoryEntry} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,13 +27,10 @@ function isFilled(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }
 
-function listShownFields({
-  op,
-  new_values,
-  lost_values,
-}: HistoryEntry): ChangedField[] {
+function listShownFields(entry: HistoryEntry): ChangedField[] {
+  const {new_values, lost_values} = entry;
   return CHANGED_FIELDS.filter(field =>
-    op === 'insert'
+    isRowCreation(entry)
       ? isFilled(new_values[field]) && !DESCRIBED_FIELDS.includes(field)
       : field in new_values || field in lost_values,
   );
@@ -89,7 +86,7 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
           ])}
         </AppText>
         <AppText variant="heading">
-          {t(`history.${entry.op === 'insert' ? 'insert' : 'update'}.${table}`)}
+          {t(`history.${isRowCreation(entry) ? 'insert' : 'update'}.${table}`)}
         </AppText>
         {row && <AppText>{describeRow(table, row)}</AppText>}
       </View>

@@ -1,9 +1,7 @@
 import type {Patient, PatientDetails} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/common/Button';
-import {Screen} from '../../components/common/Screen';
-import {PatientFormFields} from '../../components/patients/PatientFormFields';
+import {PatientFormScreen} from '../../components/patients/PatientFormScreen';
 import {PatientLoader} from '../../components/patients/PatientLoader';
 import type {AppScreenProps} from '../../routes/types';
 import {useAccount} from '../../shared/hooks/account/useAccount';
@@ -26,17 +24,11 @@ function EditPatientForm({patient, onSaved}: FormProps): ReactElement {
   });
 
   return (
-    <Screen
+    <PatientFormScreen
       title={t('patients.editPatient')}
-      footer={
-        <Button
-          label={t('patients.form.save')}
-          isLoading={save.isRunning}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }>
-      <PatientFormFields form={form} />
-    </Screen>
+      form={form}
+      save={save}
+    />
   );
 }
 

@@ -1,10 +1,8 @@
 import type {Patient, PatientDetails} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/common/Button';
-import {Screen} from '../../components/common/Screen';
 import {DuplicatePatientsSheet} from '../../components/patients/DuplicatePatientsSheet';
-import {PatientFormFields} from '../../components/patients/PatientFormFields';
+import {PatientFormScreen} from '../../components/patients/PatientFormScreen';
 import type {AppScreenProps} from '../../routes/types';
 import {useAccount} from '../../shared/hooks/account/useAccount';
 import {usePatientForm} from '../../shared/hooks/patients/usePatientForm';
@@ -46,16 +44,11 @@ export function NewPatientScreen({
   });
 
   return (
-    <Screen
+    <PatientFormScreen
       title={t('patients.newPatient')}
-      footer={
-        <Button
-          label={t('patients.form.save')}
-          isLoading={save.isRunning}
-          onPress={form.handleSubmit(save.run)}
-        />
-      }>
-      <PatientFormFields form={form} autoFocus />
+      form={form}
+      save={save}
+      autoFocus>
       {duplicates.length > 0 && (
         <DuplicatePatientsSheet
           patients={duplicates}
@@ -67,6 +60,6 @@ export function NewPatientScreen({
           onClose={() => setDuplicates([])}
         />
       )}
-    </Screen>
+    </PatientFormScreen>
   );
 }

@@ -1,6 +1,14 @@
 import {VISIT_TEXT_FIELDS} from '../rows';
 import type {HistoryEntry} from '../sync';
 
+/** True for an insert, and for a row that a phone sent again after a server restore. */
+export function isRowCreation(entry: HistoryEntry): boolean {
+  return (
+    Object.keys(entry.new_values).length > 0 &&
+    Object.keys(entry.replaced_values).length === 0
+  );
+}
+
 /** Returns whether `newer` only adds to the text that the same author saved in `older`. */
 function continuesText(newer: HistoryEntry, older: HistoryEntry): boolean {
   const entries = [newer, older];

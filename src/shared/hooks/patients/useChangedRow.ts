@@ -1,4 +1,9 @@
-import type {HistoryEntry, RowByTable, WritableTable} from '@chartwren/domain';
+import {
+  isRowCreation,
+  type HistoryEntry,
+  type RowByTable,
+  type WritableTable,
+} from '@chartwren/domain';
 import {findRow} from '../../../services/database/readRows';
 import {useAccount} from '../account/useAccount';
 import {useLocalQuery} from '../useLocalQuery';
@@ -9,7 +14,7 @@ type Row = RowByTable[WritableTable];
 export function useChangedRow(entry: HistoryEntry): Row | null {
   const {database} = useAccount();
   const {table, row_id: rowId} = entry;
-  const isInsert = entry.op === 'insert';
+  const isInsert = isRowCreation(entry);
   const {data: storedRow = null} = useLocalQuery({
     queryKey: ['changedRow', table, rowId],
     tables: [table],

@@ -1,25 +1,47 @@
-import {sexSchema} from '@chartwren/domain';
-import type {ReactElement} from 'react';
+import {sexSchema, type PatientDetails} from '@chartwren/domain';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {PatientForm} from '../../shared/hooks/patients/usePatientForm';
+import type {Action} from '../../shared/hooks/useAction';
+import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ChipGroup} from '../common/ChipGroup';
 import {FormTextField} from '../common/FormTextField';
+import {Screen} from '../common/Screen';
 import {BirthDateField} from './BirthDateField';
 import {NoKnownAllergiesField} from './NoKnownAllergiesField';
 import {TextListField} from './TextListField';
 
-type Props = {form: PatientForm; autoFocus?: boolean};
+const UNASSISTED_INPUT = {autoComplete: 'off', autoCorrect: false} as const;
 
-export function PatientFormFields({
-  form: {control, setFocus},
+type Props = PropsWithChildren<{
+  title: string;
+  form: PatientForm;
+  save: Action<[PatientDetails]>;
+  autoFocus?: boolean;
+}>;
+
+export function PatientFormScreen({
+  title,
+  form,
+  save,
   autoFocus,
+  children,
 }: Props): ReactElement {
+  const {control, handleSubmit, setFocus} = form;
   const {t} = useTranslation();
   const {field: sexField} = useController({control, name: 'sex'});
   return (
-    <>
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={t('patients.form.save')}
+          isLoading={save.isRunning}
+          onPress={handleSubmit(save.run)}
+        />
+      }>
       <Card>
         <FormTextField
           control={control}
@@ -27,8 +49,7 @@ export function PatientFormFields({
           label={t('patients.fields.full_name')}
           autoFocus={autoFocus}
           autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
+          {...UNASSISTED_INPUT}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('birth_date')}
@@ -48,15 +69,14 @@ export function PatientFormFields({
           name="phone"
           label={t('patients.form.phone')}
           inputMode="tel"
-          autoComplete="off"
+          {...UNASSISTED_INPUT}
         />
         <FormTextField
           control={control}
           name="record_number"
           label={t('patients.form.recordNumber')}
           autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
+          {...UNASSISTED_INPUT}
         />
       </Card>
       <Card title={t('patients.fields.allergies')}>
@@ -74,6 +94,7 @@ export function PatientFormFields({
           label={t('patients.form.addCondition')}
         />
       </Card>
-    </>
+      {children}
+    </Screen>
   );
 }
