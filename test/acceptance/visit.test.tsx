@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {SAVE_DELAY_MS} from '../../src/services/visits/VisitTextEditor';
 import {navigateToVisit, openVisit} from '../visits/openVisit';
 import {
@@ -10,6 +11,7 @@ import {
   startHeadlessPhone,
   tap,
   typeText,
+  waitForIdle,
 } from './support';
 
 const NOTE = 'Chest clear.';
@@ -70,6 +72,18 @@ describe('Visit', () => {
 
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
     expect((await findField('Complaint')).props).toBe(initialProps);
+  });
+
+  it('hides the banner while the keyboard leaves little room', async () => {
+    await openVisit(server);
+
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: {screenY: 320, height: 320},
+    });
+    await waitForIdle();
+
+    expect(screen.queryByText(/Penicillin/)).not.toBeOnTheScreen();
+    expect(screen.getByText('Mara Lindqvist')).toBeOnTheScreen();
   });
 
   it('strikes through a visit entered in error and offers Book again', async () => {

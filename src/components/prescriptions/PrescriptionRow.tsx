@@ -23,6 +23,8 @@ export function PrescriptionRow({
   const {formatName, formatRegimen, formatCourse} = usePrescriptionFormatter();
   const isActive = isPrescriptionActive(prescription, useToday());
   const isInError = prescription.entered_in_error;
+  // Outside its visit, an ended prescription is listed under an Ended heading.
+  const hasBadge = isInError || (isInVisit && !isActive);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -36,7 +38,7 @@ export function PrescriptionRow({
           <Icon icon={Pill} color={isActive ? 'accent' : 'textSecondary'} />
         }
         trailing={
-          !isActive && (
+          hasBadge && (
             <Badge
               label={t(
                 isInError ? 'common.enteredInError' : 'prescriptions.ended',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ReplacedText} from '../../services/database/repositories/TypedTextRepository';
 import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useAction} from '../../shared/hooks/useAction';
+import {useFormatter} from '../../shared/hooks/useFormatter';
 import {Button} from '../common/Button';
 import {Notice} from '../common/Notice';
 
@@ -16,6 +17,7 @@ export function ReplacedTextNotice({
   onAppend,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const {isolateText} = useFormatter();
   const {typedTexts} = useAccount().repositories;
   const append = useAction(onAppend);
   const dismiss = useAction(() => typedTexts.dismissReplaced(replacedText.id));
@@ -26,7 +28,7 @@ export function ReplacedTextNotice({
       title={t('visit.replacedText.title', {
         field: t(`visit.fields.${replacedText.field}`),
       })}
-      message={replacedText.text}>
+      message={isolateText(replacedText.text)}>
       <Button
         variant="link"
         label={t('visit.replacedText.append')}

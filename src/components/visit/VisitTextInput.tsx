@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {appendLine} from '../../services/database/repositories/TypedTextRepository';
 import type {VisitTextEditor} from '../../services/visits/VisitTextEditor';
+import {useFormatter} from '../../shared/hooks/useFormatter';
 import {useReplacedTexts} from '../../shared/hooks/visit/useReplacedTexts';
 import {AppText} from '../common/AppText';
 import {Field} from '../common/Field';
@@ -24,6 +25,7 @@ export function VisitTextInput({
   isEnteredInError,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const {isolateText} = useFormatter();
   const label = t(`visit.fields.${field}`);
   const draft = useSyncExternalStore(editor.subscribe, () =>
     editor.getDraft(field),
@@ -49,7 +51,7 @@ export function VisitTextInput({
             selectable
             color="textSecondary"
             isStruckThrough={draft.text !== ''}>
-            {draft.text || t('visit.noText')}
+            {draft.text === '' ? t('visit.noText') : isolateText(draft.text)}
           </AppText>
         </Field>
       ) : (
@@ -62,7 +64,9 @@ export function VisitTextInput({
               : undefined
           }
           multiline
-          style={field === 'notes' ? styles.notes : styles.shortText}
+          // The field grows instead, so that the screen scrolls to the cursor.
+          scrollEnabled={false}
+          style={field === 'notes' && styles.notes}
           onChangeText={text => editor.setText(field, text)}
           onFocus={() => editor.focusField(field)}
           onBlur={() => editor.blurField(field)}
@@ -82,8 +86,6 @@ export function VisitTextInput({
   );
 }
 
-// Past its maximum height a field scrolls, so the cursor stays above the keyboard.
 const styles = StyleSheet.create({
-  shortText: {maxHeight: 120},
-  notes: {minHeight: 120, maxHeight: 216},
+  notes: {minHeight: 96},
 });

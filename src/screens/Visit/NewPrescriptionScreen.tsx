@@ -4,16 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Notice} from '../../components/common/Notice';
-import {Screen} from '../../components/common/Screen';
-import {PatientBanner} from '../../components/patients/PatientBanner';
 import {PrescriptionFields} from '../../components/prescriptions/PrescriptionFields';
 import {RepeatOptions} from '../../components/prescriptions/RepeatOptions';
 import {ChartDownloadNotice} from '../../components/visit/ChartDownloadNotice';
+import {PatientFormScreen} from '../../components/visit/PatientFormScreen';
 import {VisitLoader} from '../../components/visit/VisitLoader';
 import type {AppScreenProps} from '../../routes/types';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
 import {usePrescriptionForm} from '../../shared/hooks/prescriptions/usePrescriptionForm';
-import {usePrescriptionFormatter} from '../../shared/hooks/prescriptions/usePrescriptionFormatter';
 import {useToday} from '../../shared/hooks/useToday';
 
 type FormProps = {visit: VisitMetadata; patient: Patient};
@@ -34,16 +32,15 @@ export function NewPrescriptionScreen({
 function PrescriptionForm({visit, patient}: FormProps): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const {formatName} = usePrescriptionFormatter();
   const {form, renewed, repeatPrescription, submitForm} = usePrescriptionForm(
     visit.id,
     patient,
   );
 
   return (
-    <Screen
+    <PatientFormScreen
       title={t('prescriptions.form.title')}
-      header={<PatientBanner patient={patient} />}
+      patient={patient}
       footer={
         <Button label={t('prescriptions.form.save')} onPress={submitForm} />
       }>
@@ -54,16 +51,12 @@ function PrescriptionForm({visit, patient}: FormProps): ReactElement {
         onSelect={repeatPrescription}
       />
       {renewed && isPrescriptionActive(renewed, today) && (
-        <Notice
-          message={t('prescriptions.form.renewal', {
-            prescription: formatName(renewed),
-          })}
-        />
+        <Notice message={t('prescriptions.form.renewal')} />
       )}
       <PrescriptionFields form={form} />
       <AppText variant="caption" color="textSecondary">
         {t('prescriptions.nameMatch.limits')}
       </AppText>
-    </Screen>
+    </PatientFormScreen>
   );
 }

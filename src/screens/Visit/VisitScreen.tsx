@@ -2,9 +2,8 @@ import {VISIT_TEXT_FIELDS} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/common/Card';
-import {Screen} from '../../components/common/Screen';
-import {PatientBanner} from '../../components/patients/PatientBanner';
 import {ChartDownloadNotice} from '../../components/visit/ChartDownloadNotice';
+import {PatientFormScreen} from '../../components/visit/PatientFormScreen';
 import {SaveIndicator} from '../../components/visit/SaveIndicator';
 import {UnsavedTextGuard} from '../../components/visit/UnsavedTextGuard';
 import {VisitActionTiles} from '../../components/visit/VisitActionTiles';
@@ -25,7 +24,7 @@ export function VisitScreen({route}: AppScreenProps<'Visit'>): ReactElement {
   return (
     <VisitLoader visitId={visitId} title={t('visit.title')}>
       {(visit, patient) => (
-        <Screen
+        <PatientFormScreen
           title={t('visit.title')}
           actions={
             <>
@@ -33,7 +32,7 @@ export function VisitScreen({route}: AppScreenProps<'Visit'>): ReactElement {
               <VisitMenu visit={visit} patient={patient} />
             </>
           }
-          header={<PatientBanner patient={patient} />}
+          patient={patient}
           footer={
             <VisitFooter visit={visit} patient={patient} editor={editor} />
           }>
@@ -54,7 +53,7 @@ export function VisitScreen({route}: AppScreenProps<'Visit'>): ReactElement {
             ))}
           </Card>
           <VisitRecords visitId={visitId} patient={patient} />
-        </Screen>
+        </PatientFormScreen>
       )}
     </VisitLoader>
   );

@@ -12,7 +12,7 @@ export const PRESCRIPTION_STYLESHEET = `
   h1 { font-size: 20pt; color: ${primary}; }
   h2 { font-size: 15pt; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  th:first-child { width: 26%; }
+  th:first-child { width: 30%; }
   th, td { padding: 8pt 0; padding-inline-end: 8pt; border-bottom: 1pt solid ${divider}; text-align: start; vertical-align: top; }
   tr, footer { page-break-inside: avoid; }
   footer { display: flex; justify-content: space-between; align-items: flex-end; padding-top: 56pt; }

@@ -12,7 +12,7 @@ export interface PrescriptionFormatter {
   formatName(prescription: Prescription): string;
   /** "Twice daily · 30 days" */
   formatRegimen(prescription: Prescription): string;
-  /** "Twice daily · until 6 Feb" while active, and otherwise the start date. */
+  /** "Twice daily · until 6 Feb" while active, then "8 Jan 2027 · Twice daily · 30 days". */
   formatCourse(prescription: Prescription): string;
 }
 
@@ -21,10 +21,20 @@ export function usePrescriptionFormatter(): PrescriptionFormatter {
   const {formatDate, formatDetails, isolateText} = useFormatter();
   const today = useToday();
 
-  function formatDuration({duration_days: count}: Prescription): string {
-    return count === null
+  function formatDuration(prescription: Prescription): string | null {
+    if (prescription.duration_days !== null) {
+      return t('prescriptions.dayCount', {count: prescription.duration_days});
+    }
+    return isPrescriptionActive(prescription, today)
       ? t('prescriptions.ongoing')
-      : t('prescriptions.dayCount', {count});
+      : null;
+  }
+
+  function formatRegimen(prescription: Prescription): string {
+    return formatDetails([
+      prescription.frequency,
+      formatDuration(prescription),
+    ]);
   }
 
   function formatEnd(prescription: Prescription): string {
@@ -43,16 +53,15 @@ export function usePrescriptionFormatter(): PrescriptionFormatter {
       return formatDetails([frequency, formatEnd(prescription)]);
     }
     return formatDetails([
+      formatDate(start_date),
       frequency,
-      prescription.duration_days !== null && formatDuration(prescription),
-      t('prescriptions.startedOn', {date: formatDate(start_date)}),
+      formatDuration(prescription),
     ]);
   }
 
   return {
     formatName: ({drug, dose}) => isolateText(`${drug} ${isolateText(dose)}`),
-    formatRegimen: prescription =>
-      formatDetails([prescription.frequency, formatDuration(prescription)]),
+    formatRegimen,
     formatCourse,
   };
 }
