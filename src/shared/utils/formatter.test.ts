@@ -37,7 +37,7 @@ it('isolates a time range as left-to-right in Arabic', () => {
 
 it('isolates an Arabic part of English details', () => {
   expect(english.formatDetails(['أحمد', '09:00'])).toBe(
-    '\u2068أحمد\u2069 · 09:00',
+    '\u2067أحمد\u2069 · 09:00',
   );
 });
 
@@ -45,4 +45,16 @@ it('leaves empty parts out of details', () => {
   expect(english.formatDetails(['09:00', '', null, 'Cough'])).toBe(
     '09:00 · Cough',
   );
+});
+
+it('isolates each line of a text', () => {
+  expect(arabic.isolateText('Cough\nسعال')).toBe(
+    '\u2066Cough\u2069\n\u2067سعال\u2069',
+  );
+});
+
+it('isolates an Arabic date and time as right-to-left', () => {
+  const dateTime = arabic.formatDateTime('2027-02-10T03:15:00.000Z');
+
+  expect(arabic.isolateText(dateTime)).toBe(`\u2067${dateTime}\u2069`);
 });

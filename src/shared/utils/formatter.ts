@@ -25,8 +25,9 @@ const DATE_PATTERNS = {
 };
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const FIRST_STRONG_ISOLATE = '\u2068';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
@@ -49,6 +50,18 @@ export interface Formatter {
   isolateLeftToRight(text: string): string;
   /** Keeps a user's `text` from reordering the text around it. */
   isolateText(text: string): string;
+}
+
+/**
+ * Isolates `line` in the direction of its first letter. Unicode's first-strong
+ * isolate would skip the letters inside nested isolates.
+ */
+function isolateLine(line: string): string {
+  const firstLetter = line.match(/\p{L}/u)?.[0] ?? '';
+  const isolate = RIGHT_TO_LEFT_LETTER.test(firstLetter)
+    ? RIGHT_TO_LEFT_ISOLATE
+    : LEFT_TO_RIGHT_ISOLATE;
+  return `${isolate}${line}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
 export function createFormatter(
@@ -90,10 +103,11 @@ export function createFormatter(
   }
 
   function isolateText(text: string): string {
-    const hasRightToLeftLetter = /[\u0590-\u08ff]/.test(text);
-    return isRightToLeft || hasRightToLeftLetter
-      ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
-      : text;
+    if (!isRightToLeft && !RIGHT_TO_LEFT_LETTER.test(text)) {
+      return text;
+    }
+    // An isolate ends at a line break.
+    return text.replace(/.+/g, isolateLine);
   }
 
   function formatList(items: readonly string[]): string {
