@@ -1,13 +1,13 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Device} from '../../services/database/repositories/DeviceRepository';
 import type {ConnectionStates} from '../../shared/hooks/devices/useReadingReceiver';
 import {Badge} from '../common/Badge';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {Divider} from '../common/Divider';
+import {DividedList} from '../common/DividedList';
 import {EmptyState} from '../common/EmptyState';
 import {ListRow} from '../common/ListRow';
 import {DeviceIcon} from './DeviceIcon';
@@ -66,12 +66,12 @@ export function DeviceConnections({
             onPress={onManage}
           />
         }>
-        {devices.map(({id, name, type}, index) => {
-          const state = connectionStates[id] ?? 'waiting';
-          return (
-            <Fragment key={id}>
-              {index > 0 && <Divider />}
+        <DividedList>
+          {devices.map(({id, name, type}) => {
+            const state = connectionStates[id] ?? 'waiting';
+            return (
               <ListRow
+                key={id}
                 title={name}
                 subtitle={t(`devices.types.${type}`)}
                 leading={<DeviceIcon type={type} />}
@@ -82,9 +82,9 @@ export function DeviceConnections({
                   />
                 }
               />
-            </Fragment>
-          );
-        })}
+            );
+          })}
+        </DividedList>
       </Card>
     </>
   );

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Card} from '../../components/common/Card';
+import {DividedList} from '../../components/common/DividedList';
 import {Notice} from '../../components/common/Notice';
 import {QueryView} from '../../components/common/QueryView';
 import {Screen} from '../../components/common/Screen';
@@ -56,9 +57,11 @@ export function DevicesScreen({
                 {t('devices.none.message')}
               </AppText>
             ) : (
-              devices.map(device => (
-                <PairedDeviceRow key={device.id} device={device} />
-              ))
+              <DividedList>
+                {devices.map(device => (
+                  <PairedDeviceRow key={device.id} device={device} />
+                ))}
+              </DividedList>
             )
           }
         </QueryView>
