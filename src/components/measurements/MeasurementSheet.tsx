@@ -10,7 +10,7 @@ import {
   type MeasurementValues,
 } from '@chartwren/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -73,18 +73,26 @@ export function MeasurementSheet({
   const {fontScale} = useWindowDimensions();
   const showToast = useToast();
   const {data: patient} = usePatient(patientId);
-  const {control, handleSubmit, reset, setFocus, watch} = useForm({
-    resolver: zodResolver(measurementFormSchema),
-    defaultValues: {
-      ...BLANK_FIELDS,
-      type: initialType,
-      glucose_unit: glucoseUnit,
-    },
-  });
+  const {control, formState, handleSubmit, reset, setFocus, trigger, watch} =
+    useForm({
+      resolver: zodResolver(measurementFormSchema),
+      defaultValues: {
+        ...BLANK_FIELDS,
+        type: initialType,
+        glucose_unit: glucoseUnit,
+      },
+    });
   const {field: typeField} = useController({control, name: 'type'});
   const {field: unitField} = useController({control, name: 'glucose_unit'});
   const form = watch();
   const fields = MEASUREMENT_FIELDS[form.type];
+
+  // The diastolic value and the glucose unit each decide another field's error.
+  useEffect(() => {
+    if (formState.isSubmitted) {
+      trigger();
+    }
+  }, [form.diastolic, form.glucose_unit, formState.isSubmitted, trigger]);
 
   /** Stays open on another type if that type has unsaved input. */
   function showRemainingInputOrClose(): void {

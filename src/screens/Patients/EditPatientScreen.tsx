@@ -1,7 +1,7 @@
 import type {Patient, PatientDetails} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PatientFormScreen} from '../../components/patients/PatientFormScreen';
+import {PatientDetailsFormScreen} from '../../components/patients/PatientDetailsFormScreen';
 import {PatientLoader} from '../../components/patients/PatientLoader';
 import type {AppScreenProps} from '../../routes/types';
 import {useAccount} from '../../shared/hooks/account/useAccount';
@@ -24,7 +24,7 @@ function EditPatientForm({patient, onSaved}: FormProps): ReactElement {
   });
 
   return (
-    <PatientFormScreen
+    <PatientDetailsFormScreen
       title={t('patients.editPatient')}
       form={form}
       save={save}

@@ -2,7 +2,7 @@ import type {Patient, PatientDetails} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DuplicatePatientsSheet} from '../../components/patients/DuplicatePatientsSheet';
-import {PatientFormScreen} from '../../components/patients/PatientFormScreen';
+import {PatientDetailsFormScreen} from '../../components/patients/PatientDetailsFormScreen';
 import type {AppScreenProps} from '../../routes/types';
 import {useAccount} from '../../shared/hooks/account/useAccount';
 import {usePatientForm} from '../../shared/hooks/patients/usePatientForm';
@@ -44,7 +44,7 @@ export function NewPatientScreen({
   });
 
   return (
-    <PatientFormScreen
+    <PatientDetailsFormScreen
       title={t('patients.newPatient')}
       form={form}
       save={save}
@@ -60,6 +60,6 @@ export function NewPatientScreen({
           onClose={() => setDuplicates([])}
         />
       )}
-    </PatientFormScreen>
+    </PatientDetailsFormScreen>
   );
 }

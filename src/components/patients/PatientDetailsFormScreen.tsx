@@ -22,7 +22,7 @@ type Props = PropsWithChildren<{
   autoFocus?: boolean;
 }>;
 
-export function PatientFormScreen({
+export function PatientDetailsFormScreen({
   title,
   form,
   save,
