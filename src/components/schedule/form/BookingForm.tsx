@@ -8,9 +8,9 @@ import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 import {Card} from '../../common/Card';
 import {Screen} from '../../common/Screen';
-import {PatientBanner} from '../../patients/PatientBanner';
 import {PatientLoader} from '../../patients/PatientLoader';
 import {PatientSearchList} from '../../patients/PatientSearchList';
+import {PatientFormScreen} from '../../visit/PatientFormScreen';
 import {ClinicianField} from './ClinicianField';
 import {ReasonField} from './ReasonField';
 import {TimeFields} from './TimeFields';
@@ -78,17 +78,17 @@ export function BookingForm({
   return (
     <PatientLoader patientId={patientId} title={title}>
       {patient => (
-        <Screen
+        <PatientFormScreen
           title={title}
           actions={changePatientButton}
-          header={<PatientBanner patient={patient} />}
+          patient={patient}
           footer={footer}>
           <Card>
             <ClinicianField control={control} />
             <TimeFields control={control} patientId={patientId} />
             <ReasonField control={control} />
           </Card>
-        </Screen>
+        </PatientFormScreen>
       )}
     </PatientLoader>
   );
