@@ -4,7 +4,6 @@ import {
   measurementFormSchema,
   measurementTypeSchema,
   toTimestamp,
-  type Measurement,
   type MeasurementFormValues,
   type MeasurementType,
   type MeasurementValues,
@@ -45,8 +44,6 @@ type Props = {
   visitId?: string;
   initialType?: MeasurementType;
   onClose: () => void;
-  /** Replaces the default "Saved to chart" toast. */
-  onSaved?: (measurement: Measurement) => void;
 };
 
 function findTypeWithInput(
@@ -63,7 +60,6 @@ export function MeasurementSheet({
   visitId,
   initialType = 'bp',
   onClose,
-  onSaved,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {clock} = useServices();
@@ -109,7 +105,7 @@ export function MeasurementSheet({
   }
 
   const save = useAction(async (values: MeasurementValues) => {
-    const measurement = await repositories.measurements.create({
+    await repositories.measurements.create({
       ...values,
       patient_id: patientId,
       visit_id: visitId ?? null,
@@ -117,11 +113,7 @@ export function MeasurementSheet({
       source: 'manual',
       device_name: null,
     });
-    if (onSaved) {
-      onSaved(measurement);
-    } else {
-      showToast(t('measurements.form.saved'));
-    }
+    showToast(t('measurements.form.saved'));
     showRemainingInputOrClose();
   });
   const submit = handleSubmit(save.run);
