@@ -8,7 +8,10 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFieldFormatter} from '../../shared/hooks/patients/useFieldFormatter';
+import {
+  CHANGED_FIELDS,
+  useFieldFormatter,
+} from '../../shared/hooks/patients/useFieldFormatter';
 import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
 import type {SyncItem} from '../../shared/hooks/sync/useSyncSections';
 import {useFormatter} from '../../shared/hooks/useFormatter';
@@ -28,20 +31,27 @@ type Props = {item: SyncItem};
 
 export function SyncItemHeader({item}: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatter();
-  const {describeRow} = useFieldFormatter();
+  const {formatDateTime, formatList} = useFormatter();
+  const {describeRow, formatFieldName} = useFieldFormatter();
   const title = useItemTitle(item);
-  const lines: string[] = [
-    t('sync.savedAt', {time: formatDateTime(item.created_at, 'dayMonth')}),
-  ];
-  if (item.row && item.table !== 'patients') {
-    lines.unshift(describeRow<WritableTable>(item.table, item.row));
+  const {table, op, row} = item;
+  const lines: string[] = [];
+  if (row && table !== 'patients') {
+    lines.push(describeRow<WritableTable>(table, row));
   }
+  // Failed and conflicting items list their fields with the values.
+  if (op === 'update' && 'status' in item && item.status === 'pending') {
+    const fields = CHANGED_FIELDS.filter(field => field in item.payload);
+    lines.push(formatList(fields.map(formatFieldName)));
+  }
+  lines.push(
+    t('sync.savedAt', {time: formatDateTime(item.created_at, 'dayMonth')}),
+  );
   return (
     <ListRow
       title={title}
       subtitle={lines.join('\n')}
-      leading={<Icon icon={TABLE_ICONS[item.table]} color="primary" />}
+      leading={<Icon icon={TABLE_ICONS[table]} color="primary" />}
     />
   );
 }
