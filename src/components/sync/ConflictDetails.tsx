@@ -10,6 +10,7 @@ import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Notice} from '../common/Notice';
 import {FieldValueList} from './FieldValueList';
+import {ItemActionButton} from './ItemActionButton';
 
 type Props = {item: ConflictItem};
 
@@ -46,13 +47,9 @@ export function ConflictDetails({item}: Props): ReactElement {
             }
           />
         )}
-        <Button
-          variant="secondary"
+        <ItemActionButton
           label={t('common.dismiss')}
-          accessibilityLabel={t('sync.itemAction', {
-            action: t('common.dismiss'),
-            item: title,
-          })}
+          itemTitle={title}
           onPress={dismiss.run}
         />
       </ButtonRow>

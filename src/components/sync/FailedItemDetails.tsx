@@ -6,10 +6,10 @@ import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
 import {useAction} from '../../shared/hooks/useAction';
 import {useConfirm} from '../../shared/hooks/useConfirm';
-import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
 import {Notice} from '../common/Notice';
 import {FieldValueList} from './FieldValueList';
+import {ItemActionButton} from './ItemActionButton';
 
 type Props = {item: PendingItem};
 
@@ -64,23 +64,16 @@ export function FailedItemDetails({item}: Props): ReactElement {
         />
       )}
       <ButtonRow>
-        <Button
-          variant="secondary"
+        <ItemActionButton
           label={t('common.retry')}
-          accessibilityLabel={t('sync.itemAction', {
-            action: t('common.retry'),
-            item: title,
-          })}
+          itemTitle={title}
           onPress={retry.run}
         />
         {isRejected && (
-          <Button
+          <ItemActionButton
             variant="danger"
             label={t('common.discard')}
-            accessibilityLabel={t('sync.itemAction', {
-              action: t('common.discard'),
-              item: title,
-            })}
+            itemTitle={title}
             onPress={discard.run}
           />
         )}
