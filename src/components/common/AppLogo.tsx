@@ -1,6 +1,15 @@
 import type {ReactElement} from 'react';
-import Svg, {Circle, Path, Rect} from 'react-native-svg';
+import Svg, {G, Path, Rect} from 'react-native-svg';
 import {useColors} from '../../styles';
+import {
+  LOGO_FILL_PATH,
+  LOGO_SIZE,
+  LOGO_STROKE_PATH,
+  LOGO_STROKE_WIDTH,
+} from '../../styles/logo';
+
+const TILE_PADDING = 4;
+const TILE_SIZE = LOGO_SIZE + 2 * TILE_PADDING;
 
 type Props = {size?: number};
 
@@ -8,29 +17,27 @@ type Props = {size?: number};
 export function AppLogo({size = 80}: Props): ReactElement {
   const {brand, onBrand} = useColors();
   return (
-    <Svg width={size} height={size} viewBox="0 0 96 96" aria-hidden>
-      <Rect width={96} height={96} rx={24} fill={onBrand} />
-      <Path
-        fill={brand}
-        d="M15 23c-.5-2 1-3.5 3-4l5-1c2-.3 3.3.7 3.8 2.5L33 41c6 .5 12-1 16-6 3-4.5 7-7 12-7 5.5 0 10 3 12 8l10 3-9.5 3.5C74 58 63 70 48 70 34 70 25 61 23 50Z"
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}
+      aria-hidden>
+      <Rect
+        width={TILE_SIZE}
+        height={TILE_SIZE}
+        rx={TILE_SIZE / 4}
+        fill={onBrand}
       />
-      <Path
-        d="M44 68v10h5M55 67v11h5"
-        fill="none"
-        stroke={brand}
-        strokeWidth={3}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      <Path
-        d="M32 54h8l4-7 6 14 4-7h8"
-        fill="none"
-        stroke={onBrand}
-        strokeWidth={3}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      <Circle cx={64} cy={38} r={2.3} fill={onBrand} />
+      <G transform={`translate(${TILE_PADDING} ${TILE_PADDING})`}>
+        <Path d={LOGO_FILL_PATH} fill={brand} fillRule="evenodd" />
+        <Path
+          d={LOGO_STROKE_PATH}
+          fill="none"
+          stroke={brand}
+          strokeWidth={LOGO_STROKE_WIDTH}
+          strokeLinecap="round"
+        />
+      </G>
     </Svg>
   );
 }
