@@ -7,7 +7,11 @@ import {
 import {createAppStore} from '../../shared/redux/store';
 import {AppLock} from './AppLock';
 
-const PROMPT = {message: 'Unlock', cancelLabel: 'Cancel'};
+const PROMPT = {
+  message: 'Unlock',
+  cancelLabel: 'Cancel',
+  passcodeLabel: 'Use passcode',
+};
 
 function createLock() {
   const services = createFakeServices();

@@ -8,6 +8,8 @@ export interface SecureStorageAdapter {
 export interface AuthenticationPrompt {
   message: string;
   cancelLabel: string;
+  /** The button that iOS offers after a failed biometric attempt. */
+  passcodeLabel: string;
 }
 
 export interface DeviceAuthenticationAdapter {

@@ -16,6 +16,7 @@ export function useUnlock(): () => void {
     appLock.requestUnlock({
       message: t('auth.lock.prompt'),
       cancelLabel: t('common.cancel'),
+      passcodeLabel: t('auth.lock.usePasscode'),
     });
   }
 

@@ -57,6 +57,7 @@ export const auth: Translation<typeof english> = {
     message: 'افتح القفل ببصمتك أو وجهك أو رمز قفل الهاتف.',
     unlock: 'فتح القفل',
     prompt: 'فتح قفل Chartwren',
+    usePasscode: 'استخدام رمز القفل',
     failed: 'تعذّر على الهاتف التحقق من هويتك. انتظر قليلًا ثم حاول مجددًا.',
     passcodeTitle: 'عيّن رمز قفل لهذا الهاتف',
     passcodeMessage:

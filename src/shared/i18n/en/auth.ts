@@ -55,6 +55,7 @@ export const auth = {
     message: 'Unlock with your fingerprint, face or phone passcode.',
     unlock: 'Unlock',
     prompt: 'Unlock Chartwren',
+    usePasscode: 'Use passcode',
     failed:
       'Your phone could not confirm that it is you. Wait a moment and try again.',
     passcodeTitle: 'Set a passcode on this phone',
