@@ -21,7 +21,7 @@ export const history: Translation<typeof english> = {
   },
   fields: {
     deleted: 'محذوف',
-    staff_id: 'المعالج',
+    staff_id: 'مقدّم الرعاية',
     start: 'البداية',
     end: 'النهاية',
     ended_at: 'وقت الإنهاء',
@@ -37,6 +37,6 @@ export const history: Translation<typeof english> = {
   pendingChanges: 'لا تظهر هنا التغييرات التي لم يرفعها هذا الهاتف بعد.',
   emptyTitle: 'لا توجد تغييرات بعد',
   emptyMessage: 'يظهر هنا كل تغيير في هذا الملف بعد رفعه.',
-  offlineTitle: 'يحتاج السجل إلى اتصال',
+  offlineTitle: 'يحتاج سجل التغييرات إلى اتصال',
   offlineMessage: 'السجل محفوظ على خادم العيادة، وسيُحمَّل عند عودة الاتصال.',
 };

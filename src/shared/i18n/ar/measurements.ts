@@ -19,7 +19,7 @@ export const measurements: Translation<typeof english> = {
     title: 'التغيّر مع الوقت',
     description:
       'التغيّر من {{first}} في {{firstDate}} إلى {{last}} في {{lastDate}}',
-    usualRange: 'المعدل المعتاد للبالغين: من {{min}} إلى {{max}}',
+    usualRange: 'النطاق المعتاد للبالغين: من {{min}} إلى {{max}}',
   },
   fields: {
     systolic: 'الانقباضي',
@@ -32,14 +32,14 @@ export const measurements: Translation<typeof english> = {
     unit: 'الوحدة',
     pulseUnit: 'نبضة/د',
     save: 'حفظ القياس',
-    saved: 'حُفظ في الملف',
+    saved: 'حُفظ في ملف المريض',
     outOfRange: 'أدخل قيمة من {{min}} إلى {{max}} {{unit}}.',
     systolicNotAboveDiastolic: 'يجب أن يكون الانقباضي أعلى من الانبساطي.',
   },
   enteredInError: {
     title: 'هل أُدخل القياس {{measurement}} بالخطأ؟',
     message:
-      'سيبقى في الملف مشطوبًا، ولن يظهر في أحدث القياسات أو الرسوم. لا يمكن التراجع عن ذلك.',
-    confirm: 'تحديد كخطأ',
+      'سيبقى في ملف المريض مشطوبًا، ولن يظهر في أحدث القياسات أو الرسوم. لا يمكن التراجع عن ذلك.',
+    confirm: 'شطب القياس',
   },
 };

@@ -76,7 +76,7 @@ export const patients: Translation<typeof english> = {
   duplicates: {
     title: 'قد يكون الملف مكررًا',
     message: 'يوجد ملف لمريض له تاريخ الميلاد نفسه واسم مشابه.',
-    openChart: 'فتح الملف',
+    openChart: 'فتح ملف المريض',
     saveAnyway: 'حفظ كمريض جديد',
   },
   chart: {
@@ -102,6 +102,6 @@ export const patients: Translation<typeof english> = {
     deleted: 'حُذف المريض',
     has_visits: 'لا يمكن حذف مريض لديه زيارات.',
     chart_not_downloaded:
-      'هذا الملف غير موجود على هذا الهاتف، وقد يحتوي على زيارات. اتصل بالشبكة وحاول مرة أخرى.',
+      'ملف هذا المريض غير موجود على هذا الهاتف، وقد يحتوي على زيارات. اتصل بالشبكة وحاول مجددًا.',
   },
 };

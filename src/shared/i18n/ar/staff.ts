@@ -3,12 +3,12 @@ import type {Translation} from '../types';
 
 export const staff: Translation<typeof english> = {
   title: 'الطاقم',
-  sections: {active: 'الأعضاء', invited: 'الدعوات', revoked: 'صلاحيات ملغاة'},
+  sections: {active: 'الأعضاء', invited: 'الدعوات', revoked: 'صلاحيات مسحوبة'},
   you: 'أنت',
   role: 'الدور',
-  roles: {head: 'رئيس', doctor: 'طبيب', staff: 'موظف'},
-  roleHint: 'كل الأدوار تطّلع على جميع سجلات العيادة. الرئيس وحده يدير الطاقم.',
-  headOnly: 'إدارة الطاقم متاحة لرئيس العيادة فقط',
+  roles: {head: 'مدير', doctor: 'طبيب', staff: 'موظف'},
+  roleHint: 'كل الأدوار تطّلع على جميع سجلات العيادة. المدير وحده يدير الطاقم.',
+  headOnly: 'إدارة الطاقم متاحة لمدير العيادة فقط',
   offline: 'أنت غير متصل. تعديل الطاقم يحتاج إلى اتصال.',
   invite: {
     title: 'دعوة زميل',
@@ -30,11 +30,11 @@ export const staff: Translation<typeof english> = {
       'حُفظت الدعوة لكن تعذّر إرسال رسالتها. أعد إرسالها الآن أو لاحقًا.',
   },
   setRole: {
-    head: 'تعيين الدور: رئيس',
+    head: 'تعيين الدور: مدير',
     doctor: 'تعيين الدور: طبيب',
     staff: 'تعيين الدور: موظف',
     done: 'تغيّر الدور.',
-    selfTitle: 'التخلي عن دور الرئيس؟',
+    selfTitle: 'التخلي عن دور المدير؟',
     selfMessage: 'لن تتمكن بعد ذلك من إدارة الطاقم.',
     confirm: 'تغيير دوري',
   },

@@ -9,7 +9,7 @@ export const sync: Translation<typeof english> = {
   badge: {
     label: 'حالة المزامنة: {{summary}}',
     pending_zero: 'لا تغييرات معلّقة',
-    pending_one: 'تغيير واحد معلّق',
+    pending_one: 'تغيير معلّق واحد',
     pending_two: 'تغييران معلّقان',
     pending_few: '{{count}} تغييرات معلّقة',
     pending_many: '{{count}} تغييرًا معلّقًا',
@@ -29,7 +29,7 @@ export const sync: Translation<typeof english> = {
     'يمكنك متابعة العمل. تُحفظ التغييرات على هذا الهاتف وتُرفع عند عودة الاتصال.',
   progress: {
     rows: 'السجلات المنزَّلة: {{completedCount}}',
-    charts: 'الملفات الطبية المنزَّلة: {{completedCount}} من {{totalCount}}',
+    charts: 'ملفات المرضى المنزَّلة: {{completedCount}} من {{totalCount}}',
   },
   wrongDate: {
     title: 'تاريخ هذا الهاتف أو وقته غير صحيح',
@@ -44,8 +44,8 @@ export const sync: Translation<typeof english> = {
         'قد تكون فيه مواعيد غير ظاهرة. سيُنزَّل عند المزامنة التالية، ويمكنك الحجز الآن.',
     },
     chart: {
-      downloading: 'جارٍ تنزيل الملف الطبي…',
-      missingTitle: 'هذا الملف الطبي غير موجود على هذا الهاتف',
+      downloading: 'جارٍ تنزيل ملف المريض…',
+      missingTitle: 'ملف هذا المريض غير موجود على هذا الهاتف',
       missingMessage:
         'قد تكون فيه زيارات ووصفات وملفات غير ظاهرة. سيُنزَّل عند المزامنة التالية، ويمكنك الإضافة إليه الآن.',
     },
@@ -60,7 +60,7 @@ export const sync: Translation<typeof english> = {
     appointments: 'موعد للمريض {{name}}',
     visits: 'زيارة للمريض {{name}}',
     prescriptions: 'وصفة للمريض {{name}}',
-    attachments: 'ملف للمريض {{name}}',
+    attachments: 'ملف مرفق للمريض {{name}}',
     measurements: 'قياس للمريض {{name}}',
   },
   changedRow: {
@@ -87,7 +87,7 @@ export const sync: Translation<typeof english> = {
     lostValues: 'تغييرك الذي لم يُطبَّق',
     keptValues: 'سجل العيادة',
     patientKept: 'لم يُحذف المريض لأن له زيارة مسجَّلة.',
-    openChart: 'فتح الملف الطبي',
+    openChart: 'فتح ملف المريض',
   },
   reasons: {
     unreachable: 'تعذّر الوصول إلى خادم العيادة.',
@@ -96,13 +96,13 @@ export const sync: Translation<typeof english> = {
       'جاء الرد من غير خادم العيادة. قد تتطلب شبكة Wi-Fi هذه تسجيل الدخول.',
     server_error: 'حدثت مشكلة في خادم العيادة.',
     storage_full:
-      'مساحة التخزين في هذا الهاتف ممتلئة، فلا يمكن المزامنة. أفرغ بعض المساحة.',
-    unexpected: 'حدث خطأ على هذا الهاتف. حاول مرة أخرى.',
+      'مساحة التخزين في هذا الهاتف ممتلئة، فلا يمكن المزامنة. وفّر بعض المساحة.',
+    unexpected: 'حدث خطأ على هذا الهاتف. حاول مجددًا.',
     request_refused: 'رفض خادم العيادة هذا التغيير.',
     invalid_change: 'تعذّر على خادم العيادة قراءة هذا التغيير.',
     invalid_value: 'لم يقبل خادم العيادة إحدى هذه القيم.',
     unknown_field:
-      'إصدار خادم العيادة أقدم من أن يحفظ هذا التغيير. راجع رئيس العيادة.',
+      'إصدار خادم العيادة أقدم من أن يحفظ هذا التغيير. راجع مدير العيادة.',
     immutable_field: 'لم يعد من الممكن تغيير إحدى هذه القيم.',
     duplicate_id: 'هذا السجل موجود لدى العيادة بالفعل.',
     row_not_found: 'السجل الذي عدّلته لم يصل إلى العيادة.',
