@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {LANGUAGES} from '@chartwren/domain';
 import appJson from '../../app.json';
 import {PROJECT_DIRECTORY} from '../../dev/server/paths';
 import packageJson from '../../package.json';
-import {LANGUAGES} from '../../src/shared/i18n/languages';
 import {darkColors, lightColors} from '../../src/styles/colors';
 import {fonts} from '../../src/styles/typography';
 

@@ -1,4 +1,9 @@
-import {escapeHtml, type Language, type StaffRole} from '@chartwren/domain';
+import {
+  escapeHtml,
+  isRightToLeftLanguage,
+  type Language,
+  type StaffRole,
+} from '@chartwren/domain';
 import type {MailMessage} from './Mailer';
 import {MAIL_TRANSLATIONS} from './translations';
 
@@ -23,7 +28,7 @@ function renderHtml(
   {code, language}: CodeRecipient,
   {paragraphs, footer}: MessageContent,
 ): string {
-  const {direction} = MAIL_TRANSLATIONS[language];
+  const direction = isRightToLeftLanguage(language) ? 'rtl' : 'ltr';
   return [
     `<div lang="${language}" dir="${direction}" style="font:16px/1.6 sans-serif;max-width:32em">`,
     ...paragraphs.map(paragraph => `<p>${escapeHtml(paragraph)}</p>`),

@@ -6,7 +6,6 @@ import {
 } from '@chartwren/domain';
 
 interface MailTranslation {
-  direction: 'ltr' | 'rtl';
   roles: Record<StaffRole, string>;
   verification: {
     formatSubject(code: string): string;
@@ -23,7 +22,6 @@ interface MailTranslation {
 
 export const MAIL_TRANSLATIONS: Record<Language, MailTranslation> = {
   en: {
-    direction: 'ltr',
     roles: {head: 'clinic head', doctor: 'a doctor', staff: 'a staff member'},
     verification: {
       formatSubject: code => `${code} is your Chartwren code`,
@@ -41,7 +39,6 @@ export const MAIL_TRANSLATIONS: Record<Language, MailTranslation> = {
     },
   },
   ar: {
-    direction: 'rtl',
     roles: {head: 'مدير العيادة', doctor: 'طبيب', staff: 'موظف'},
     verification: {
       formatSubject: code => `رمز التحقق ${code} لتطبيق Chartwren`,

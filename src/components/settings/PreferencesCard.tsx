@@ -1,4 +1,8 @@
-import {GLUCOSE_UNITS, LANGUAGES} from '@chartwren/domain';
+import {
+  GLUCOSE_UNITS,
+  isRightToLeftLanguage,
+  LANGUAGES,
+} from '@chartwren/domain';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
@@ -8,7 +12,6 @@ import {usePreferences} from '../../shared/hooks/account/usePreferences';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
 import {useErrorToast} from '../../shared/hooks/useErrorToast';
 import {useIsRightToLeft} from '../../shared/hooks/useIsRightToLeft';
-import {isRightToLeftLanguage} from '../../shared/i18n/languages';
 import {
   LOCK_TIMEOUT_CHOICES_MINUTES,
   type Preferences,

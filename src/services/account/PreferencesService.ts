@@ -1,6 +1,9 @@
-import {DEFAULT_LANGUAGE, LANGUAGES} from '@chartwren/domain';
+import {
+  DEFAULT_LANGUAGE,
+  isRightToLeftLanguage,
+  LANGUAGES,
+} from '@chartwren/domain';
 import {Mutex} from 'async-mutex';
-import {isRightToLeftLanguage} from '../../shared/i18n/languages';
 import {
   DEFAULT_PREFERENCES,
   preferencesChanged,

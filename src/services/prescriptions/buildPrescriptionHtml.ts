@@ -1,14 +1,12 @@
 import {
   escapeHtml,
+  isRightToLeftLanguage,
+  type Language,
   type Patient,
   type Prescription,
   type StaffMember,
 } from '@chartwren/domain';
 import type {TFunction} from 'i18next';
-import {
-  isRightToLeftLanguage,
-  type Language,
-} from '../../shared/i18n/languages';
 import type {Formatter} from '../../shared/utils/formatter';
 import {PRESCRIPTION_STYLESHEET} from './prescriptionStylesheet';
 

@@ -1,9 +1,9 @@
 // Hermes has no Intl.PluralRules, which i18next needs for Arabic plurals.
 import 'intl-pluralrules';
+import {DEFAULT_LANGUAGE, type Language} from '@chartwren/domain';
 import {createInstance, type i18n} from 'i18next';
 import {ar} from './ar';
 import {en} from './en';
-import {DEFAULT_LANGUAGE, type Language} from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

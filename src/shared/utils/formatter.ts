@@ -1,15 +1,16 @@
 import {
+  isRightToLeftLanguage,
   toClinicDate,
   toClinicTime,
   type CalendarDate,
   type Instant,
+  type Language,
 } from '@chartwren/domain';
 import {format} from 'date-fns/format';
 import {ar} from 'date-fns/locale/ar';
 import {enUS} from 'date-fns/locale/en-US';
 import {parseISO} from 'date-fns/parseISO';
 import type {TFunction} from 'i18next';
-import {isRightToLeftLanguage, type Language} from '../i18n/languages';
 
 const DATE_LOCALES = {en: enUS, ar};
 
