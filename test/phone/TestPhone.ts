@@ -2,13 +2,17 @@ import type {Clinic, TokenPair} from '@chartwren/domain';
 import type {FakeServices} from '../../dev/fakes';
 import {ApiClient} from '../../src/services/api/ApiClient';
 import {HttpClient} from '../../src/services/api/HttpClient';
+import {FileService} from '../../src/services/files/FileService';
+import type {PickedFile} from '../../src/services/interfaces';
 import {SyncService} from '../../src/services/sync/SyncService';
 import type {TestMember} from '../server';
 import {TestStore} from './TestStore';
 
-/** A phone without screens: the real repositories, API client and sync service. */
+/** A phone without screens: the real repositories, API client, sync and file services. */
 export class TestPhone extends TestStore {
   sync!: SyncService;
+  /** A sync starts no transfer here, so that a test orders every request. */
+  files!: FileService;
   /** The tokens that the next `start` uses. */
   tokens: TokenPair;
   isRunning = false;
@@ -53,7 +57,16 @@ export class TestPhone extends TestStore {
       onStateChange: () => {},
     });
     this.sync = sync;
+    const {database, repositories} = this;
+    this.files = new FileService({
+      client,
+      database,
+      services,
+      clinicId,
+      attachments: repositories.attachments,
+    });
     this.isRunning = true;
+    await this.files.start();
     await sync.start();
     await sync.syncNow();
   }
@@ -68,6 +81,28 @@ export class TestPhone extends TestStore {
   async restart() {
     this.kill();
     await this.start();
+  }
+
+  /** Syncs and then transfers files, as the app does. */
+  async syncWithFiles() {
+    await this.sync.syncNow();
+    await this.files.transferFiles();
+  }
+
+  /** Attaches `bytes` as if a picker had returned them. */
+  async attachFile(
+    visitId: string,
+    bytes: Uint8Array,
+    metadata?: Partial<PickedFile>,
+  ) {
+    const path = await this.services.files.system.createFile('picked', bytes);
+    const file = {
+      path,
+      name: 'report.pdf',
+      mime: 'application/pdf',
+      ...metadata,
+    };
+    return this.files.attachFile(visitId, file, 'Document');
   }
 
   goOffline() {

@@ -64,6 +64,37 @@ describe('after the server is restored from a backup', () => {
     expect(await phoneA.listChanges()).toEqual([]);
   });
 
+  it.each([
+    ['a pull had confirmed', () => phoneA.sync.syncNow()],
+    ['no pull had confirmed', () => undefined],
+  ])('uploads a lost file again that %s', async (_name, pullRows) => {
+    const {id} = await phoneA.attachFile(chart.visits.id, Uint8Array.of(1));
+    await phoneA.sync.syncNow();
+    await createBackup();
+    await phoneA.files.transferFiles();
+    await pullRows();
+    await restoreBackup();
+
+    await phoneA.syncWithFiles();
+
+    expect(await listServerRows('attachments')).toContainEqual(
+      expect.objectContaining({id, upload_state: 'uploaded'}),
+    );
+  });
+
+  it('uploads a waiting file whose row was lost', async () => {
+    const {id} = await phoneA.attachFile(chart.visits.id, Uint8Array.of(1));
+    await phoneA.sync.syncNow();
+    await restoreBackup();
+    await phoneA.files.transferFiles();
+
+    await phoneA.syncWithFiles();
+
+    expect(await listServerRows('attachments')).toContainEqual(
+      expect.objectContaining({id, upload_state: 'uploaded'}),
+    );
+  });
+
   it('passes a lost edit on to a phone that never had it', async () => {
     await phoneA.updateRow('visits', chart.visits.id, {notes: 'Dry cough'});
     await phoneA.sync.syncNow();

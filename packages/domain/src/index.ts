@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './attachments';
 export * from './limits';
 export * from './measurements';
 export * from './patients';

@@ -9,7 +9,9 @@ export const MAX_APPOINTMENT_MINUTES = 480;
 
 export const MAX_PRESCRIPTION_DAYS = 3_650;
 
-export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+export const MEGABYTE_BYTES = 1024 * 1024;
+
+export const MAX_ATTACHMENT_BYTES = 20 * MEGABYTE_BYTES;
 
 /** Inclusive limits, in mmHg, beats per minute, kg and mmol/L. */
 export const MEASUREMENT_LIMITS = {
@@ -21,11 +23,11 @@ export const MEASUREMENT_LIMITS = {
 } as const;
 
 export const MAX_PUSH_CHANGE_COUNT = 500;
-export const MAX_PUSH_BODY_BYTES = 5 * 1024 * 1024;
+export const MAX_PUSH_BODY_BYTES = 5 * MEGABYTE_BYTES;
 
 /** A page ends at whichever of these two limits it reaches first. */
 export const MAX_SYNC_PAGE_ROW_COUNT = 2_000;
-export const MAX_SYNC_PAGE_BYTES = 1024 * 1024;
+export const MAX_SYNC_PAGE_BYTES = MEGABYTE_BYTES;
 
 export const MAX_SYNC_WINDOW_DAYS = 93;
 export const MAX_CHART_PATIENT_COUNT = 100;

@@ -5,6 +5,7 @@ import {
   type Repositories,
 } from '../database/createRepositories';
 import type {Database} from '../database/Database';
+import {FileService} from '../files/FileService';
 import type {AppServices} from '../interfaces';
 import {SyncService} from '../sync/SyncService';
 import type {SyncState} from '../sync/syncState';
@@ -17,6 +18,7 @@ export interface AccountContext {
   repositories: Repositories;
   api: Api;
   sync: SyncService;
+  files: FileService;
   /** Aborted when the account closes. All of its background work stops on it. */
   signal: AbortSignal;
   abortController: AbortController;
@@ -39,6 +41,7 @@ export async function openAccountContext(
   const account = createAccountContext(options);
   try {
     await ensureMembershipRows(account.repositories, options.membership);
+    await account.files.start();
     await account.sync.start();
     return account;
   } catch (error) {
@@ -75,12 +78,19 @@ function createAccountContext(options: AccountOptions): AccountContext {
     staffId: membership.staff_member.id,
   };
   const repositories = createRepositories({...scope, clock: services.clock});
+  const files = new FileService({
+    ...scope,
+    client: api.client,
+    services,
+    attachments: repositories.attachments,
+  });
   const sync = new SyncService({
     ...scope,
     client: api.client,
     services,
     signal,
     onStateChange: options.onSyncStateChange,
+    onSyncEnd: () => files.transferFiles(),
   });
-  return {...scope, repositories, api, sync, signal, abortController};
+  return {...scope, repositories, api, sync, files, signal, abortController};
 }

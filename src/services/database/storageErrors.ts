@@ -1,4 +1,6 @@
-/** Returns true if `error` is SQLite's `SQLITE_FULL`. */
+/** Returns true if `error` is SQLite's `SQLITE_FULL` or the file system's `ENOSPC`. */
 export function isStorageFullError(error: unknown): boolean {
-  return String(error).includes('database or disk is full');
+  return /database or disk is full|no space left on device/i.test(
+    String(error),
+  );
 }

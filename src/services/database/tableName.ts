@@ -10,6 +10,8 @@ type LocalTable =
   | 'settings'
   | 'typed_texts'
   | 'renewals'
+  | 'file_chunks'
+  | 'local_files'
   | 'devices'
   | 'readings';
 

@@ -22,6 +22,8 @@ export interface SyncServiceOptions {
   /** Aborting it stops the service for good. */
   signal: AbortSignal;
   onStateChange: (changes: Partial<SyncState>) => void;
+  /** Called after each sync, whatever its outcome. It is not awaited. */
+  onSyncEnd?: () => void;
 }
 
 /**
@@ -123,6 +125,7 @@ export class SyncService {
       }
     });
     this.setState({isSyncing: false, progress: null});
+    this.options.onSyncEnd?.();
   }
 
   private refreshStoredState(): Promise<void> {

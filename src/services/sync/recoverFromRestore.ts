@@ -6,6 +6,7 @@ import {
   type Timestamp,
 } from '@chartwren/domain';
 import type {Transaction} from '../database/Database';
+import {requeueUnconfirmedUploads} from '../database/files/uploadQueue';
 import {prependChanges} from '../database/queue/enqueueChange';
 import type {NewChange} from '../database/queue/pendingChange';
 import {selectRows} from '../database/readRows';
@@ -87,6 +88,7 @@ export function recoverFromRestore(
   return database.transaction(async transaction => {
     await enqueueLostRows(transaction, restore.restored_through);
     await clearLostVersions(transaction, restore.restored_through, staffId);
+    await requeueUnconfirmedUploads(transaction);
     await restartPull(transaction, restore);
   });
 }

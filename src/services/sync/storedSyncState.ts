@@ -7,6 +7,8 @@ import type {SyncState} from './syncState';
 export const SYNC_STATE_TABLES: TableName[] = [
   'pending_changes',
   'conflicts',
+  'attachments',
+  'local_files',
   'sync_checkpoint',
 ];
 
@@ -15,6 +17,7 @@ type StoredSyncState = Pick<
   | 'lastSyncedAt'
   | 'clockOffsetMs'
   | 'pendingCount'
+  | 'uploadCount'
   | 'failedCount'
   | 'conflictCount'
 > & {
@@ -29,9 +32,13 @@ export async function readStoredSyncState(
     `SELECT
        last_pulled_at AS lastSyncedAt,
        clock_offset_ms AS clockOffsetMs,
-       (SELECT count(*) FROM pending_changes) AS pendingCount,
+       (SELECT count(*) FROM pending_changes) +
+       (SELECT count(*) FROM uploads WHERE NOT is_row_queued) AS pendingCount,
+       (SELECT count(*) FROM uploads) AS uploadCount,
        (SELECT count(*) FROM pending_changes
-        WHERE ${CHANGE_STATUS_SQL} <> 'pending') AS failedCount,
+        WHERE ${CHANGE_STATUS_SQL} <> 'pending') +
+       (SELECT count(*) FROM uploads
+        WHERE NOT is_row_queued AND ${CHANGE_STATUS_SQL} <> 'pending') AS failedCount,
        (SELECT count(*) FROM conflicts) AS conflictCount,
        (SELECT id FROM pending_changes WHERE last_error IS NULL
         ORDER BY sequence DESC LIMIT 1) AS lastUnsentChangeId

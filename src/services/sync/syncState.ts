@@ -23,8 +23,10 @@ export interface SyncState {
   lastSyncedAt: Timestamp | null;
   /** Server time minus phone time. */
   clockOffsetMs: number;
-  /** The changes that the server does not have, failed ones included. */
+  /** The changes and files that the server does not have, failed ones included. */
   pendingCount: number;
+  /** The files among `pendingCount`. A file and its new row count as one. */
+  uploadCount: number;
   failedCount: number;
   conflictCount: number;
 }
@@ -37,6 +39,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   lastSyncedAt: null,
   clockOffsetMs: 0,
   pendingCount: 0,
+  uploadCount: 0,
   failedCount: 0,
   conflictCount: 0,
 };

@@ -1,5 +1,6 @@
 import {listChangedFields} from '@chartwren/domain';
 import type {Transaction} from '../Database';
+import {retryFailedUploads} from '../files/uploadQueue';
 import {deleteChanges} from '../queue/changeQueue';
 import {addChangeSubjects, type ChangeSubject} from '../queue/changeSubjects';
 import {enqueueChange} from '../queue/enqueueChange';
@@ -44,13 +45,14 @@ export class PendingChangeRepository extends Repository {
     return addChangeSubjects(this.database, await selectChanges(this.database));
   }
 
-  /** Makes every failed or rejected change pending again. */
+  /** Makes every failed or rejected change and upload pending again. */
   async retryFailedChanges(): Promise<void> {
     await this.database.execute(
       'pending_changes',
       `UPDATE pending_changes SET is_rejected = 0, attempts = 0, last_error = NULL
        WHERE ${CHANGE_STATUS_SQL} <> 'pending'`,
     );
+    await retryFailedUploads(this.database);
   }
 
   /** Has no effect unless the change is rejected: the server may have any other. */
