@@ -1,6 +1,7 @@
 import {filterFields, type FieldValues} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {UploadItem} from '../../services/database/repositories/AttachmentRepository';
 import type {PendingItem} from '../../services/database/repositories/PendingChangeRepository';
 import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
@@ -11,7 +12,7 @@ import {Notice} from '../common/Notice';
 import {FieldValueList} from './FieldValueList';
 import {ItemActionButton} from './ItemActionButton';
 
-type Props = {item: PendingItem};
+type Props = {item: PendingItem | UploadItem};
 
 /** Leaves out a new row's empty fields. In an update, an empty value is an edit. */
 function getEnteredValues({op, payload}: PendingItem): FieldValues {
@@ -47,13 +48,17 @@ export function FailedItemDetails({item}: Props): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await repositories.pendingChanges.discardChange(item.id);
+      await (item.op === 'upload'
+        ? repositories.attachments.discardUpload(item.id)
+        : repositories.pendingChanges.discardChange(item.id));
     }
   });
 
   return (
     <>
-      <FieldValueList values={getEnteredValues(item)} />
+      {item.op !== 'upload' && (
+        <FieldValueList values={getEnteredValues(item)} />
+      )}
       {isRejected ? (
         <Notice tone="danger" message={reason} />
       ) : (

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {SyncItem} from '../../shared/hooks/sync/useSyncSections';
 import {spacing} from '../../styles';
+import {TransferProgressBar} from '../files/TransferProgressBar';
 import {ConflictDetails} from './ConflictDetails';
 import {FailedItemDetails} from './FailedItemDetails';
 import {SyncItemHeader} from './SyncItemHeader';
@@ -13,6 +14,9 @@ export function SyncItemRow({item}: Props): ReactElement {
   return (
     <View style={styles.row}>
       <SyncItemHeader item={item} />
+      {item.op === 'upload' && (
+        <TransferProgressBar attachmentId={item.id} direction="uploading" />
+      )}
       {isConflict && <ConflictDetails item={item} />}
       {!isConflict && item.status !== 'pending' && (
         <FailedItemDetails item={item} />

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AppNavigation} from '../../routes/types';
 import {spacing} from '../../styles';
+import {AttachFileTile} from '../files/AttachFileTile';
 import {ActionTile} from './ActionTile';
 
 type Props = {visitId: string; patientId: string};
@@ -25,6 +26,7 @@ export function VisitActionTiles({visitId, patientId}: Props): ReactElement {
         label={t('visit.prescribe')}
         onPress={() => navigation.navigate('NewPrescription', {visitId})}
       />
+      <AttachFileTile visitId={visitId} />
     </View>
   );
 }

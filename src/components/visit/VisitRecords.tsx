@@ -1,12 +1,14 @@
 import type {Patient} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useVisitAttachments} from '../../shared/hooks/files/useAttachments';
 import {useVisitMeasurements} from '../../shared/hooks/measurements/useVisitMeasurements';
 import {useVisitPrescriptions} from '../../shared/hooks/prescriptions/useVisitPrescriptions';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {DividedList} from '../common/DividedList';
 import {QueryView} from '../common/QueryView';
+import {FileRow} from '../files/FileRow';
 import {MeasurementRow} from '../measurements/MeasurementRow';
 import {PrescriptionRow} from '../prescriptions/PrescriptionRow';
 import {SharePrescriptionsButton} from '../prescriptions/SharePrescriptionsButton';
@@ -19,8 +21,13 @@ export function VisitRecords({visitId, patient}: Props): ReactElement {
   const queries = [
     useVisitMeasurements(visitId),
     useVisitPrescriptions(visitId),
+    useVisitAttachments(visitId),
   ] as const;
-  const [{data: measurements = []}, {data: prescriptions = []}] = queries;
+  const [
+    {data: measurements = []},
+    {data: prescriptions = []},
+    {data: attachments = []},
+  ] = queries;
   const unreadQuery = queries.find(query => query.data === undefined);
   const rows = [
     ...measurements.map(row => (
@@ -28,6 +35,9 @@ export function VisitRecords({visitId, patient}: Props): ReactElement {
     )),
     ...prescriptions.map(row => (
       <PrescriptionRow key={row.id} prescription={row} isInVisit />
+    )),
+    ...attachments.map(row => (
+      <FileRow key={row.id} attachment={row} isInVisit />
     )),
   ];
 

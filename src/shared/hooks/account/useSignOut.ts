@@ -18,8 +18,10 @@ export function useSignOut(variant: 'signOut' | 'erase'): Action<[]> {
 
   async function listUnsentItems(): Promise<string[]> {
     const readings = await repositories.readings.listUnassigned();
+    const {pendingCount, uploadCount} = sync.getState();
     const counts = [
-      {key: 'changes', count: sync.getState().pendingCount},
+      {key: 'changes', count: pendingCount - uploadCount},
+      {key: 'uploads', count: uploadCount},
       {key: 'readings', count: readings.length},
     ] as const;
     return counts

@@ -1,11 +1,12 @@
 import {WRITABLE_TABLES} from '@chartwren/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
+import type {UploadItem} from '../../../services/database/repositories/AttachmentRepository';
 import type {ConflictItem} from '../../../services/database/repositories/ConflictRepository';
 import type {PendingItem} from '../../../services/database/repositories/PendingChangeRepository';
 import {useAccount} from '../account/useAccount';
 import {useLocalQuery} from '../useLocalQuery';
 
-export type SyncItem = PendingItem | ConflictItem;
+export type SyncItem = PendingItem | UploadItem | ConflictItem;
 
 export interface SyncSection {
   key: 'failed' | 'conflicts' | 'pending';
@@ -14,12 +15,15 @@ export interface SyncSection {
 
 /** Reads the non-empty sections of Sync status, the most urgent first. */
 export function useSyncSections(): UseQueryResult<SyncSection[]> {
-  const {pendingChanges, conflicts} = useAccount().repositories;
+  const {pendingChanges, attachments, conflicts} = useAccount().repositories;
   return useLocalQuery({
     queryKey: ['sync', 'sections'],
-    tables: ['pending_changes', 'conflicts', ...WRITABLE_TABLES],
+    tables: ['pending_changes', 'local_files', 'conflicts', ...WRITABLE_TABLES],
     queryFn: async () => {
-      const changes = await pendingChanges.listItems();
+      const changes = [
+        ...(await pendingChanges.listItems()),
+        ...(await attachments.listUploadItems()),
+      ];
       const sections: SyncSection[] = [
         {
           key: 'failed',
