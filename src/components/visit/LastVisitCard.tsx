@@ -1,5 +1,7 @@
+import {VISIT_TEXT_FIELDS} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {VisitPreview} from '../../services/database/repositories/visitQueries';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {usePatientVisits} from '../../shared/hooks/visit/usePatientVisits';
 import {AppText} from '../common/AppText';
@@ -14,6 +16,13 @@ type Props = {
   excludedAppointmentId?: string;
 };
 
+function isOpenAndBlank(visit: VisitPreview): boolean {
+  return (
+    visit.ended_at === null &&
+    VISIT_TEXT_FIELDS.every(field => visit[field].trim() === '')
+  );
+}
+
 export function LastVisitCard({
   patientId,
   excludedAppointmentId,
@@ -23,7 +32,9 @@ export function LastVisitCard({
   const query = usePatientVisits(patientId);
   const lastVisit = query.data?.find(
     visit =>
-      !visit.entered_in_error && visit.appointment_id !== excludedAppointmentId,
+      !visit.entered_in_error &&
+      !isOpenAndBlank(visit) &&
+      visit.appointment_id !== excludedAppointmentId,
   );
   const caption = (
     <AppText role="heading" variant="caption" color="textSecondary">
