@@ -60,6 +60,16 @@ export class PreviewPhone {
     return this.getFirstExposed(field).fill(text);
   }
 
+  /** Drags from the centre of the screen towards the start of the line. */
+  async swipeForward(): Promise<void> {
+    const body = this.screen.locator('body');
+    const targetPosition = await body.evaluate(element => ({
+      x: document.dir === 'rtl' ? element.clientWidth - 1 : 1,
+      y: element.clientHeight / 2,
+    }));
+    await body.dragTo(body, {targetPosition, steps: 10});
+  }
+
   waitForText(text: TextMatch): Promise<void> {
     return this.getText(text).waitFor();
   }

@@ -39,6 +39,8 @@ export async function openPreview(
   const page = await browser.newPage({
     viewport: {width: 1500, height: 1020},
     deviceScaleFactor: 2,
+    // Playwright's emulation would override each iframe's colour scheme.
+    colorScheme: null,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const consoleErrors = collectConsoleErrors(page);

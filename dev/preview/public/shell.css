@@ -43,7 +43,8 @@ select {
 }
 
 fieldset {
-  display: grid;
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   min-width: 0;
   margin: 0 0 12px;
@@ -51,6 +52,11 @@ fieldset {
   border: 0;
   border-radius: 12px;
   background: Canvas;
+}
+
+legend,
+fieldset label {
+  width: 100%;
 }
 
 legend {
@@ -66,7 +72,7 @@ legend {
 }
 
 .controls {
-  width: 240px;
+  width: 270px;
 }
 
 .bezel {
