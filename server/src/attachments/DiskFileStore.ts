@@ -3,22 +3,15 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import type {Readable} from 'node:stream';
 import {DAY_MS} from '@chartwren/domain';
+import {
+  flushToDisk,
+  PRIVATE_DIRECTORY_OPTIONS,
+  PRIVATE_FILE_MODE,
+} from '../fileSystem';
 import type {FileStore, TemporaryFile} from './FileStore';
-
-const DIRECTORY_OPTIONS = {recursive: true, mode: 0o700};
-const FILE_MODE = 0o600;
 
 /** A younger temporary file may be another server process's open upload. */
 const ABANDONED_FILE_AGE_MS = DAY_MS;
-
-async function flushToDisk(fileOrDirectory: string): Promise<void> {
-  const handle = await fs.open(fileOrDirectory);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
 
 function ignoreErrorCode(code: string): (error: NodeJS.ErrnoException) => void {
   return error => {
@@ -40,7 +33,7 @@ export class DiskFileStore implements FileStore {
 
   /** Creates the directory if it is missing. Rejects if it is not writable. */
   async prepareDirectory(): Promise<void> {
-    await fs.mkdir(this.temporaryDirectory, DIRECTORY_OPTIONS);
+    await fs.mkdir(this.temporaryDirectory, PRIVATE_DIRECTORY_OPTIONS);
     await fs.access(this.directory, fs.constants.W_OK);
   }
 
@@ -51,7 +44,7 @@ export class DiskFileStore implements FileStore {
       await this.prepareDirectory();
       // Destroying the stream would make a write error look like the sender's.
       const chunks = content.iterator({destroyOnReturn: false});
-      await fs.writeFile(temporaryPath, chunks, {mode: FILE_MODE});
+      await fs.writeFile(temporaryPath, chunks, {mode: PRIVATE_FILE_MODE});
       return {
         sizeBytes: (await fs.stat(temporaryPath)).size,
         persist: storagePath => this.persistFile(temporaryPath, storagePath),
@@ -66,6 +59,13 @@ export class DiskFileStore implements FileStore {
   async openFile(storagePath: string): Promise<Readable> {
     const handle = await fs.open(path.join(this.directory, storagePath));
     return handle.createReadStream();
+  }
+
+  async getFileSize(storagePath: string): Promise<number | null> {
+    const stats = await fs
+      .stat(path.join(this.directory, storagePath))
+      .catch(ignoreErrorCode('ENOENT'));
+    return stats ? stats.size : null;
   }
 
   /** Deletes the temporary files that a killed process left behind. */
@@ -85,7 +85,7 @@ export class DiskFileStore implements FileStore {
   ): Promise<void> {
     const filePath = path.join(this.directory, storagePath);
     await flushToDisk(temporaryPath);
-    await fs.mkdir(path.dirname(filePath), DIRECTORY_OPTIONS);
+    await fs.mkdir(path.dirname(filePath), PRIVATE_DIRECTORY_OPTIONS);
     // Unlike rename, link never replaces a file, so the first upload wins a race.
     await fs.link(temporaryPath, filePath).catch(ignoreErrorCode('EEXIST'));
     await flushToDisk(path.dirname(filePath));

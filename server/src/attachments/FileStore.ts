@@ -13,4 +13,6 @@ export interface FileStore {
   /** Reads `content` to its end. Leaves nothing behind if the stream fails. */
   createTemporaryFile(content: Readable): Promise<TemporaryFile>;
   openFile(storagePath: string): Promise<Readable>;
+  /** Returns the size in bytes, or null if there is no file at `storagePath`. */
+  getFileSize(storagePath: string): Promise<number | null>;
 }

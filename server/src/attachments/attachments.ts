@@ -38,31 +38,38 @@ export function checkFileSize(
   }
 }
 
+export function getStoragePath(attachment: Attachment): string {
+  return attachment.storage_path ?? `${attachment.clinic_id}/${attachment.id}`;
+}
+
+export async function markUploaded(
+  {pool, clock}: Pick<ServerDependencies, 'pool' | 'clock'>,
+  attachment: Attachment,
+): Promise<void> {
+  if (attachment.upload_state === 'uploaded') {
+    return;
+  }
+  const {id, clinic_id: clinicId} = attachment;
+  await withTransaction(pool, async client => {
+    const syncedAt = await allocateSyncTimestamp(client, clinicId, clock.now());
+    await client.query(
+      `UPDATE attachments
+       SET storage_path = $3, upload_state = 'uploaded', synced_at = $4
+       WHERE clinic_id = $1 AND id = $2`,
+      [clinicId, id, getStoragePath(attachment), syncedAt],
+    );
+  });
+}
+
 /** Makes `file` durable, then marks the row uploaded. Returns its `storage_path`. */
 export async function storeAttachmentFile(
-  {pool, clock}: Pick<ServerDependencies, 'pool' | 'clock'>,
+  dependencies: Pick<ServerDependencies, 'pool' | 'clock'>,
   attachment: Attachment,
   file: TemporaryFile,
 ): Promise<string> {
   checkFileSize(file, attachment.size_bytes);
-  const {id, clinic_id: clinicId} = attachment;
-  const storagePath = attachment.storage_path ?? `${clinicId}/${id}`;
+  const storagePath = getStoragePath(attachment);
   await file.persist(storagePath);
-
-  if (attachment.upload_state === 'pending') {
-    await withTransaction(pool, async client => {
-      const syncedAt = await allocateSyncTimestamp(
-        client,
-        clinicId,
-        clock.now(),
-      );
-      await client.query(
-        `UPDATE attachments
-         SET storage_path = $3, upload_state = 'uploaded', synced_at = $4
-         WHERE clinic_id = $1 AND id = $2`,
-        [clinicId, id, storagePath, syncedAt],
-      );
-    });
-  }
+  await markUploaded(dependencies, attachment);
   return storagePath;
 }

@@ -5,6 +5,7 @@ import {
   syncQuerySchema,
 } from '@chartwren/domain';
 import express, {Router} from 'express';
+import {relinkRestoredFiles} from '../attachments/relinkRestoredFiles';
 import {getMembership, requireMembership} from '../auth/middleware';
 import type {ServerDependencies} from '../dependencies';
 import {parseRequest} from '../errors';
@@ -34,6 +35,7 @@ export function createSyncRouter(dependencies: ServerDependencies): Router {
       const body = parseRequest(pushRequestSchema, request.body);
       checkSyncGeneration(membership, body.sync_generation);
       const results = await pushChanges(dependencies, membership, body.changes);
+      await relinkRestoredFiles(dependencies, body.changes, results);
       request.log.info(
         {
           clinic_id: membership.clinicId,
