@@ -1,6 +1,5 @@
-import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {idSchema, toClinicDate} from '@chartwren/domain';
+import {toClinicDate} from '@chartwren/domain';
 import type {Pool} from 'pg';
 import {z} from 'zod';
 import {configurationSchema, readConfiguration} from '../configuration';
@@ -12,14 +11,14 @@ import {parsePatientList} from '../import/patientList';
 import {readTextFile} from '../import/readTextFile';
 import {previewImport, storePatients} from '../import/storePatients';
 import {getClinic} from '../staff/clinics';
-import {parseOptions} from './parseOptions';
+import {idOptionSchema, parseOptions, resolveCallerPath} from './parseOptions';
 import {runCommand} from './runCommand';
 
 const USAGE =
   'npm run patients:import -- --clinic-id ID [--encoding NAME] [--date-order dmy|mdy] [--dry-run] FILE';
 
 const optionsSchema = z.object({
-  'clinic-id': z.string().toLowerCase().pipe(idSchema),
+  'clinic-id': idOptionSchema,
   encoding: z.string().default('utf-8'),
   'date-order': z.string().toLowerCase().pipe(z.enum(DATE_ORDERS)).optional(),
   'dry-run': z.boolean().default(false),
@@ -42,8 +41,7 @@ function readOptions(): Options {
       `expected one FILE, received ${positionals.length}\nUsage: ${USAGE}`,
     );
   }
-  // npm runs a script in the project root, and keeps the caller's directory in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
+  const filePath = resolveCallerPath(positionals[0]);
   return {...parseOptions(optionsSchema, values, USAGE), filePath};
 }
 

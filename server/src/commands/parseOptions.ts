@@ -1,4 +1,13 @@
-import type {z} from 'zod';
+import path from 'node:path';
+import {idSchema} from '@chartwren/domain';
+import {z} from 'zod';
+
+export const idOptionSchema = z.string().trim().toLowerCase().pipe(idSchema);
+
+/** npm runs a script in the project root, and keeps the caller's directory in INIT_CWD. */
+export function resolveCallerPath(pathArgument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '.', pathArgument);
+}
 
 /** Validates the `values` of `parseArgs`, or throws an error that names each bad option. */
 export function parseOptions<Options>(

@@ -1,0 +1,62 @@
+import type {Appointment, RowByTable, SyncedTable} from '@chartwren/domain';
+import type {PoolClient} from 'pg';
+import QueryStream from 'pg-query-stream';
+import {listColumns} from '../sync/columns';
+
+const BATCH_ROW_COUNT = 200;
+
+export type ExportedAppointment = Appointment & {is_patient_deleted: boolean};
+
+/** Streams one clinic's rows through a cursor in `client`'s transaction. */
+export class ClinicReader {
+  private readonly client: PoolClient;
+  private readonly clinicId: string;
+
+  constructor(client: PoolClient, clinicId: string) {
+    this.client = client;
+    this.clinicId = clinicId;
+  }
+
+  readRows<Table extends SyncedTable>(
+    table: Table,
+  ): AsyncIterable<RowByTable[Table]> {
+    return this.streamTable(table, listColumns(table));
+  }
+
+  readAppointments(): AsyncIterable<ExportedAppointment> {
+    return this.streamTable('appointments', [
+      ...listColumns('appointments'),
+      `(SELECT deleted FROM patients WHERE id = patient_id AND clinic_id = $1)
+         AS is_patient_deleted`,
+    ]);
+  }
+
+  readHistory(): AsyncIterable<object> {
+    return this.streamQuery(
+      `SELECT patient_id, staff_id, "table", row_id, op, status, updated_at,
+              received_at, new_values, replaced_values, lost_values, restored_patient
+       FROM change_log
+       WHERE clinic_id = $1
+       ORDER BY sequence`,
+    );
+  }
+
+  private streamTable<Row>(
+    table: SyncedTable,
+    columns: string[],
+  ): AsyncIterable<Row> {
+    // The condition on synced_at lets the query use the partial sync index.
+    return this.streamQuery(
+      `SELECT ${columns.join(', ')} FROM ${table}
+       WHERE clinic_id = $1 AND synced_at IS NOT NULL
+       ORDER BY synced_at`,
+    );
+  }
+
+  /** A generator, so that the query starts only when its first row is read. */
+  private async *streamQuery<Row>(sql: string): AsyncIterable<Row> {
+    yield* this.client.query(
+      new QueryStream(sql, [this.clinicId], {batchSize: BATCH_ROW_COUNT}),
+    );
+  }
+}
