@@ -13,12 +13,12 @@ import {
   saveMember,
 } from './staffMembers';
 
-interface MemberKey {
+export interface MemberKey {
   clinicId: string;
   staffId: string;
 }
 
-function isActiveHead(member: StaffMember): boolean {
+export function isActiveHead(member: StaffMember): boolean {
   return member.role === 'head' && member.status === 'active';
 }
 
@@ -44,7 +44,7 @@ export function withHeadTransaction<Result>(
   });
 }
 
-async function getClinicMember(
+export async function getClinicMember(
   client: PoolClient,
   {clinicId, staffId}: MemberKey,
 ): Promise<StaffMember> {
@@ -102,6 +102,18 @@ export async function changeRole(
   return saveMember(client, {...member, role}, nowMs);
 }
 
+export async function revokeAccess(
+  client: PoolClient,
+  member: StaffMember,
+  nowMs: number,
+): Promise<StaffMember> {
+  // The sessions of an invited or already revoked member may serve another clinic.
+  if (member.status === 'active' && member.user_id !== null) {
+    await revokeSessions(client, member.user_id);
+  }
+  return saveMember(client, {...member, status: 'revoked'}, nowMs);
+}
+
 export async function revokeMember(
   client: PoolClient,
   key: MemberKey,
@@ -109,9 +121,5 @@ export async function revokeMember(
 ): Promise<StaffMember> {
   const member = await getClinicMember(client, key);
   await assertOtherHeadExists(client, member);
-  // The sessions of an invited or already revoked member may serve another clinic.
-  if (member.status === 'active' && member.user_id !== null) {
-    await revokeSessions(client, member.user_id);
-  }
-  return saveMember(client, {...member, status: 'revoked'}, nowMs);
+  return revokeAccess(client, member, nowMs);
 }
