@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '@chartwren/domain';
+import {MINUTE_MS} from '@chartwren/domain';
 import {lockStatusChanged, type LockStatus} from '../../shared/redux/lockSlice';
 import type {AppStore} from '../../shared/redux/store';
 import type {
@@ -7,17 +7,9 @@ import type {
   AuthenticationPrompt,
 } from '../interfaces';
 
-/** The wall clock can fall this far behind when the phone corrects it. */
-const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
-
-interface ClockReading {
-  wallMs: number;
-  monotonicMs: number;
-}
-
 /** Locks the app after a time in the background. The store starts locked. */
 export class AppLock {
-  private backgroundStart: ClockReading | null = null;
+  private backgroundStartMs: number | null = null;
   private isPromptOpen = false;
 
   constructor(
@@ -29,16 +21,15 @@ export class AppLock {
     const {clock} = this.services;
     // Android reports its own passcode screen as `background`.
     if (status === 'background' && !this.isPromptOpen) {
-      this.backgroundStart ??= {
-        wallMs: clock.now(),
-        monotonicMs: clock.getMonotonicTime(),
-      };
+      this.backgroundStartMs ??= clock.getMonotonicTime();
     }
-    if (status === 'active' && this.backgroundStart) {
-      if (this.hasTimedOut(this.backgroundStart)) {
+    if (status === 'active' && this.backgroundStartMs !== null) {
+      const {lockTimeoutMinutes} = this.store.getState().preferences;
+      const elapsedMs = clock.getMonotonicTime() - this.backgroundStartMs;
+      if (elapsedMs >= lockTimeoutMinutes * MINUTE_MS) {
         this.setStatus('locked');
       }
-      this.backgroundStart = null;
+      this.backgroundStartMs = null;
     }
   }
 
@@ -74,18 +65,6 @@ export class AppLock {
     } catch {
       return 'authentication_failed';
     }
-  }
-
-  /** The monotonic clock stops in device sleep, and the user can set the wall clock. */
-  private hasTimedOut(start: ClockReading): boolean {
-    const {clock} = this.services;
-    const {lockTimeoutMinutes} = this.store.getState().preferences;
-    const wallElapsedMs = clock.now() - start.wallMs;
-    const monotonicElapsedMs = clock.getMonotonicTime() - start.monotonicMs;
-    const wasClockSetBack =
-      wallElapsedMs < monotonicElapsedMs - CLOCK_DRIFT_TOLERANCE_MS;
-    const elapsedMs = Math.max(wallElapsedMs, monotonicElapsedMs);
-    return wasClockSetBack || elapsedMs >= lockTimeoutMinutes * MINUTE_MS;
   }
 
   private setStatus(status: LockStatus): void {

@@ -13,7 +13,7 @@ export interface AppConfiguration {
 export interface Clock {
   /** Returns wall-clock time in epoch milliseconds. The user can change it. */
   now(): number;
-  /** Returns milliseconds that never decrease but may pause in device sleep. */
+  /** Returns milliseconds that include device sleep. The user cannot change them. */
   getMonotonicTime(): number;
   setTimeout(callback: () => void, delayMs: number): CancelTimer;
 }

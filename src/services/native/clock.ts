@@ -1,11 +1,10 @@
 import type {Clock} from '../interfaces';
-
-// React Native provides this global but no type for it.
-declare const performance: {now(): number};
+import {NativeUptime} from './specs/NativeUptime';
 
 export const clock: Clock = {
   now: () => Date.now(),
-  getMonotonicTime: () => performance.now(),
+  // performance.now() stops during device sleep, which the app lock must count.
+  getMonotonicTime: () => NativeUptime.getUptimeMs(),
   setTimeout(callback, delayMs) {
     const timerId = setTimeout(callback, delayMs);
     return () => clearTimeout(timerId);
