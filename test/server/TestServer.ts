@@ -148,7 +148,7 @@ export class TestServer {
     );
   }
 
-  /** Does what `npm run sync:reset` does. */
+  /** Does what `npm run sync:reset` does, but ends no session. */
   async resetSync() {
     await renewSyncGenerations(this.pool);
   }

@@ -152,6 +152,14 @@ export async function endSessions(
   );
 }
 
+/** Does what `endSessions` does for every user, and returns the session count. */
+export async function endAllSessions(database: Queryable): Promise<number> {
+  const {rowCount} = await database.query(
+    "UPDATE sessions SET status = 'ended' WHERE status = 'active'",
+  );
+  return rowCount ?? 0;
+}
+
 /** Makes the user's tokens answer 403 `revoked` permanently. */
 export async function revokeSessions(
   database: Queryable,

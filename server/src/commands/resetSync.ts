@@ -1,3 +1,4 @@
+import {endAllSessions} from '../auth/sessions';
 import {configurationSchema, readConfiguration} from '../configuration';
 import {createPool} from '../database/pool';
 import {renewSyncGenerations} from '../sync/syncGeneration';
@@ -11,6 +12,9 @@ async function resetSync(): Promise<void> {
   try {
     const clinicCount = await renewSyncGenerations(pool);
     console.log(`clinics_reset: ${clinicCount}`);
+    // A backup holds sessions that have since ended, such as a lost phone's.
+    const sessionCount = await endAllSessions(pool);
+    console.log(`sessions_ended: ${sessionCount}`);
   } finally {
     await pool.end();
   }
