@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {StatusBar, useColorScheme, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {BackgroundCover} from '../components/auth/BackgroundCover';
 import {LoadingState} from '../components/common/LoadingState';
 import {OverlayProvider} from '../components/overlays/OverlayProvider';
 import {AccessNotGrantedScreen} from '../screens/Auth/AccessNotGrantedScreen';
@@ -71,6 +72,7 @@ function AccountScreens(): ReactElement {
           <AppNavigator />
         </ThemedNavigationContainer>
       </OverlayProvider>
+      <BackgroundCover />
       {isLocked && (
         <View style={styles.lock}>
           <OverlayProvider>

@@ -7,6 +7,7 @@ import {executeCommand} from '../server/executeCommand';
 import {getLatestCode} from '../smtp/getLatestCode';
 import {startSmtpServer, type TestSmtpServer} from '../smtp/startSmtpServer';
 import {
+  advanceTime,
   createPhone,
   findControl,
   findField,
@@ -265,12 +266,12 @@ describe('Settings', () => {
 
 describe('the app lock', () => {
   async function lockOverOpenSheet(phone: TestPhone) {
-    const {clock, deviceAuthentication} = phone.services;
+    const {deviceAuthentication} = phone.services;
     await openInviteSheet();
     await typeText('E-mail', 'half.typed@');
     deviceAuthentication.result = 'cancelled';
     await phone.setAppState('background');
-    clock.setTime(clock.now() + 5 * MINUTE_MS);
+    await advanceTime(5 * MINUTE_MS);
     await phone.setAppState('active');
   }
 
@@ -280,6 +281,16 @@ describe('the app lock', () => {
     await lockOverOpenSheet(phone);
 
     expect(screen.getByRole('button')).toHaveTextContent('Unlock');
+  });
+
+  it('covers the screen only while the app is in the background', async () => {
+    const {phone} = await openSettings();
+
+    await phone.setAppState('background');
+    expect(screen.getByTestId('background-cover')).toBeVisible();
+
+    await phone.setAppState('active');
+    expect(screen.queryByTestId('background-cover')).toBeNull();
   });
 
   it('keeps unsaved input', async () => {
