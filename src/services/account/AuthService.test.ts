@@ -124,6 +124,16 @@ describe('an expired sign-in', () => {
     });
   });
 
+  it('does not open its data after an offline restart', async () => {
+    const {phone, services} = await startExpiredPhone();
+    services.network.setAirplaneMode(true);
+
+    await phone.restartApp();
+
+    expect(phone.state.session.status).toBe('signed_out');
+    expect(phone.account).toBeNull();
+  });
+
   it('uploads its pending change after the next sign-in', async () => {
     const {phone, doctor} = await startExpiredPhone();
     await phone.restartApp();
