@@ -33,6 +33,21 @@ it('logs a request under the id in its reply', async () => {
   });
 });
 
+it('logs the ids that repeat a revocation after a restore', async () => {
+  const {clinic, head} = await server.createClinic();
+  const {staffId} = await server.addMember(clinic.id);
+
+  await head.client.post(`/staff/${staffId}/revoke`);
+
+  expect(lines.map(line => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({
+      msg: 'member revoked',
+      clinic_id: clinic.id,
+      staff_id: staffId,
+    }),
+  );
+});
+
 it('logs no token, body or URL text', async () => {
   const {head} = await server.createClinic();
   await pushRelatedRows(head);

@@ -86,9 +86,10 @@ function createSessionRouter(dependencies: ServerDependencies): Router {
   router.post(
     '/auth/revoke-other-devices',
     sessionGuard,
-    async (_request, response) => {
-      const {userId, sessionId} = getSession(response);
+    async ({log}, response) => {
+      const {userId, sessionId, staffId} = getSession(response);
       await revokeSessions(pool, userId, sessionId);
+      log.info({staff_id: staffId}, 'other devices revoked');
       response.status(204).end();
     },
   );

@@ -37,7 +37,10 @@ export function startCleanup({
   async function runCleanup(): Promise<void> {
     try {
       const deletedCount = await deleteExpiredRows(pool, clock.now());
-      logger.info({deletedCount}, 'deleted expired codes and tokens');
+      logger.info(
+        {deleted_count: deletedCount},
+        'deleted expired codes and tokens',
+      );
     } catch (error) {
       logger.error({err: error}, 'failed to delete expired codes and tokens');
     }

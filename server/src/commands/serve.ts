@@ -1,4 +1,5 @@
 import {SECOND_MS} from '@chartwren/domain';
+import type {Logger} from 'pino';
 import {createApp} from '../app';
 import {DiskFileStore} from '../attachments/DiskFileStore';
 import {startCleanup} from '../auth/cleanup';
@@ -36,9 +37,18 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
   });
 }
 
+/** Replaces Node's crash report, which prints the error's message and fields. */
+function logUncaughtErrors(logger: Logger): void {
+  process.on('uncaughtException', err => {
+    logger.fatal({err}, 'server crashed');
+    process.exit(1);
+  });
+}
+
 async function serveApi(): Promise<void> {
   const configuration = readConfiguration(configurationSchema);
   const logger = createLogger();
+  logUncaughtErrors(logger);
   const fileStore = await openFileStore(
     configuration.ATTACHMENT_DIRECTORY,
   ).catch(rethrowAsConfigurationError('ATTACHMENT_DIRECTORY'));

@@ -107,22 +107,28 @@ export function createStaffRouter(dependencies: ServerDependencies): Router {
     response.status(201).json({staff_member: member});
   });
 
-  router.patch('/staff/:id', async ({body, params}, response) => {
+  router.patch('/staff/:id', async ({body, params, log}, response) => {
     const head = getMembership(response);
     const staffId = parseRequest(idSchema, params.id);
     const {role} = parseRequest(updateStaffRequestSchema, body);
     const member = await withHeadTransaction(pool, head, (client, clinicId) =>
       changeRole(client, {clinicId, staffId, role}, clock.now()),
     );
+    log.info(
+      {clinic_id: head.clinicId, staff_id: staffId, role},
+      'role changed',
+    );
     response.json({staff_member: member});
   });
 
-  router.post('/staff/:id/revoke', async ({params}, response) => {
+  router.post('/staff/:id/revoke', async ({params, log}, response) => {
     const head = getMembership(response);
     const staffId = parseRequest(idSchema, params.id);
     const member = await withHeadTransaction(pool, head, (client, clinicId) =>
       revokeMember(client, {clinicId, staffId}, clock.now()),
     );
+    // An operator repeats revocations from these lines after a restore.
+    log.info({clinic_id: head.clinicId, staff_id: staffId}, 'member revoked');
     response.json({staff_member: member});
   });
 
