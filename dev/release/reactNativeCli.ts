@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import path from 'node:path';
 import {PROJECT_DIRECTORY} from '../server/paths';
 
@@ -13,8 +13,17 @@ export function getPackageDirectory(packageName: string): string {
 /** Runs `react-native` with `cliArguments`, and returns its standard output. */
 export function runReactNativeCli(cliArguments: string[]): string {
   const cliPath = path.join(getPackageDirectory('react-native'), 'cli.js');
-  return execFileSync(process.execPath, [cliPath, ...cliArguments], {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-  });
+  const {status, stdout} = spawnSync(
+    process.execPath,
+    [cliPath, ...cliArguments],
+    {
+      cwd: PROJECT_DIRECTORY,
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  if (status !== 0) {
+    throw new Error(`react-native ${cliArguments[0]} exited with ${status}`);
+  }
+  return stdout;
 }
