@@ -12,6 +12,14 @@ import type {
 
 const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
+/** The phone's values of the settings for which this driver has other defaults. */
+const PHONE_PRAGMAS = [
+  'synchronous = FULL',
+  'cache_size = -2000',
+  'temp_store = MEMORY',
+  'foreign_keys = OFF',
+];
+
 function executeStatement(
   database: Sqlite.Database,
   sql: string,
@@ -39,6 +47,7 @@ export class CipherDatabaseAdapter implements DatabaseAdapter {
       database.pragma(`key = "x'${encryptionKey}'"`);
       // This is the first read, so it fails for a wrong key.
       database.pragma('journal_mode = WAL');
+      PHONE_PRAGMAS.forEach(pragma => database.pragma(pragma));
     } catch (error) {
       database.close();
       throw error;
