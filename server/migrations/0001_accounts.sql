@@ -9,8 +9,8 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL
 );
 
--- One sign-in on one phone. A password reset ends a session (401) and keeps its
--- row, so that a later revocation (403) can still erase the phone.
+-- One sign-in on one phone. Expiry and a password reset (401) keep the row,
+-- so that a later revocation (403) can still erase the phone.
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,

@@ -58,12 +58,31 @@ it('keeps only the pairs that a session can still use', async () => {
   expect(rows).toEqual([{generation: 1}, {generation: 2}]);
 });
 
-it('keeps expired tokens that were revoked', async () => {
+it('keeps answering 403 to an expired token that was revoked', async () => {
   await revokeSessions(server.pool, head.userId);
 
   await cleanUpAfter(365 * DAY_MS);
 
   expect(describeReply(await head.client.get('/sync'))).toBe('403 revoked');
+});
+
+describe.each([
+  ['access', () => head.client.get('/me')],
+  ['refresh', () => server.client.post('/auth/refresh', head.tokens)],
+])('a deleted %s token', (_kind, sendToken) => {
+  it('gets 403 if its session is revoked a year later', async () => {
+    await cleanUpAfter(365 * DAY_MS);
+
+    await revokeSessions(server.pool, head.userId);
+
+    expect(describeReply(await sendToken())).toBe('403 revoked');
+  });
+
+  it('gets 401 although it names an active session', async () => {
+    await server.pool.query('DELETE FROM tokens');
+
+    expect(describeReply(await sendToken())).toBe('401 invalid_token');
+  });
 });
 
 it('deletes expired rate-limit counters', async () => {

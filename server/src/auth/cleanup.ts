@@ -4,14 +4,13 @@ import type {ServerDependencies} from '../dependencies';
 
 export const CLEANUP_INTERVAL_MS = HOUR_MS;
 
-// A revoked session keeps its tokens, so that they answer 403 `revoked` permanently.
+// Sessions stay, so that a deleted token of a revoked one still answers 403 `revoked`.
 const DELETE_STATEMENTS = [
   'DELETE FROM verification_codes WHERE expires_at <= $1',
   'DELETE FROM invitations WHERE expires_at <= $1',
-  "DELETE FROM sessions WHERE status <> 'revoked' AND expires_at <= $1",
   `DELETE FROM tokens USING sessions
-   WHERE sessions.id = tokens.session_id AND status <> 'revoked'
-     AND generation < used_generation AND access_expires_at <= $1`,
+   WHERE sessions.id = tokens.session_id
+     AND (expires_at <= $1 OR (generation < used_generation AND access_expires_at <= $1))`,
   'DELETE FROM rate_limits WHERE to_timestamp(expire / 1000.0) <= $1',
 ];
 

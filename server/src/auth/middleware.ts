@@ -3,7 +3,12 @@ import type {Request, RequestHandler, Response} from 'express';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError} from '../errors';
 import {hashSecret} from './secrets';
-import {assertTokenValid, markTokenUsed, type TokenState} from './sessions';
+import {
+  assertTokenValid,
+  markTokenUsed,
+  parseSessionId,
+  type TokenState,
+} from './sessions';
 
 export interface Session {
   sessionId: string;
@@ -43,19 +48,19 @@ type AuthDependencies = Pick<ServerDependencies, 'pool' | 'clock'>;
 
 // A user has at most one active membership, and any number of revoked ones.
 const ACCESS_QUERY = `
-  SELECT tokens.session_id, tokens.generation, sessions.user_id,
+  SELECT sessions.id AS session_id, tokens.generation, sessions.user_id,
          sessions.status AS session_status,
-         tokens.access_expires_at <= $2 AS is_expired,
+         coalesce(tokens.access_expires_at <= $2, true) AS is_expired,
          tokens.generation > sessions.used_generation AS is_first_use,
          member.status AS member_status, member.id AS staff_id, member.role,
          member.clinic_id, clinics.timezone, clinics.last_synced_at,
          clinics.sync_generation, clinics.restored_through
-  FROM tokens
-  JOIN sessions ON sessions.id = tokens.session_id
+  FROM sessions
+  LEFT JOIN tokens ON tokens.session_id = sessions.id AND tokens.access_token_hash = $1
   LEFT JOIN staff_members AS member
     ON member.user_id = sessions.user_id AND member.status <> 'invited'
   LEFT JOIN clinics ON clinics.id = member.clinic_id
-  WHERE tokens.access_token_hash = $1
+  WHERE sessions.id = $3
   ORDER BY member.status = 'active' DESC, member.updated_at DESC
   LIMIT 1`;
 
@@ -68,7 +73,11 @@ async function authenticateRequest(
   const {rows} = await pool.query<AccessRow>({
     name: 'authenticate_request',
     text: ACCESS_QUERY,
-    values: [hashSecret(accessToken), toTimestamp(clock.now())],
+    values: [
+      hashSecret(accessToken),
+      toTimestamp(clock.now()),
+      parseSessionId(accessToken),
+    ],
   });
   const access = rows.at(0);
   assertTokenValid(access);

@@ -25,8 +25,8 @@ export function generateVerificationCode(): string {
   return generateString('0123456789', VERIFICATION_CODE_LENGTH);
 }
 
-export function generateToken(): string {
-  return randomBytes(TOKEN_BYTES).toString('base64url');
+export function generateToken(sessionId: string): string {
+  return `${sessionId}.${randomBytes(TOKEN_BYTES).toString('base64url')}`;
 }
 
 /** Returns the digest under which a token or code is stored. */

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  idSchema,
   MINUTE_MS,
   toTimestamp,
   type TokenPair,
@@ -17,7 +18,16 @@ export interface TokenState {
   session_id: string;
   session_status: 'active' | 'ended' | 'revoked';
   generation: number;
+  /** Also true for a token that its session does not have. */
   is_expired: boolean;
+}
+
+/**
+ * A token is `<session id>.<secret>`. A session outlives its deleted tokens, so a
+ * revocation reaches a phone however long it was unused.
+ */
+export function parseSessionId(token: string): string | null {
+  return idSchema.safeParse(token.split('.')[0]).data ?? null;
 }
 
 function assertNotRevoked(token: TokenState | undefined): void {
@@ -46,7 +56,10 @@ async function insertTokenPair(
   generation: number,
   nowMs: number,
 ): Promise<TokenPair> {
-  const pair = {access_token: generateToken(), refresh_token: generateToken()};
+  const pair = {
+    access_token: generateToken(sessionId),
+    refresh_token: generateToken(sessionId),
+  };
   await database.query(
     `INSERT INTO tokens
        (access_token_hash, refresh_token_hash, session_id, generation, access_expires_at)
@@ -80,13 +93,17 @@ async function lockRefreshToken(
   nowMs: number,
 ): Promise<TokenState | undefined> {
   const {rows} = await database.query<TokenState>(
-    `SELECT session_id, status AS session_status, generation,
-            expires_at <= $2 OR generation < used_generation AS is_expired
-     FROM tokens
-     JOIN sessions ON sessions.id = tokens.session_id
-     WHERE refresh_token_hash = $1
+    `SELECT sessions.id AS session_id, status AS session_status, generation,
+            coalesce(expires_at <= $2 OR generation < used_generation, true) AS is_expired
+     FROM sessions
+     LEFT JOIN tokens ON session_id = sessions.id AND refresh_token_hash = $1
+     WHERE sessions.id = $3
      FOR UPDATE OF sessions`,
-    [hashSecret(refreshToken), toTimestamp(nowMs)],
+    [
+      hashSecret(refreshToken),
+      toTimestamp(nowMs),
+      parseSessionId(refreshToken),
+    ],
   );
   return rows[0];
 }
