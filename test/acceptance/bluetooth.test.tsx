@@ -179,6 +179,21 @@ describe('with no visit open', () => {
     expect(await listServerMeasurements()).toMatchObject([{weight_kg: 71.4}]);
   });
 
+  it('names an unassigned reading in the sign-out warning', async () => {
+    await storePairedDevices();
+    await openDevices();
+    await tap('Take reading');
+    await takeMeasurement(bluetooth.scale, {weight: 71.4});
+    await tap('Back');
+    await tap('Back');
+
+    await tap('Sign out');
+
+    expect(
+      screen.getByText(/1 unassigned reading.+save it to a chart/),
+    ).toBeVisible();
+  });
+
   it('keeps an unassigned reading across a restart', async () => {
     await storePairedDevices();
     await openDevices();

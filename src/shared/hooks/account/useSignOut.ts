@@ -16,7 +16,8 @@ export function useSignOut(variant: 'signOut' | 'erase'): Action<[]> {
   const {auth, preferences} = useRuntime();
   const {repositories, sync} = useAccount();
 
-  async function listUnsentItems(): Promise<string[]> {
+  /** Returns null if everything has been uploaded. */
+  async function buildLossWarning(): Promise<string | null> {
     const readings = await repositories.readings.listUnassigned();
     const {pendingCount, uploadCount} = sync.getState();
     const counts = [
@@ -24,21 +25,25 @@ export function useSignOut(variant: 'signOut' | 'erase'): Action<[]> {
       {key: 'uploads', count: uploadCount},
       {key: 'readings', count: readings.length},
     ] as const;
-    return counts
+    const items = counts
       .filter(({count}) => count > 0)
       .map(({key, count}) => t(`settings.loss.${key}`, {count}));
+    if (items.length === 0) {
+      return null;
+    }
+    const warning = t('settings.loss.warning', {items: formatList(items)});
+    return readings.length > 0
+      ? `${warning} ${t('settings.loss.readingsHint')}`
+      : warning;
   }
 
   return useAction(async () => {
-    const unsentItems = await listUnsentItems();
-    const hasLoss = unsentItems.length > 0;
+    const lossWarning = await buildLossWarning();
     const isConfirmed = await confirm({
       title: t(`settings.${variant}.title`),
-      message: hasLoss
-        ? t('settings.loss.warning', {items: formatList(unsentItems)})
-        : t(`settings.${variant}.message`),
+      message: lossWarning ?? t(`settings.${variant}.message`),
       confirmLabel: t(
-        `settings.${variant}.${hasLoss ? 'confirmLoss' : 'label'}`,
+        `settings.${variant}.${lossWarning ? 'confirmLoss' : 'label'}`,
       ),
       isDestructive: true,
     });

@@ -40,6 +40,7 @@ export const settings: Translation<typeof english> = {
   loss: {
     warning:
       'لم يُرفع بعد: {{items}}. هذه البيانات على هذا الهاتف فقط وستُفقد نهائيًا. للاحتفاظ بها، ألغِ وأجرِ المزامنة أولًا.',
+    readingsHint: 'لا تُرفع القراءة إلا بعد حفظها في ملف مريض من «أخذ قراءة».',
     changes_zero: 'لا تغييرات معلّقة',
     changes_one: 'تغيير معلّق واحد',
     changes_two: 'تغييران معلّقان',

@@ -34,6 +34,8 @@ export const settings = {
   loss: {
     warning:
       'Not yet uploaded: {{items}}. They exist only on this phone and will be lost for good. To keep them, cancel and sync first.',
+    readingsHint:
+      'A reading uploads only after you save it to a chart, in Take reading.',
     changes_one: '{{count}} pending change',
     changes_other: '{{count}} pending changes',
     readings_one: '{{count}} unassigned reading',
