@@ -41,7 +41,7 @@ export const files: Translation<typeof english> = {
   enteredInError: {
     title: 'هل أُدخل الملف {{name}} بالخطأ؟',
     message: 'سيبقى في ملف المريض مشطوبًا. لا يمكن التراجع عن ذلك.',
-    confirm: 'تحديد كخطأ',
+    confirm: 'شطب الملف',
   },
   openErrors: {
     title: 'تعذّر فتح هذا الملف',
