@@ -6,6 +6,7 @@ import {defineChartTests} from './charts';
 import {defineHistoryTests} from './history';
 import {defineInvalidInputTests} from './invalidInput';
 import {defineIsolationTests} from './isolation';
+import {defineOtherClientTests} from './otherClients';
 import {definePullTests} from './pull';
 import {definePushTests} from './push';
 import {defineRestoreTests} from './restore';
@@ -24,6 +25,7 @@ describe.each([
   describe('charts', () => defineChartTests(server));
   describe('attachments', () => defineAttachmentTests(server));
   describe('history', () => defineHistoryTests(server));
+  describe('other clients', () => defineOtherClientTests(server));
   describe('invalid input', () => defineInvalidInputTests(server));
   describe('another clinic', () => defineIsolationTests(server));
   describe('after a restore', () => defineRestoreTests(server));

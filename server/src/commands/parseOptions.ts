@@ -2,7 +2,7 @@ import path from 'node:path';
 import {idSchema} from '@chartwren/domain';
 import {z} from 'zod';
 
-export const idOptionSchema = z.string().trim().toLowerCase().pipe(idSchema);
+export const idOptionSchema = z.string().trim().pipe(idSchema);
 
 /** npm runs a script in the project root, and keeps the caller's directory in INIT_CWD. */
 export function resolveCallerPath(pathArgument: string): string {

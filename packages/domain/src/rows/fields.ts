@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {MAX_LIST_ITEM_COUNT, MAX_SHORT_TEXT_LENGTH} from '../limits';
-import type {Timestamp} from '../time';
+import {toTimestamp, type Timestamp} from '../time';
 
 // Every custom issue message in the row schemas is a code that the app translates.
 
@@ -24,8 +24,8 @@ export const textListSchema = z
   .array(requiredTextSchema)
   .max(MAX_LIST_ITEM_COUNT, 'too_many_items');
 
-/** Lowercase only, so that ids compare equal as text on the phone. */
-export const idSchema = z.uuid('invalid_id').lowercase('invalid_id');
+/** Gives lowercase, so that ids compare equal as text. */
+export const idSchema = z.guid('invalid_id').toLowerCase();
 
 function isInSupportedYears(value: string): boolean {
   return value >= '1850' && value < '2200';
@@ -35,8 +35,10 @@ export const dateSchema = z.iso
   .date('invalid_date')
   .refine(isInSupportedYears, 'invalid_date');
 
+/** Gives UTC with milliseconds, so that timestamps sort as text. */
 export const timestampSchema = z.iso
-  .datetime({precision: 3, error: 'invalid_timestamp'})
+  .datetime({offset: true, abort: true, error: 'invalid_timestamp'})
+  .overwrite(toTimestamp)
   .refine(isInSupportedYears, 'invalid_timestamp');
 
 export const baseRowShape = {

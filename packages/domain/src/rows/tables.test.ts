@@ -5,6 +5,7 @@ import {
   buildVisit,
 } from '../../../../test/factories';
 import {addMinutes} from '../time';
+import {timestampSchema} from './fields';
 import {ROW_SCHEMAS, type WritableTable} from './tables';
 
 /** Returns the issue codes of the fields that a phone writes. */
@@ -59,11 +60,19 @@ it('refuses a blank patient name', () => {
   ]);
 });
 
-it('refuses an uppercase id', () => {
-  expect(
-    listIssueCodes(
-      'patients',
-      buildPatient({id: 'ABCDEF00-0000-4000-8000-000000000001'}),
-    ),
-  ).toEqual(['invalid_id']);
+it('accepts an id of any UUID version', () => {
+  const id = '11111111-1111-1111-1111-111111111111';
+
+  expect(listIssueCodes('patients', buildPatient({id}))).toEqual([]);
+});
+
+it.each([
+  ['2027-02-10T09:00:00Z', '2027-02-10T09:00:00.000Z'],
+  ['2027-02-10T09:00:00.123456+00:00', '2027-02-10T09:00:00.123Z'],
+  ['2027-02-10T14:45:00+05:45', '2027-02-10T09:00:00.000Z'],
+  ['2027-02-10T09:00:00', undefined],
+  ['2027-02-30T09:00:00Z', undefined],
+  ['yesterday', undefined],
+])('parses the timestamp %s as %s', (text, expected) => {
+  expect(timestampSchema.safeParse(text).data).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import {WRITABLE_TABLES, type WritableTable} from '../rows';
+import {idSchema, WRITABLE_TABLES, type WritableTable} from '../rows';
 import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
 import {getLaterTimestamp} from './mergeFields';
@@ -97,7 +97,7 @@ function applyChange(batch: Batch, change: UnvalidatedChange): PushResult {
   const {id} = change;
   try {
     const lostFields =
-      batch.state.lostFieldsByChangeId.get(id) ??
+      batch.state.lostFieldsByChangeId.get(id.toLowerCase()) ??
       applyNewChange(batch, parseChange(change));
     return lostFields.length > 0
       ? {id, status: 'conflict', lost_fields: [...lostFields].sort()}
@@ -150,7 +150,8 @@ export function addCurrentRows(
 ): PushResult[] {
   return results.map((result, index) => {
     const table = findChangeTable(changes[index]);
-    const row = table && rows[table].get(changes[index].row_id as string);
+    const rowId = idSchema.safeParse(changes[index].row_id).data;
+    const row = table && rowId && rows[table].get(rowId);
     return row ? {row: toServerRow(row), ...result} : result;
   });
 }

@@ -12,12 +12,7 @@ import {
   type RowByTable,
   type SyncedTable,
 } from '../rows';
-import {
-  countDaysBetween,
-  toTimestamp,
-  type CalendarDate,
-  type Timestamp,
-} from '../time';
+import {countDaysBetween, type CalendarDate, type Timestamp} from '../time';
 
 /** A row as the server sends it. */
 export type ServerRow<Table extends SyncedTable = SyncedTable> =
@@ -39,15 +34,10 @@ function isValidWindow({from, to}: DateWindow): boolean {
   return from <= to && countDaysBetween(from, to) < MAX_SYNC_WINDOW_DAYS;
 }
 
-const cursorSchema = z.iso
-  .datetime({offset: true})
-  .transform(toTimestamp)
-  .pipe(timestampSchema);
-
 export const syncQuerySchema = z
   .object({
-    since: cursorSchema.optional(),
-    baseline_cursor: cursorSchema.optional(),
+    since: timestampSchema.optional(),
+    baseline_cursor: timestampSchema.optional(),
     sync_generation: idSchema.optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),

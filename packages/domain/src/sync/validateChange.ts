@@ -71,10 +71,11 @@ export function parseRowPayload(
   change: Change,
   clinicId: string,
 ): UpdatePayload {
-  const values = parseValues<UpdatePayload>(
-    ROW_SCHEMAS[change.table],
-    omitIgnoredFields(change.payload),
-  );
+  const values = parseValues<UpdatePayload>(ROW_SCHEMAS[change.table], {
+    clinic_id: clinicId,
+    updated_at: change.created_at,
+    ...omitIgnoredFields(change.payload),
+  });
   if (values.id !== change.row_id) {
     throw new ChangeError('invalid_change', 'id', 'differs from row_id');
   }
@@ -94,11 +95,11 @@ export function parseUpdatePayload(
 ): UpdatePayload {
   const metadata = parseValues(updateMetadataSchema, payload);
   const changedFields = listChangedFields(omitIgnoredFields(payload));
-  const values = pickFields(payload, changedFields);
-  parseValues<unknown>(ROW_SCHEMAS[table], {
+  const updatedRow = parseValues<FieldValues>(ROW_SCHEMAS[table], {
     ...omitIgnoredFields(row),
-    ...values,
+    ...pickFields(payload, changedFields),
   });
+  const values = pickFields(updatedRow, changedFields);
 
   const immutableField = changedFields.find(
     field =>
