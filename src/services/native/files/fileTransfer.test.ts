@@ -65,6 +65,15 @@ describe('download', () => {
     expect(readFileSync(request.path, 'utf8')).toBe('content');
   });
 
+  it('asks for an uncompressed reply', async () => {
+    await fileTransfer.download(request);
+
+    expect(blobUtil.handleRequest.mock.lastCall[0].headers).toEqual({
+      Authorization: 'Bearer token',
+      'Accept-Encoding': 'identity',
+    });
+  });
+
   it('leaves no file after a refusal', async () => {
     setReply(404, '{}');
 

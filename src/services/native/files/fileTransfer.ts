@@ -14,6 +14,9 @@ const {fs} = BlobUtil;
 
 const HTTP_OK = 200;
 
+/** A compressed reply has no Content-Length, and Android then reports no progress. */
+const DOWNLOAD_HEADERS = {'Accept-Encoding': 'identity'};
+
 /** Starts a request, cancels it when `signal` aborts, and resolves its HTTP status. */
 async function runRequest(
   signal: AbortSignal,
@@ -63,7 +66,7 @@ function downloadFile(request: TransferRequest): Promise<TransferResponse> {
   return withTemporaryFile(async replyPath => {
     const status = await runRequest(signal, () =>
       BlobUtil.config({path: replyPath})
-        .fetch('GET', url, headers)
+        .fetch('GET', url, {...headers, ...DOWNLOAD_HEADERS})
         .progress(receivedBytes => onProgress(receivedBytes)),
     );
     if (status !== HTTP_OK) {
