@@ -11,15 +11,7 @@ import {buildInsert} from './buildChange';
 import {getSeedId} from './seedIds';
 import type {VisitContent} from './types';
 
-type VisitHeader = Pick<
-  Visit,
-  | 'id'
-  | 'appointment_id'
-  | 'patient_id'
-  | 'staff_id'
-  | 'started_at'
-  | 'ended_at'
->;
+type VisitHeader = Partial<Visit> & Pick<Visit, 'id' | 'started_at'>;
 
 export function readSeedFile(fileName: string): Buffer {
   return readFileSync(path.join(__dirname, 'files', fileName));
