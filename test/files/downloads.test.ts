@@ -1,5 +1,5 @@
 import {MAX_ATTACHMENT_BYTES, type Attachment} from '@chartwren/domain';
-import {respondWithStatus} from '../../dev/fakes';
+import {createNetworkError, respondWithStatus} from '../../dev/fakes';
 import {REQUEST_TIMEOUT_MS} from '../../src/services/api/HttpClient';
 import {
   hasLocalFile,
@@ -89,6 +89,20 @@ describe('prefetch', () => {
       true,
       false,
     ]);
+  });
+
+  it('runs even if an upload keeps failing', async () => {
+    const file = await seedFile(START_TIME);
+    await phone.attachFile(file.visit_id, FILE_BYTES);
+    interceptTransfers(phone, (request, send) =>
+      request.method === 'post'
+        ? Promise.reject(createNetworkError(request))
+        : send(),
+    );
+
+    await phone.syncWithFiles();
+
+    expect(await isOnPhone(file)).toBe(true);
   });
 
   it('requests no more than its size limit', async () => {

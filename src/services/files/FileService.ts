@@ -1,4 +1,5 @@
 import {
+  getViewerFileName,
   MAX_ATTACHMENT_BYTES,
   normalizeFileMetadata,
   type Attachment,
@@ -121,7 +122,9 @@ export class FileService {
     const {services, store} = this.context;
     const {system, viewer} = services.files;
     await this.prepareFile(attachment);
-    const path = await system.createTemporaryPath(attachment.file_name);
+    const path = await system.createTemporaryPath(
+      getViewerFileName(attachment),
+    );
     try {
       await store.exportFile(attachment, path);
       if (!shouldOpen()) {

@@ -34,7 +34,7 @@ function uploadFile(
   });
 }
 
-/** Attempts each upload once, except rejected ones. Rejects if the connection fails. */
+/** Attempts each upload once, except rejected ones. Stops if the connection fails. */
 export async function uploadFiles(context: FileContext): Promise<void> {
   const uploads = await listUploads(context.database);
   for (const upload of uploads.filter(({status}) => status !== 'rejected')) {
@@ -48,7 +48,7 @@ export async function uploadFiles(context: FileContext): Promise<void> {
         await recordUploadFailure(context.database, upload.id, reason);
       }
       if (affectsAllTransfers(error)) {
-        throw error;
+        return;
       }
     }
   }

@@ -1,4 +1,4 @@
-import {normalizeFileMetadata} from './fileMetadata';
+import {getViewerFileName, normalizeFileMetadata} from './fileMetadata';
 
 describe('normalizeFileMetadata', () => {
   it.each([
@@ -22,5 +22,16 @@ describe('normalizeFileMetadata', () => {
       file_name: 'Document',
       mime: 'application/octet-stream',
     });
+  });
+});
+
+describe('getViewerFileName', () => {
+  it.each([
+    ['Report.PDF', 'Report.PDF'],
+    ['Report 10.02.2027', 'Report 10.02.2027.pdf'],
+  ])('opens the PDF %p as %p', (file_name, expected) => {
+    expect(getViewerFileName({file_name, mime: 'application/pdf'})).toBe(
+      expected,
+    );
   });
 });

@@ -2,6 +2,8 @@ import {MAX_SHORT_TEXT_LENGTH} from '../limits';
 import type {Attachment} from '../rows/attachment';
 import {requiredTextSchema} from '../rows/fields';
 
+type FileMetadata = Pick<Attachment, 'file_name' | 'mime'>;
+
 const UNKNOWN_MIME = 'application/octet-stream';
 
 /** Control characters and lone surrogates. */
@@ -32,13 +34,19 @@ function getExtension(mime: string): string {
 export function normalizeFileMetadata(
   file: {name: string | null; mime: string | null},
   defaultStem: string,
-): Pick<Attachment, 'file_name' | 'mime'> {
+): FileMetadata {
   const mime = requiredTextSchema
     .catch(UNKNOWN_MIME)
     .parse(file.mime?.trim().toLowerCase());
   const name =
     cleanFileName(file.name ?? '') || defaultStem + getExtension(mime);
   return {file_name: truncateFileName(name), mime};
+}
+
+/** Adds a missing extension, because the iOS viewer ignores `mime`. */
+export function getViewerFileName({file_name, mime}: FileMetadata): string {
+  const hasExtension = /\.[a-z]\w{1,4}$/i.test(file_name);
+  return hasExtension ? file_name : file_name + getExtension(mime);
 }
 
 export function isImageMime(mime: string): boolean {
