@@ -1,9 +1,11 @@
 import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import type {Attachment} from '@chartwren/domain';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import {createFakeServices} from '../../dev/fakes';
 import {generateEncryptionKey} from '../../src/services/account/generateEncryptionKey';
+import {CHUNK_BYTES} from '../../src/services/files/ChunkStore';
 import type {AppServices} from '../../src/services/interfaces';
 import {RuntimePhone} from '../account/RuntimePhone';
 import {buildInsert, buildPatient} from '../factories';
@@ -14,11 +16,14 @@ import {CipherDatabaseAdapter} from './CipherDatabaseAdapter';
 const PULLED_NAME = 'Maryam Okonkwo';
 const PULLED_ALLERGY = 'Penicillin';
 const PENDING_NAME = 'أحمد الخطيب';
-const PATIENT_TEXTS = [PULLED_NAME, PULLED_ALLERGY, PENDING_NAME];
+const FILE_TEXT = 'Biopsy: no malignancy. ';
+const PATIENT_TEXTS = [PULLED_NAME, PULLED_ALLERGY, PENDING_NAME, FILE_TEXT];
+const FILE_BYTES = Buffer.alloc(CHUNK_BYTES + 1, FILE_TEXT);
 
 const server = setUpServer(new FakeServer());
 let directory: string;
 let databaseName: string;
+let attachment: Attachment;
 let phone: RuntimePhone<AppServices>;
 
 /** Returns the files in `directory` that contain patient text in UTF-8 or UTF-16. */
@@ -29,6 +34,19 @@ function findPlaintextFiles() {
       text => bytes.includes(text) || bytes.includes(text, 0, 'utf16le'),
     );
   });
+}
+
+async function attachFile(patientId: string) {
+  const {system} = phone.services.files;
+  const {repositories, files} = phone.account;
+  const visit = await repositories.visits.startUnscheduled(patientId);
+  const file = {
+    path: await system.createTemporaryPath('picked'),
+    name: 'biopsy.txt',
+    mime: 'text/plain',
+  };
+  await system.appendChunk(file.path, FILE_BYTES);
+  return files.attachFile(visit.id, file, 'Document');
 }
 
 beforeEach(async () => {
@@ -46,7 +64,8 @@ beforeEach(async () => {
   });
   await phone.startApp();
   await phone.signIn(head);
-  await phone.createPatient(PENDING_NAME);
+  const pendingPatient = await phone.createPatient(PENDING_NAME);
+  attachment = await attachFile(pendingPatient.id);
   databaseName = readdirSync(directory).find(name => name.endsWith('.db'))!;
 });
 
@@ -55,11 +74,12 @@ afterEach(async () => {
   rmSync(directory, {recursive: true});
 });
 
-it('finds patient text in an unencrypted control database', () => {
+it.each([
+  ['a name', PULLED_NAME],
+  ['file bytes', FILE_BYTES],
+])('finds %s in an unencrypted control database', (_name, value) => {
   const control = new Sqlite(path.join(directory, 'control.db'));
-  control
-    .prepare('CREATE TABLE patients AS SELECT ? AS full_name')
-    .run(PULLED_NAME);
+  control.prepare('CREATE TABLE control AS SELECT ? AS value').run(value);
   control.close();
 
   expect(findPlaintextFiles()).toEqual(['control.db']);
@@ -103,6 +123,14 @@ it('opens with the stored key after a restart', async () => {
     PULLED_NAME,
     PENDING_NAME,
   ]);
+});
+
+it("keeps an attachment's bytes across a restart", async () => {
+  await phone.restartApp();
+
+  expect(await phone.account.files.readDataUri(attachment)).toBe(
+    `data:text/plain;base64,${FILE_BYTES.toString('base64')}`,
+  );
 });
 
 it('leaves no file after sign-out', async () => {

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {addMinutes, HOUR_MS, WRITABLE_TABLES} from '@chartwren/domain';
 import {getAdapter, type AxiosAdapter} from 'axios';
 import {createFakeServices, FakeClock} from '../../dev/fakes';
@@ -18,7 +19,7 @@ const SEEDED_DAY_OFFSETS = [-400, -9, 0, 12];
 const sendOverHttp: AxiosAdapter = request =>
   getAdapter('http')({...request, proxy: false, maxRedirects: 0});
 
-/** Returns the ids of the stored rows. */
+/** Returns the ids of the stored rows, and the bytes of the stored files. */
 async function seedClinic(server: TestServer, author: TestMember) {
   const charts = SEEDED_DAY_OFFSETS.map(dayOffset =>
     buildFinishedChart(author, addMinutes(START_TIME, dayOffset * 24 * 60)),
@@ -28,7 +29,19 @@ async function seedClinic(server: TestServer, author: TestMember) {
   );
   rows.patients.push(buildPatient());
   await server.insertRows(author.clinicId, rows);
-  return Object.values(rows).flatMap(tableRows => tableRows.map(row => row.id));
+  const attachedFiles = new Map(
+    charts.map(({attachments}) => [
+      attachments.id,
+      randomBytes(attachments.size_bytes),
+    ]),
+  );
+  for (const [id, bytes] of attachedFiles) {
+    await author.client.uploadFile(id, bytes);
+  }
+  const rowIds = new Set(
+    Object.values(rows).flatMap(tableRows => tableRows.map(row => row.id)),
+  );
+  return {rowIds, attachedFiles};
 }
 
 /** Creates a clinic and three or four stopped phones with wrong clocks. */
@@ -61,7 +74,7 @@ export async function createSimulation(
     phones,
     random,
     writeLog: new WriteLog(),
-    rowIds: new Set(await seedClinic(server, head)),
+    ...(await seedClinic(server, head)),
     trace: [],
     violations: [],
     areFaultsEnabled: true,

@@ -1,5 +1,7 @@
+import {randomBytes} from 'node:crypto';
 import type {Appointment} from '@chartwren/domain';
-import {buildAttachment, buildMeasurement, buildPatient} from '../factories';
+import {CHUNK_BYTES} from '../../src/services/files/ChunkStore';
+import {buildMeasurement, buildPatient} from '../factories';
 import type {TestPhone} from '../phone/TestPhone';
 import {createRowAction, createUniqueText, pickTimeRange} from './editSupport';
 import {
@@ -155,14 +157,20 @@ const CHART_EDITS: Record<string, SimulationAction> = {
     run: ({id}, {repositories}) =>
       repositories.measurements.markEnteredInError(id),
   }),
-  addAttachment: createRowAction({
-    weight: 1,
+  attachFile: createRowAction({
+    weight: 4,
     table: 'visits',
-    run: ({id, patient_id}, phone) =>
-      phone.insertRow(
-        'attachments',
-        buildAttachment({visit_id: id, patient_id}),
-      ),
+    run: async (visit, phone, {random, attachedFiles}) => {
+      const bytes = randomBytes(random.pickItem([1, 1_000, CHUNK_BYTES + 1]));
+      const {id} = await phone.attachFile(visit.id, bytes);
+      attachedFiles.set(id, bytes);
+    },
+  }),
+  markAttachmentEnteredInError: createRowAction({
+    weight: 1,
+    table: 'attachments',
+    run: ({id}, {repositories}) =>
+      repositories.attachments.markEnteredInError(id),
   }),
 };
 

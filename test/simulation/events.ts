@@ -33,13 +33,22 @@ export async function discardRejectedChanges(
     if (change.status === 'rejected') {
       await phone.repositories.pendingChanges.discardChange(change.id);
       simulation.writeLog.recordChange(phone, change).isDiscarded = true;
+      if (change.op === 'insert') {
+        simulation.attachedFiles.delete(change.row_id);
+      }
+    }
+  }
+  for (const upload of await phone.repositories.attachments.listUploadItems()) {
+    if (upload.status === 'rejected') {
+      await phone.repositories.attachments.discardUpload(upload.id);
+      simulation.attachedFiles.delete(upload.id);
     }
   }
 }
 
 export const EVENTS: Record<string, SimulationAction> = {
   editRow: {weight: 90, run: runRandomEdit},
-  syncNow: {weight: 40, run: (_simulation, phone) => phone.sync.syncNow()},
+  syncNow: {weight: 40, run: (_simulation, phone) => phone.syncWithFiles()},
   toggleAirplaneMode: {
     weight: 8,
     run: async (_simulation, phone) =>

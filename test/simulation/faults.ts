@@ -150,7 +150,9 @@ function sendWithFault(exchange: Exchange): Promise<AxiosResponse> {
     request.params.limit = simulation.random.pickItem([2, 5, 100]);
   }
   const [name, fault] = simulation.random.pickWeighted(FAULTS);
-  addTrace(simulation, phone, `request ${request.url}, fault ${name}`);
+  // A transfer's URL is absolute, and its port and id differ between runs.
+  const path = request.url?.replace(/.*(\/attachments).*/, '$1');
+  addTrace(simulation, phone, `request ${path}, fault ${name}`);
   return fault.run({...exchange, send});
 }
 

@@ -1,6 +1,7 @@
 import {inspect} from 'node:util';
 import {SECOND_MS} from '@chartwren/domain';
 import type {TestServer} from '../server';
+import {checkFiles} from './checkFiles';
 import {checkMergeRules} from './checkMergeRules';
 import {checkPhone} from './checkPhone';
 import {checkWrites} from './checkWrites';
@@ -38,6 +39,7 @@ async function syncWithoutFaults(simulation: Simulation) {
     }
     await phone.repositories.pendingChanges.retryFailedChanges();
     await phone.goOnline();
+    await phone.files.transferFiles();
     await discardRejectedChanges(simulation, phone);
   }
   for (const phone of simulation.phones) {
@@ -52,6 +54,7 @@ async function listViolations(simulation: Simulation): Promise<string[]> {
     simulation.violations,
     checkWrites(writes, state),
     checkMergeRules(writes, state),
+    checkFiles(simulation, state),
     ...simulation.phones.map(phone => checkPhone(simulation, phone, state)),
   ]);
   return violations.flat();

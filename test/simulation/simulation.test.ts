@@ -1,4 +1,5 @@
 import {addMinutes} from '@chartwren/domain';
+import {AttachmentApi} from '../../src/services/api/AttachmentApi';
 import {setUpTestServer} from '../server';
 import {runSimulation} from './runSimulation';
 
@@ -72,16 +73,20 @@ describe('sync simulation', () => {
     expect(await findViolations()).toContain('change evaluated twice');
   });
 
+  it('detects a file that is marked uploaded without being sent', async () => {
+    jest.spyOn(AttachmentApi.prototype, 'uploadFile').mockResolvedValue();
+
+    expect(await findViolations()).toContain('file lost');
+  });
+
   it('detects an allergy list that is replaced instead of merged', async () => {
     const {mergeFields} = mergeModule;
-    jest
-      .spyOn(mergeModule, 'mergeFields')
-      .mockImplementation(input =>
-        mergeFields({
-          ...input,
-          payload: {...input.payload, previous_values: undefined},
-        }),
-      );
+    jest.spyOn(mergeModule, 'mergeFields').mockImplementation(input =>
+      mergeFields({
+        ...input,
+        payload: {...input.payload, previous_values: undefined},
+      }),
+    );
 
     expect(await findViolations()).toContain('added allergy missing');
   });

@@ -10,6 +10,8 @@ export interface Simulation {
   phones: TestPhone[];
   random: SeededRandom;
   writeLog: WriteLog;
+  /** The bytes of each attached file that was not discarded, by attachment id. */
+  attachedFiles: Map<string, Buffer>;
   /** Ids are random, so rows are picked in this creation order instead. */
   rowIds: Set<string>;
   /** What happened, for the failure report. */
