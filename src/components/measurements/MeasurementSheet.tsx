@@ -3,7 +3,6 @@ import {
   MEASUREMENT_FIELDS,
   measurementFormSchema,
   measurementTypeSchema,
-  toTimestamp,
   type MeasurementFormValues,
   type MeasurementType,
   type MeasurementValues,
@@ -18,7 +17,6 @@ import {usePreferences} from '../../shared/hooks/account/usePreferences';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
 import {useAction} from '../../shared/hooks/useAction';
 import {useFormatter} from '../../shared/hooks/useFormatter';
-import {useServices} from '../../shared/hooks/useServices';
 import {useToast} from '../../shared/hooks/useToast';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
@@ -62,7 +60,6 @@ export function MeasurementSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {clock} = useServices();
   const {repositories} = useAccount();
   const {glucoseUnit} = usePreferences();
   const {formatDate, formatDetails} = useFormatter();
@@ -105,13 +102,10 @@ export function MeasurementSheet({
   }
 
   const save = useAction(async (values: MeasurementValues) => {
-    await repositories.measurements.create({
+    await repositories.measurements.createManual({
       ...values,
       patient_id: patientId,
       visit_id: visitId ?? null,
-      measured_at: toTimestamp(clock.now()),
-      source: 'manual',
-      device_name: null,
     });
     showToast(t('measurements.form.saved'));
     showRemainingInputOrClose();

@@ -3,7 +3,7 @@ import {fromByteArray} from 'base64-js';
 import {v4 as createUuid} from 'uuid';
 import type {CancelTimer, Clock} from '../interfaces';
 import {decodeMeasurement} from './decodeMeasurement';
-import type {DeviceClock} from './DeviceClock';
+import type {BatchPhase, DeviceClock} from './DeviceClock';
 import type {DeviceLink} from './DeviceLink';
 import {
   computeMeasuredAt,
@@ -16,7 +16,7 @@ import {
 } from './packets/decodedMeasurement';
 import {PROFILES, type DeviceIdentity} from './profiles';
 
-export const BATCH_TIMEOUT_MS = 1.5 * SECOND_MS;
+const BATCH_TIMEOUT_MS = 1.5 * SECOND_MS;
 
 /** A device that sends nothing for this long has no stored records left to send. */
 export const INACTIVITY_MS = 10 * SECOND_MS;
@@ -29,8 +29,7 @@ export interface RecordListener {
 }
 
 interface OpenBatch {
-  followsInactivity: boolean;
-  clockOffsetMs: number | null;
+  phase: BatchPhase;
   /** By packet. Each resolves null if the record is a duplicate. */
   pendingRecords: Map<string, Promise<DeviceRecord | null>>;
   storageError?: unknown;
@@ -50,14 +49,14 @@ interface BatchCollectorOptions {
 /** Decodes and stores one connection's packets, and groups them into batches. */
 export class BatchCollector {
   private batch: OpenBatch | null = null;
-  private isFirstBatch = true;
   private lastPacketAtMs = -Infinity;
 
   constructor(private readonly options: BatchCollectorOptions) {}
 
   addPacket(bytes: Uint8Array, isKetone = false): void {
     const {clock} = this.options;
-    const batch = this.batch ?? this.startBatch();
+    this.batch ??= {phase: this.getNextPhase(), pendingRecords: new Map()};
+    const {batch} = this;
     this.lastPacketAtMs = clock.getMonotonicTime();
     batch.cancelTimer?.();
     batch.cancelTimer = clock.setTimeout(
@@ -67,7 +66,7 @@ export class BatchCollector {
 
     const packetKey = fromByteArray(bytes);
     if (!batch.pendingRecords.has(packetKey)) {
-      const record = this.createRecord(bytes, isKetone, batch.clockOffsetMs);
+      const record = this.createRecord(bytes, isKetone, batch.phase);
       batch.pendingRecords.set(packetKey, this.storeRecord(record, batch));
     }
   }
@@ -82,7 +81,9 @@ export class BatchCollector {
     const results = await Promise.all(batch.pendingRecords.values());
     const records = results.filter(record => record !== null);
     if (records.length > 0) {
-      const {followsInactivity, storageError} = batch;
+      const {phase, storageError} = batch;
+      const followsInactivity =
+        phase === 'initial' ? this.options.wasInactive : phase === 'live';
       this.options.listener.onBatch?.(
         {records, followsInactivity},
         storageError,
@@ -90,36 +91,32 @@ export class BatchCollector {
     }
   }
 
-  private startBatch(): OpenBatch {
-    const {clock, deviceClock, wasInactive, link} = this.options;
+  private getNextPhase(): BatchPhase {
+    const {clock, link} = this.options;
     // A subscription that the device still refuses observes nothing.
     const observedSinceMs = Math.max(this.lastPacketAtMs, link.subscribedAtMs);
-    const wasSilent =
-      clock.getMonotonicTime() - observedSinceMs >= INACTIVITY_MS;
-    const isInitialTransfer = this.isFirstBatch && !wasSilent;
-    this.isFirstBatch = false;
-    this.batch = {
-      followsInactivity: isInitialTransfer ? wasInactive : wasSilent,
-      clockOffsetMs: isInitialTransfer
-        ? deviceClock.initialOffsetMs
-        : deviceClock.currentOffsetMs,
-      pendingRecords: new Map(),
-    };
-    return this.batch;
+    if (clock.getMonotonicTime() - observedSinceMs >= INACTIVITY_MS) {
+      return 'live';
+    }
+    return this.lastPacketAtMs === -Infinity ? 'initial' : 'continued';
   }
 
   private createRecord(
     bytes: Uint8Array,
     isKetone: boolean,
-    clockOffsetMs: number | null,
+    phase: BatchPhase,
   ): DeviceRecord {
-    const {device, clock} = this.options;
+    const {device, deviceClock, clock} = this.options;
     const decoded = decodeMeasurement({
       characteristic: PROFILES[device.type].measurement,
       bytes,
       deviceName: device.advertised_name,
     });
     const receivedAtMs = clock.now();
+    const ageMs =
+      typeof decoded.time === 'number'
+        ? deviceClock.getAgeMs(decoded.time, phase)
+        : null;
     return {
       id: createUuid(),
       device,
@@ -127,7 +124,7 @@ export class BatchCollector {
         ? discardMeasurement('unsupported', decoded.time)
         : decoded,
       duplicateKey: createDuplicateKey(device, bytes, decoded),
-      measuredAtMs: computeMeasuredAt(decoded, clockOffsetMs, receivedAtMs),
+      measuredAtMs: computeMeasuredAt(ageMs, receivedAtMs),
       receivedAtMs,
     };
   }

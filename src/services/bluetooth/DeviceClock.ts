@@ -19,8 +19,21 @@ import {
   type DeviceType,
 } from './profiles';
 
+/**
+ * A connection's `initial` batch holds stored records. A batch that follows
+ * inactivity on the connection is `live`. A `continued` batch can be either.
+ */
+export type BatchPhase = 'initial' | 'continued' | 'live';
+
+interface TimeWrite {
+  writtenTime: DeviceTime;
+  /** What the clock showed before the write. Infinity if it was not read. */
+  replacedTime: DeviceTime;
+  replacedOffsetMs: number | null;
+}
+
 /** Returns what a correct device clock in `timezone` shows at `epochMs`. */
-export function toDeviceTime(epochMs: number, timezone: string): DeviceTime {
+function toDeviceTime(epochMs: number, timezone: string): DeviceTime {
   const minute = `${toClinicDate(epochMs, timezone)}T${toClinicTime(
     epochMs,
     timezone,
@@ -30,44 +43,37 @@ export function toDeviceTime(epochMs: number, timezone: string): DeviceTime {
 }
 
 /**
- * Relates a connected device's clock to the phone's. An offset is phone time
- * minus device time, and is null while it is unknown.
+ * Dates a device's records while it stays awake, across reconnections. An offset
+ * is the phone's monotonic time minus device time, and is null if unknown.
  */
 export class DeviceClock {
-  /** Applies to the records that the device stored before this connection. */
-  initialOffsetMs: number | null = null;
-  /** Applies to the measurements taken during this connection. */
-  currentOffsetMs: number | null = null;
-  private readonly characteristics: Characteristic[];
+  private offsetMs: number | null = null;
+  private firstWrite: TimeWrite | null = null;
+  private wasWrittenBeforeConnection = false;
 
   constructor(
-    private readonly link: DeviceLink,
-    type: DeviceType,
+    private readonly type: DeviceType,
     private readonly clock: Clock,
-  ) {
-    this.characteristics = [
-      getDateTimeAddress(type),
-      CURRENT_TIME_ADDRESS,
-    ].flatMap(address => link.findCharacteristic(address) ?? []);
-  }
+  ) {}
 
-  /** Must precede `writeTime`. A failure leaves the offsets unknown. */
-  async readOffset(): Promise<void> {
-    const characteristic = this.characteristics.find(
+  /** Must precede `writeTime` on each `link`. A failure leaves the offset unknown. */
+  async readOffset(link: DeviceLink): Promise<void> {
+    const characteristic = this.listCharacteristics(link).find(
       ({isReadable}) => isReadable,
     );
     const deviceTime =
       characteristic &&
-      (await this.link.read(characteristic).then(decodeDeviceTime, () => null));
-    if (typeof deviceTime === 'number') {
-      this.initialOffsetMs = this.clock.now() - deviceTime;
-      this.currentOffsetMs = this.initialOffsetMs;
-    }
+      (await link.read(characteristic).then(decodeDeviceTime, () => null));
+    this.wasWrittenBeforeConnection = this.firstWrite !== null;
+    this.offsetMs =
+      typeof deviceTime === 'number'
+        ? this.clock.getMonotonicTime() - deviceTime
+        : null;
   }
 
-  /** Sets the device to the local time in `timezone`. A failure changes nothing. */
-  async writeTime(timezone: string): Promise<void> {
-    const characteristic = this.characteristics.find(
+  /** Sets the device to the local time in `timezone`, if it allows that. */
+  async writeTime(link: DeviceLink, timezone: string): Promise<void> {
+    const characteristic = this.listCharacteristics(link).find(
       ({isWritable}) => isWritable,
     );
     if (!characteristic) {
@@ -76,12 +82,49 @@ export class DeviceClock {
     const encodeTime = isSameAddress(characteristic, CURRENT_TIME_ADDRESS)
       ? encodeCurrentTime
       : encodeDeviceTime;
-    const deviceTime = toDeviceTime(this.clock.now(), timezone);
+    const {clock, offsetMs} = this;
+    const writtenTime = toDeviceTime(clock.now(), timezone);
+    // Recorded first, because the write can take effect and lose its response.
+    this.firstWrite ??= {
+      writtenTime,
+      replacedTime:
+        offsetMs === null ? Infinity : clock.getMonotonicTime() - offsetMs,
+      replacedOffsetMs: offsetMs,
+    };
     try {
-      await this.link.write(characteristic, encodeTime(deviceTime));
-      this.currentOffsetMs = this.clock.now() - deviceTime;
+      await link.write(characteristic, encodeTime(writtenTime));
+      this.offsetMs = clock.getMonotonicTime() - writtenTime;
     } catch {
       // Some devices accept the time only in pairing mode, and still send readings.
     }
+  }
+
+  /** Returns how long ago the device stamped a record with `time`, or null if unknown. */
+  getAgeMs(time: DeviceTime, phase: BatchPhase): number | null {
+    const offsetMs = this.selectOffset(time, phase);
+    return offsetMs === null
+      ? null
+      : this.clock.getMonotonicTime() - (time + offsetMs);
+  }
+
+  private selectOffset(time: DeviceTime, phase: BatchPhase): number | null {
+    if (this.firstWrite === null || phase === 'live') {
+      return this.offsetMs;
+    }
+    const {writtenTime, replacedTime, replacedOffsetMs} = this.firstWrite;
+    if (phase === 'initial' && !this.wasWrittenBeforeConnection) {
+      return replacedOffsetMs;
+    }
+    if (time > replacedTime) {
+      return this.offsetMs;
+    }
+    // A clock that was set back shows the times after `writtenTime` twice.
+    return time <= writtenTime ? replacedOffsetMs : null;
+  }
+
+  private listCharacteristics(link: DeviceLink): Characteristic[] {
+    return [getDateTimeAddress(this.type), CURRENT_TIME_ADDRESS].flatMap(
+      address => link.findCharacteristic(address) ?? [],
+    );
   }
 }

@@ -12,6 +12,13 @@ beforeEach(async () => {
   phone = await createReceiverFixture();
 });
 
+function disconnectAtNextSubscription(device) {
+  jest.spyOn(device, 'monitor').mockImplementationOnce(() => {
+    device.disconnect();
+    return jest.fn();
+  });
+}
+
 describe('a fresh reading', () => {
   it('is saved to the open visit', async () => {
     await phone.startReceiver();
@@ -34,6 +41,21 @@ describe('a fresh reading', () => {
     await phone.startReceiver();
 
     phone.monitor.takeMeasurement(PRESSURE);
+    await phone.advanceTime();
+
+    expect(await phone.listMeasurements()).toMatchObject([
+      {measured_at: expect.stringContaining('2027-01-08T09:00:05')},
+    ]);
+  });
+
+  it('is saved on the second connection if the first only set a slow clock', async () => {
+    phone.monitor.clockLeadMs = -DAY_MS;
+    await phone.startReceiver();
+    disconnectAtNextSubscription(phone.monitor);
+    phone.monitor.takeMeasurement(PRESSURE);
+    await phone.advanceTime();
+
+    phone.monitor.startAdvertising();
     await phone.advanceTime();
 
     expect(await phone.listMeasurements()).toMatchObject([
@@ -122,6 +144,44 @@ describe('a reading stays unassigned', () => {
     await expectUnassigned([
       {measured_at: expect.stringContaining('2027-01-08T08:00:05')},
     ]);
+  });
+
+  it('if the link dropped between setting a fast clock back and the transfer', async () => {
+    phone.monitor.clockLeadMs = MINUTE_MS;
+    await phone.startReceiver();
+    phone.monitor.storeRecord(PRESSURE, MINUTE_MS);
+    disconnectAtNextSubscription(phone.monitor);
+    phone.monitor.startAdvertising();
+    await phone.advanceTime();
+
+    phone.monitor.startAdvertising();
+
+    await expectUnassigned([
+      {measured_at: expect.stringContaining('2027-01-08T08:59:05')},
+    ]);
+  });
+
+  it('with an unknown time if a transfer resumes after a fast clock was set back', async () => {
+    phone.monitor.clockLeadMs = MINUTE_MS;
+    await phone.startReceiver();
+    phone.monitor.storeRecord(OTHER_PRESSURE, DAY_MS);
+    phone.monitor.startAdvertising();
+    await phone.advanceTime();
+
+    phone.monitor.takeMeasurement(PRESSURE);
+
+    await expectUnassigned([{...PRESSURE, measured_at: null}, OTHER_PRESSURE]);
+  });
+
+  it("if it precedes the visit and the phone's clock then jumps forward", async () => {
+    phone.monitor.storeRecord(PRESSURE, 30_000);
+    await phone.startReceiver();
+    phone.services.clock.setTime('2027-01-08T09:05:00.000Z');
+    phone.monitor.clockLeadMs = -295_000;
+
+    phone.monitor.startAdvertising();
+
+    await expectUnassigned([PRESSURE]);
   });
 
   it('if its batch has two fresh records', async () => {
@@ -226,6 +286,32 @@ describe('a reading without a timestamp', () => {
     await phone.advanceTime();
 
     expect(await phone.listUnassigned()).toMatchObject([{weight_kg: 71.4}]);
+  });
+
+  it('stays unassigned if the inactivity passed in the background', async () => {
+    phone.scale.sleepDelayMs = HOUR_MS;
+    phone.scale.startAdvertising();
+    await phone.startReceiver();
+    phone.services.appState.setStatus('background');
+    await phone.advanceTime(MINUTE_MS);
+    phone.services.appState.setStatus('active');
+    await phone.advanceTime(100);
+
+    phone.scale.takeMeasurement({weight: 71.4});
+    await phone.advanceTime();
+
+    expect(await phone.listUnassigned()).toMatchObject([{weight_kg: 71.4}]);
+  });
+
+  it('is listed at its arrival time if it is fresh and no visit is open', async () => {
+    await phone.startReceiver({elapsedMs: INACTIVITY_MS, visitId: undefined});
+
+    phone.scale.takeMeasurement({weight: 71.4});
+    await phone.advanceTime();
+
+    expect(await phone.listUnassigned()).toMatchObject([
+      {measured_at: expect.stringContaining('2027-01-08T09:00:10')},
+    ]);
   });
 
   it('stays unassigned if it is not alone in its batch', async () => {

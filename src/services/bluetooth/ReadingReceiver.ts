@@ -5,7 +5,6 @@ import {INACTIVITY_MS} from './BatchCollector';
 import {
   describeBatch,
   saveFreshReading,
-  type OpenVisit,
   type ReadingResult,
 } from './batchResult';
 import {
@@ -14,6 +13,7 @@ import {
   type ScanStatus,
 } from './BluetoothScanner';
 import {connectDevice} from './connectDevice';
+import {DeviceClock} from './DeviceClock';
 import type {RecordBatch} from './deviceRecord';
 import type {DeviceIdentity} from './profiles';
 
@@ -39,9 +39,10 @@ export class ReadingReceiver {
   private readonly abortController = new AbortController();
   private readonly busyDeviceIds = new Set<string>();
   private readonly disconnectedAtMs = new Map<string, number>();
+  private readonly deviceClocks = new Map<string, DeviceClock>();
   private pairedDevices: DeviceIdentity[] = [];
-  private scanStartedAtMs = 0;
-  private openVisit: OpenVisit | null = null;
+  /** A monotonic time, or Infinity while the phone does not scan. */
+  private scanStartedAtMs = Infinity;
 
   constructor(private readonly options: ReadingReceiverOptions) {
     this.scanner = new BluetoothScanner(options.services, {
@@ -64,17 +65,9 @@ export class ReadingReceiver {
   }
 
   private handleStatusChange(status: ScanStatus): void {
-    const {
-      services: {clock},
-      visitId,
-      onStatusChange,
-    } = this.options;
-    this.scanStartedAtMs = clock.getMonotonicTime();
-    // While the app is in the background, the doctor may be with another patient.
-    this.openVisit =
-      visitId && status === 'scanning'
-        ? {id: visitId, openedAtMs: clock.now()}
-        : null;
+    const {services, onStatusChange} = this.options;
+    this.scanStartedAtMs =
+      status === 'scanning' ? services.clock.getMonotonicTime() : Infinity;
     onStatusChange(status);
   }
 
@@ -106,6 +99,7 @@ export class ReadingReceiver {
       const link = await connectDevice({
         services,
         device,
+        deviceClock: this.getDeviceClock(device, wasInactive),
         timezone,
         wasInactive,
         signal: this.abortController.signal,
@@ -128,14 +122,38 @@ export class ReadingReceiver {
     onConnectionChange(device.id, 'waiting');
   }
 
+  /** A device that has not slept can still hold records from before its clock was set. */
+  private getDeviceClock(
+    {id, type}: DeviceIdentity,
+    wasInactive: boolean,
+  ): DeviceClock {
+    let deviceClock = this.deviceClocks.get(id);
+    if (!deviceClock || wasInactive) {
+      deviceClock = new DeviceClock(type, this.options.services.clock);
+      this.deviceClocks.set(id, deviceClock);
+    }
+    return deviceClock;
+  }
+
   private async handleBatch(
-    batch: RecordBatch,
+    {records, followsInactivity}: RecordBatch,
     storageError: unknown,
   ): Promise<void> {
-    const {repositories, onResult} = this.options;
+    const {services, repositories, visitId, onResult} = this.options;
+    const {clock} = services;
+    // Before the current scan, the doctor may have been with another patient.
+    const openedAtMs =
+      clock.now() - (clock.getMonotonicTime() - this.scanStartedAtMs);
+    const openVisit = visitId ? {id: visitId, openedAtMs} : null;
+    const batch = {
+      records,
+      followsInactivity:
+        followsInactivity &&
+        records[0].receivedAtMs - openedAtMs >= INACTIVITY_MS,
+    };
     try {
-      if (this.openVisit && !storageError) {
-        await saveFreshReading(repositories.readings, batch, this.openVisit);
+      if (!storageError) {
+        await saveFreshReading(repositories.readings, batch, openVisit);
       }
       onResult(describeBatch(batch, storageError));
     } catch (error) {

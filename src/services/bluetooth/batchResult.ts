@@ -9,7 +9,7 @@ import {
 import type {DecodedMeasurement} from './packets/decodedMeasurement';
 import type {DeviceIdentity} from './profiles';
 
-export interface OpenVisit {
+interface OpenVisit {
   id: string;
   /** When this visit last became the one that receives readings. */
   openedAtMs: number;
@@ -40,17 +40,24 @@ export function describeBatch(
   };
 }
 
-/** Saves the newest record of `batch` to `visit` if it certainly belongs there. */
+/**
+ * If the newest record of `batch` is a fresh reading, stores its time, and saves
+ * it to `visit` if it certainly belongs there.
+ */
 export async function saveFreshReading(
   readings: ReadingRepository,
   batch: RecordBatch,
-  visit: OpenVisit,
+  visit: OpenVisit | null,
 ): Promise<void> {
   const record = getNewestRecord(batch);
-  if (
-    record.measurement.outcome === 'reading' &&
-    canSaveAutomatically(batch, visit.openedAtMs)
-  ) {
+  const {outcome, time} = record.measurement;
+  if (outcome !== 'reading' || getFreshTime(record, batch) === null) {
+    return;
+  }
+  if (time === 'absent') {
+    await readings.markMeasuredOnArrival(record.id);
+  }
+  if (visit && canSaveAutomatically(batch, visit.openedAtMs)) {
     await readings.assignToOpenVisit(record.id, visit.id);
   }
 }

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@chartwren/domain';
 import type {AppServices} from '../interfaces';
 import {BatchCollector, type RecordListener} from './BatchCollector';
-import {DeviceClock} from './DeviceClock';
+import type {DeviceClock} from './DeviceClock';
 import {DeviceLink} from './DeviceLink';
 import {identifyModel} from './deviceModel';
 import {pollGlucoseMeter} from './glucoseTransfer';
@@ -18,6 +18,7 @@ const TIME_NOTIFICATION_TIMEOUT_MS = 5 * SECOND_MS;
 export interface ConnectOptions {
   services: Pick<AppServices, 'bluetooth' | 'clock'>;
   device: DeviceIdentity;
+  deviceClock: DeviceClock;
   timezone: string;
   listener: RecordListener;
   /** True if the scan ran for INACTIVITY_MS before the device appeared. */
@@ -72,7 +73,7 @@ async function openLink({
 
 /**
  * Connects to `device`, and passes its records to `listener` until the returned
- * link closes. Rejects if the link closes before the subscription.
+ * link closes. Rejects if the link closes before the clock is read.
  */
 export async function connectDevice(
   options: ConnectOptions,
@@ -80,13 +81,13 @@ export async function connectDevice(
   const {
     services: {clock},
     device,
+    deviceClock,
     timezone,
     listener,
     wasInactive,
   } = options;
   const model = identifyModel(device.advertised_name);
   const link = await openLink(options);
-  const deviceClock = new DeviceClock(link, device.type, clock);
   const collector = new BatchCollector({
     device,
     link,
@@ -98,10 +99,10 @@ export async function connectDevice(
   const addPacket: PacketHandler = bytes => collector.addPacket(bytes);
   link.addCloseListener(() => collector.endBatch());
 
-  await deviceClock.readOffset();
+  await deviceClock.readOffset(link);
   if (!link.isOpen) {
     throw new Error(
-      `The link to device ${device.id} closed before the subscription`,
+      `The link to device ${device.id} closed before its clock was read`,
     );
   }
   const address = getMeasurementAddress(device.type);
@@ -110,9 +111,9 @@ export async function connectDevice(
   } else if (model === 'omron') {
     link.monitor(address, addPacket);
     await waitForTimeNotification(link);
-    await deviceClock.writeTime(timezone);
+    await deviceClock.writeTime(link, timezone);
   } else {
-    await deviceClock.writeTime(timezone);
+    await deviceClock.writeTime(link, timezone);
     link.monitor(
       address,
       model === 'mi_scale' ? filterMiScaleStream(addPacket) : addPacket,

@@ -26,15 +26,12 @@ export interface RecordBatch {
 
 /** Returns null if the time is unknown, or in the future and therefore wrong. */
 export function computeMeasuredAt(
-  {time}: DecodedMeasurement,
-  clockOffsetMs: number | null,
+  ageMs: number | null,
   receivedAtMs: number,
 ): number | null {
-  if (typeof time !== 'number' || clockOffsetMs === null) {
-    return null;
-  }
-  const measuredAtMs = time + clockOffsetMs;
-  return measuredAtMs > receivedAtMs + MAX_CLOCK_LEAD_MS ? null : measuredAtMs;
+  return ageMs === null || ageMs < -MAX_CLOCK_LEAD_MS
+    ? null
+    : receivedAtMs - ageMs;
 }
 
 /** Compares by device time, or by arrival order if a record has none. */

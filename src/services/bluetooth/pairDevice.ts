@@ -1,12 +1,16 @@
 import type {Repositories} from '../database/createRepositories';
 import {connectDevice, type ConnectOptions} from './connectDevice';
+import {DeviceClock} from './DeviceClock';
 import {BOND_TIMEOUT_MS} from './DeviceLink';
 
 export class PairingError extends Error {
   name = 'PairingError';
 }
 
-type PairOptions = Omit<ConnectOptions, 'listener' | 'wasInactive'> & {
+type PairOptions = Omit<
+  ConnectOptions,
+  'deviceClock' | 'listener' | 'wasInactive'
+> & {
   repositories: Pick<Repositories, 'devices' | 'readings'>;
 };
 
@@ -18,9 +22,10 @@ export async function pairDevice({
   repositories,
   ...options
 }: PairOptions): Promise<void> {
-  const {device} = options;
+  const {device, services} = options;
   const link = await connectDevice({
     ...options,
+    deviceClock: new DeviceClock(device.type, services.clock),
     wasInactive: false,
     listener: {
       storeRecord: record => repositories.readings.storeRecord(record),

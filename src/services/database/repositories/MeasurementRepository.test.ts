@@ -1,6 +1,11 @@
-import type {Measurement} from '@chartwren/domain';
+import {
+  DAY_MS,
+  measurementValuesSchema,
+  type Measurement,
+} from '@chartwren/domain';
 import {buildMeasurement, buildVisit} from '../../../../test/factories';
 import {createTestStore} from '../../../../test/phone/createTestStore';
+import {updateCheckpoint} from '../syncCheckpoint';
 
 const visit = buildVisit();
 const patientId = visit.patient_id;
@@ -23,6 +28,21 @@ async function createRepositoryWith(...measurements: Measurement[]) {
 describe('MeasurementRepository', () => {
   const older = buildReading('2026-10-09');
   const newer = buildReading('2027-01-08');
+
+  it("dates a typed measurement by the server's clock if the phone is a day ahead", async () => {
+    const {database, repositories} = await createTestStore();
+    await database.transaction(transaction =>
+      updateCheckpoint(transaction, {clock_offset_ms: -DAY_MS}),
+    );
+
+    const measurement = await repositories.measurements.createManual({
+      ...measurementValuesSchema.parse({type: 'weight', weight_kg: 71.4}),
+      patient_id: patientId,
+      visit_id: null,
+    });
+
+    expect(measurement.measured_at).toBe('2027-01-07T09:00:00.000Z');
+  });
 
   it('lists the latest measurement of each type', async () => {
     const weight = buildReading('2025-05-01', {type: 'weight'});

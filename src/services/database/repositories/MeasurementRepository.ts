@@ -5,6 +5,7 @@ import type {
 } from '@chartwren/domain';
 import type {Transaction} from '../Database';
 import {findRow, selectRows} from '../readRows';
+import {estimateServerTime, readCheckpoint} from '../syncCheckpoint';
 import {Repository} from './Repository';
 
 export type NewMeasurement = MeasurementValues &
@@ -70,9 +71,20 @@ export class MeasurementRepository extends Repository {
     return {bp, weight, glucose};
   }
 
-  create(values: NewMeasurement): Promise<Measurement> {
-    return this.database.transaction(transaction =>
-      this.createInTransaction(transaction, values),
+  /** Stores typed `values` as measured now. */
+  createManual(
+    values: MeasurementValues & Pick<Measurement, 'patient_id' | 'visit_id'>,
+  ): Promise<Measurement> {
+    return this.database.transaction(async transaction =>
+      this.createInTransaction(transaction, {
+        ...values,
+        measured_at: estimateServerTime(
+          await readCheckpoint(transaction),
+          this.context.clock.now(),
+        ),
+        source: 'manual',
+        device_name: null,
+      }),
     );
   }
 

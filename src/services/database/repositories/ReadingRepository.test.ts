@@ -1,4 +1,6 @@
+import {DAY_MS} from '@chartwren/domain';
 import {createReceiverFixture} from '../../../../test/bluetooth/createReceiverFixture';
+import {updateCheckpoint} from '../syncCheckpoint';
 
 let phone;
 let readings;
@@ -21,6 +23,19 @@ it('saves a reading of unknown time at its arrival time', async () => {
 
   expect(await phone.listMeasurements()).toMatchObject([
     {measured_at: reading.received_at},
+  ]);
+});
+
+it("dates a reading by the server's clock if the phone is a day ahead", async () => {
+  await phone.store.database.transaction(transaction =>
+    updateCheckpoint(transaction, {clock_offset_ms: -DAY_MS}),
+  );
+
+  phone.monitor.takeMeasurement({systolic: 146, diastolic: 88});
+  await phone.advanceTime();
+
+  expect(await phone.listMeasurements()).toMatchObject([
+    {measured_at: expect.stringContaining('2027-01-07T09:00:10')},
   ]);
 });
 

@@ -8,6 +8,7 @@ import {
 import type {DeviceRecord} from '../../bluetooth/deviceRecord';
 import type {SqlReader, Transaction} from '../Database';
 import {findRow} from '../readRows';
+import {estimateServerTime, readCheckpoint} from '../syncCheckpoint';
 import {MeasurementRepository} from './MeasurementRepository';
 import {Repository} from './Repository';
 
@@ -55,7 +56,10 @@ export class ReadingRepository extends Repository {
 
   /** Returns false, and stores nothing, if `record` is a duplicate. */
   async storeRecord(record: DeviceRecord): Promise<boolean> {
-    const {device, measurement, measuredAtMs} = record;
+    const {device, measurement, measuredAtMs, receivedAtMs} = record;
+    const checkpoint = await readCheckpoint(this.database);
+    const receivedAt = estimateServerTime(checkpoint, receivedAtMs);
+    const clockCorrectionMs = Date.parse(receivedAt) - receivedAtMs;
     const values = measurement.outcome === 'reading' ? measurement : null;
     const insertedCount = await this.database.execute(
       'readings',
@@ -69,8 +73,10 @@ export class ReadingRepository extends Repository {
         device.name,
         record.duplicateKey,
         values ? 'unassigned' : 'discarded',
-        measuredAtMs === null ? null : toTimestamp(measuredAtMs),
-        toTimestamp(record.receivedAtMs),
+        measuredAtMs === null
+          ? null
+          : toTimestamp(measuredAtMs + clockCorrectionMs),
+        receivedAt,
         values?.type ?? null,
         values?.systolic ?? null,
         values?.diastolic ?? null,
@@ -80,6 +86,14 @@ export class ReadingRepository extends Repository {
       ],
     );
     return insertedCount > 0;
+  }
+
+  async markMeasuredOnArrival(id: string): Promise<void> {
+    await this.database.execute(
+      'readings',
+      'UPDATE readings SET measured_at = received_at WHERE id = ?',
+      [id],
+    );
   }
 
   /** Saves an unassigned reading as a measurement. Any other reading is left as it is. */
