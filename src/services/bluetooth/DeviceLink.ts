@@ -22,6 +22,8 @@ export class DeviceLink {
   private readonly closeListeners = new Set<() => void>();
   private readonly bondDeadlineMs: number;
   private authenticationFailedAtMs = -Infinity;
+  /** The latest read or write. The system keeps it pending while its prompt is open. */
+  private requestState: 'none' | 'pending' | 'succeeded' | 'failed' = 'none';
 
   constructor(
     private readonly connection: BluetoothConnection,
@@ -40,11 +42,11 @@ export class DeviceLink {
   }
 
   read(address: CharacteristicAddress): Promise<Uint8Array> {
-    return this.retryWhileBonding(() => this.connection.read(address));
+    return this.sendRequest(() => this.connection.read(address));
   }
 
   write(address: CharacteristicAddress, bytes: Uint8Array): Promise<void> {
-    return this.retryWhileBonding(() => this.connection.write(address, bytes));
+    return this.sendRequest(() => this.connection.write(address, bytes));
   }
 
   /** Subscribes until the link closes. By default, a failure closes the link. */
@@ -81,15 +83,16 @@ export class DeviceLink {
     });
   }
 
-  /** Resolves false if the device still refuses access when the link closes. */
+  /** Resolves false if the link closes while an access is refused or unanswered. */
   async waitUntilBonded(): Promise<boolean> {
-    const isRefused = (): boolean =>
+    const isBonding = (): boolean =>
+      this.requestState === 'pending' ||
       this.clock.getMonotonicTime() - this.authenticationFailedAtMs <
-      BOND_CONFIRMATION_MS;
+        BOND_CONFIRMATION_MS;
     do {
       await this.wait(BOND_CONFIRMATION_MS);
-    } while (this.isOpen && isRefused());
-    return !isRefused();
+    } while (this.isOpen && isBonding());
+    return this.isOpen || (!isBonding() && this.requestState !== 'failed');
   }
 
   waitUntilClosed(): Promise<void> {
@@ -113,6 +116,20 @@ export class DeviceLink {
     this.closeListeners.forEach(listener => listener());
     // The system also ends a connection that cannot be cancelled.
     this.connection.disconnect().catch(() => undefined);
+  }
+
+  private async sendRequest<Result>(
+    request: () => Promise<Result>,
+  ): Promise<Result> {
+    this.requestState = 'pending';
+    try {
+      const result = await this.retryWhileBonding(request);
+      this.requestState = 'succeeded';
+      return result;
+    } catch (error) {
+      this.requestState = 'failed';
+      throw error;
+    }
   }
 
   private async retryWhileBonding<Result>(

@@ -63,6 +63,39 @@ it('fails if the device disconnects before it bonds', async () => {
   expect(await outcome).toBeInstanceOf(PairingError);
 });
 
+describe('while the system holds a write until its prompt is answered', () => {
+  function holdWrites(device) {
+    jest.spyOn(device, 'write').mockImplementation(
+      () =>
+        new Promise((_resolve, reject) => {
+          device.subscribeToDisconnect(() => reject(new Error('Disconnected')));
+        }),
+    );
+  }
+
+  it('does not store a meter', async () => {
+    holdWrites(phone.meter);
+
+    startPairing(phone.meter);
+    await phone.advanceTime(20_000);
+
+    expect(await phone.repositories.devices.list()).toEqual([]);
+  });
+
+  it.each(['monitor', 'meter'])(
+    'fails if the %s disconnects',
+    async deviceKey => {
+      holdWrites(phone[deviceKey]);
+      const outcome = startPairing(phone[deviceKey]);
+      await phone.advanceTime(20_000);
+
+      await phone[deviceKey].disconnect();
+
+      expect(await outcome).toBeInstanceOf(PairingError);
+    },
+  );
+});
+
 it('keeps the records sent during pairing as unassigned readings', async () => {
   phone.scale.storeRecord({weight: 58}, DAY_MS);
 
