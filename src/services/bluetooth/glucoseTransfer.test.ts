@@ -61,6 +61,18 @@ it('stores a record only once its announced context arrives', async () => {
   expect(await phone.listMeasurements()).toMatchObject([{glucose_mmol: 6.1}]);
 });
 
+it('saves a record that arrives after its context and the result', async () => {
+  const {meter, services} = phone;
+  jest.spyOn(meter, 'notify').mockImplementationOnce((address, bytes) => {
+    services.clock.setTimeout(() => meter.notify(address, bytes), 1);
+  });
+
+  meter.takeMeasurement({concentration, meal: 1});
+  await phone.advanceTime();
+
+  expect(await phone.listMeasurements()).toMatchObject([{glucose_mmol: 6.1}]);
+});
+
 it('keeps a HI result beside the next reading', async () => {
   phone.meter.takeMeasurement({concentration, status: 0x0020});
   await phone.advanceTime();

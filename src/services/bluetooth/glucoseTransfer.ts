@@ -4,6 +4,7 @@ import type {DeviceLink} from './DeviceLink';
 import {
   decodeGlucoseContext,
   findAnnouncedContext,
+  type GlucoseContext,
 } from './packets/glucoseContext';
 import {
   getMeasurementAddress,
@@ -22,11 +23,23 @@ export async function pollGlucoseMeter(
   link: DeviceLink,
   collector: BatchCollector,
 ): Promise<void> {
-  // Only the context tells a ketone result from a glucose one.
+  // Only the context tells a ketone result from a glucose one. Either packet can
+  // arrive first, because Android delivers each characteristic on its own thread.
   const packetsAwaitingContext = new Map<number, Uint8Array>();
+  const contextsAwaitingPacket = new Map<number, GlucoseContext>();
   const hasContext =
     link.findCharacteristic(GLUCOSE_CONTEXT_ADDRESS) !== undefined;
   let resolveResult: (() => void) | undefined;
+
+  function addRecordIfComplete(sequenceNumber: number): void {
+    const packet = packetsAwaitingContext.get(sequenceNumber);
+    const context = contextsAwaitingPacket.get(sequenceNumber);
+    if (packet && context) {
+      packetsAwaitingContext.delete(sequenceNumber);
+      contextsAwaitingPacket.delete(sequenceNumber);
+      collector.addPacket(packet, context.isKetone);
+    }
+  }
 
   function handleMeasurement(bytes: Uint8Array): void {
     const sequenceNumber = hasContext ? findAnnouncedContext(bytes) : null;
@@ -34,22 +47,20 @@ export async function pollGlucoseMeter(
       collector.addPacket(bytes);
     } else {
       packetsAwaitingContext.set(sequenceNumber, bytes);
+      addRecordIfComplete(sequenceNumber);
     }
   }
 
   function handleContext(bytes: Uint8Array): void {
     const context = decodeGlucoseContext(bytes);
-    const packet =
-      context && packetsAwaitingContext.get(context.sequenceNumber);
-    if (packet) {
-      collector.addPacket(packet, context.isKetone);
+    if (context) {
+      contextsAwaitingPacket.set(context.sequenceNumber, context);
+      addRecordIfComplete(context.sequenceNumber);
     }
   }
 
   function handleResponse([opcode]: Uint8Array): void {
     if (opcode === RESULT_OPCODE) {
-      // The next request fetches again a record whose context did not arrive.
-      packetsAwaitingContext.clear();
       collector.endBatch();
       resolveResult?.();
     }
