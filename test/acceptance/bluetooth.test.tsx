@@ -149,6 +149,18 @@ describe('on Take reading', () => {
     expect(await listServerMeasurements()).toMatchObject([PRESSURE]);
   });
 
+  it('names the patient and offers Undo for a reading saved from the list', async () => {
+    await takeMeasurement(bluetooth.scale, {weight: 71.4});
+    await tap('Undo');
+    await tap(/71.4 kg/);
+    await tap('Another patient');
+
+    await tap(/Aaron Adler/);
+
+    expect(screen.getByText('In the chart of Aaron Adler')).toBeVisible();
+    expect(await findControl('Undo')).toBeVisible();
+  });
+
   it('says why a faulty reading was discarded', async () => {
     await takeMeasurement(bluetooth.monitor, {...PRESSURE, status: 0x0002});
 

@@ -6,9 +6,8 @@ import {useReading} from '../../shared/hooks/devices/useReadings';
 import type {ReadingTargets} from '../../shared/hooks/devices/useReadingTargets';
 import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
-import {ReadingPatientPrompt} from './ReadingPatientPrompt';
+import {ReadingAssignment} from './ReadingAssignment';
 import {ReadingValues} from './ReadingValues';
-import {SavedReadingStatus} from './SavedReadingStatus';
 
 type Props = {
   result: ReadingResult;
@@ -29,22 +28,21 @@ export function ReadingCard({
   if (reading?.state === 'dismissed') {
     return null;
   }
-  const patientId = reading?.patient_id;
   return (
     <Card>
-      <ReadingValues values={values} measuredAt={result.measuredAt} />
-      {patientId && (
-        <SavedReadingStatus
-          readingId={result.readingId}
-          patientId={patientId}
-          onUndone={onUndone}
-        />
-      )}
-      {!patientId && result.storageError !== undefined && (
+      <ReadingValues
+        values={values}
+        measuredAt={reading?.measured_at ?? result.measuredAt}
+      />
+      {reading?.state !== 'assigned' && result.storageError !== undefined && (
         <Notice tone="danger" message={t('devices.reading.storageFailed')} />
       )}
-      {reading?.state === 'unassigned' && (
-        <ReadingPatientPrompt readingId={reading.id} targets={targets} />
+      {reading && (
+        <ReadingAssignment
+          reading={reading}
+          targets={targets}
+          onUndone={onUndone}
+        />
       )}
     </Card>
   );

@@ -18,7 +18,6 @@ import {PatientPickerSheet} from './PatientPickerSheet';
 type Props = {
   readingId: string;
   targets: ReadingTargets;
-  onAssigned?: () => void;
 };
 
 /** Returns today's in-progress patients, followed by the screen's patient. */
@@ -36,14 +35,11 @@ function listSuggestedPatients({
 export function ReadingPatientPrompt({
   readingId,
   targets,
-  onAssigned,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {assignReading, dismissReadings} = useReadingActions();
   const assign = useAction((patient: Patient) =>
-    assignReading(readingId, getReadingTarget(targets, patient.id)).then(
-      onAssigned,
-    ),
+    assignReading(readingId, getReadingTarget(targets, patient.id)),
   );
   const dismiss = useAction(() => dismissReadings([readingId]));
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -17,7 +17,7 @@ const CONFIRMATION_MS = 2 * SECOND_MS;
 type Props = {
   readingId: string;
   patientId: string;
-  onUndone: () => void;
+  onUndone?: () => void;
 };
 
 export function SavedReadingStatus({

@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryView} from '../../components/common/QueryView';
 import {Screen} from '../../components/common/Screen';
 import {DeviceConnections} from '../../components/devices/DeviceConnections';
 import {ManualReadingButton} from '../../components/devices/ManualReadingButton';
 import {ReadingResults} from '../../components/devices/ReadingResults';
+import {ReadingSheet} from '../../components/devices/ReadingSheet';
 import {ScanProblemCard} from '../../components/devices/ScanProblemCard';
 import {UnassignedReadingsCard} from '../../components/devices/UnassignedReadingsCard';
 import {PatientBanner} from '../../components/patients/PatientBanner';
@@ -23,6 +24,7 @@ export function TakeReadingScreen({
   const {status, connectionStates, results, removeResult} = useReadingReceiver(
     route.params.visitId,
   );
+  const [openReadingId, setOpenReadingId] = useState<string | null>(null);
   const patient = targetsQuery.data?.patient;
 
   return (
@@ -56,9 +58,16 @@ export function TakeReadingScreen({
               )}
             </QueryView>
             <UnassignedReadingsCard
-              targets={targets}
               excludedIds={results.map(({readingId}) => readingId)}
+              onSelect={setOpenReadingId}
             />
+            {openReadingId && (
+              <ReadingSheet
+                readingId={openReadingId}
+                targets={targets}
+                onClose={() => setOpenReadingId(null)}
+              />
+            )}
           </>
         )}
       </QueryView>
