@@ -10,7 +10,7 @@ import {
   isChartDownloaded,
   isDayDownloaded,
 } from '../../src/services/database/downloadMarks';
-import {buildAppointment, buildPatient} from '../factories';
+import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
 import {
   exceedTimeout,
   interceptNextRequest,
@@ -28,6 +28,22 @@ const limitPageSize: RequestInterceptor = (request, send) => {
   request.params.limit = 2;
   return send();
 };
+
+const dropRequest: RequestInterceptor = request =>
+  Promise.reject(createNetworkError(request));
+
+const dropLaterPages: RequestInterceptor = (request, send) =>
+  request.params.since
+    ? dropRequest(request, send)
+    : limitPageSize(request, send);
+
+async function measureEveryPatient(phone: TestPhone) {
+  await phone.sync.syncNow();
+  for (const {id} of await phone.listRows('patients')) {
+    await phone.insertRow('measurements', buildMeasurement({patient_id: id}));
+  }
+  await phone.sync.syncNow();
+}
 
 function seedBookedPatients(
   phone: TestPhone,
@@ -71,16 +87,31 @@ describe('first sync', () => {
   it('does not count today as downloaded before its patients arrive', async () => {
     await seedChart();
     const phone = await createPhone();
-    interceptRequests(phone, '/sync', (request, send) =>
-      request.params.since
-        ? Promise.reject(createNetworkError(request))
-        : limitPageSize(request, send),
-    );
+    interceptRequests(phone, '/sync', dropLaterPages);
 
     await phone.start();
 
     expect(await phone.listRows('appointments')).toHaveLength(1);
     expect(await isDayDownloaded(phone.database, '2027-02-10')).toBe(false);
+  });
+
+  it('misses nothing of a chart that the phone created before it', async () => {
+    const phone = await createPhone();
+    const otherPhone = await startPhone();
+    const allowPulls = interceptRequests(phone, '/sync', dropRequest);
+    await phone.start();
+    await phone.insertRow('patients', buildPatient());
+    await phone.sync.syncNow();
+    await measureEveryPatient(otherPhone);
+    allowPulls();
+    await phone.sync.syncNow();
+    await measureEveryPatient(otherPhone);
+
+    await phone.sync.syncNow();
+
+    expect(await phone.listRows('measurements')).toEqual(
+      await otherPhone.listRows('measurements'),
+    );
   });
 
   it('follows every page', async () => {

@@ -26,6 +26,10 @@ export class SyncEngine {
 
   /** A null `selectedDate` is today. The caller runs one sync at a time. */
   async runSync(selectedDate: CalendarDate | null): Promise<void> {
+    const {cursor} = await readCheckpoint(this.context.database);
+    if (cursor === null) {
+      return this.runFirstSync(selectedDate);
+    }
     try {
       await this.pushAndPull(selectedDate);
     } catch (error) {
@@ -36,6 +40,15 @@ export class SyncEngine {
       await recoverFromRestore(this.context, restore);
       await this.pushAndPull(selectedDate);
     }
+  }
+
+  /**
+   * Pulls before it pushes. The first pull leaves out earlier chart rows, so it
+   * would miss what other phones had added to a chart that this phone created.
+   */
+  private async runFirstSync(selectedDate: CalendarDate | null): Promise<void> {
+    await this.pullRowsAndCharts(selectedDate);
+    await this.pusher.pushChanges();
   }
 
   private async pushAndPull(selectedDate: CalendarDate | null): Promise<void> {
