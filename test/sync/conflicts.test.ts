@@ -1,6 +1,11 @@
-import {MINUTE_MS} from '@chartwren/domain';
+import {HOUR_MS, MINUTE_MS} from '@chartwren/domain';
+import {readCheckpoint} from '../../src/services/database/syncCheckpoint';
 import {buildPatient, type RelatedRows} from '../factories';
-import {interceptRequests, respondWithApiError} from '../phone/networkFaults';
+import {
+  interceptNextRequest,
+  interceptRequests,
+  respondWithApiError,
+} from '../phone/networkFaults';
 import {setUpPhones} from '../phone/setUpPhones';
 import type {TestPhone} from '../phone/TestPhone';
 
@@ -80,6 +85,20 @@ describe('wrong clocks', () => {
     await syncInOrder('B');
 
     expect(await listServerRows('patients')).toMatchObject([{phone: '222'}]);
+  });
+
+  it('does not take an app suspended during a pull for a wrong clock', async () => {
+    interceptNextRequest(phones.A, '/sync', async (_request, send) => {
+      const response = await send();
+      advanceClocks(3 * HOUR_MS);
+      return response;
+    });
+
+    await phones.A.sync.syncNow();
+
+    expect(await readCheckpoint(phones.A.database)).toMatchObject({
+      clock_offset_ms: 0,
+    });
   });
 
   it('uploads an edit made after an offline restart in the year 2000', async () => {

@@ -76,6 +76,18 @@ describe('insert', () => {
 
     expect(row.updated_at).toBe(toTimestamp(store.clock.now() + HOUR_MS));
   });
+
+  it('stamps no time before the last pull', async () => {
+    const lastPulledAt = toTimestamp(store.clock.now());
+    await store.database.transaction(transaction =>
+      updateCheckpoint(transaction, {last_pulled_at: lastPulledAt}),
+    );
+    store.clock.setTime('2000-01-01T00:00:00.000Z');
+
+    const row = await store.insertRow('measurements', buildMeasurement());
+
+    expect(row.updated_at).toBe(lastPulledAt);
+  });
 });
 
 describe('update', () => {

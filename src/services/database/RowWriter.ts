@@ -19,7 +19,7 @@ import {enqueueChange} from './queue/enqueueChange';
 import {getRow} from './readRows';
 import type {RepositoryContext} from './repositories/Repository';
 import {getPatientId, type NewRow, type RowChanges} from './rowFields';
-import {readCheckpoint} from './syncCheckpoint';
+import {estimateServerTime, readCheckpoint} from './syncCheckpoint';
 import {upsertRows} from './upsertRows';
 
 /**
@@ -96,9 +96,9 @@ export class RowWriter {
     rowUpdatedAt?: Timestamp,
   ): Promise<Timestamp> {
     const checkpoint = await readCheckpoint(transaction);
-    const serverTimeMs = this.context.clock.now() + checkpoint.clock_offset_ms;
+    const serverTime = estimateServerTime(checkpoint, this.context.clock.now());
     const minimumMs = rowUpdatedAt ? Date.parse(rowUpdatedAt) + 1 : 0;
-    return toTimestamp(Math.max(serverTimeMs, minimumMs));
+    return toTimestamp(Math.max(Date.parse(serverTime), minimumMs));
   }
 
   private predictServerFields(table: WritableTable): FieldValues {

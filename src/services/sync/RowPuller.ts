@@ -29,6 +29,20 @@ interface Page {
   clockOffsetMs: number;
 }
 
+/**
+ * Returns the offset closest to 0 that puts `server_time` within the request, so
+ * that a slow reply or a suspended app does not count as a wrong clock.
+ */
+function estimateClockOffset(
+  reply: SyncReply,
+  sentAtMs: number,
+  receivedAtMs: number,
+): number {
+  const serverTimeMs = Date.parse(reply.server_time);
+  const phoneTimeMs = Math.min(Math.max(serverTimeMs, sentAtMs), receivedAtMs);
+  return serverTimeMs - phoneTimeMs;
+}
+
 /** Pulls the rows that changed after the cursor, and the missing days. */
 export class RowPuller {
   private readonly pageSize: AdaptiveBatchSize;
@@ -82,6 +96,7 @@ export class RowPuller {
     range: DateRange | undefined,
   ): Promise<Page> {
     const {api, clock} = this.context;
+    const sentAtMs = clock.now();
     const reply = await this.pageSize.measureRequest(() =>
       api.fetchPage({
         since: position.cursor ?? undefined,
@@ -94,7 +109,7 @@ export class RowPuller {
     return {
       reply,
       range,
-      clockOffsetMs: Date.parse(reply.server_time) - clock.now(),
+      clockOffsetMs: estimateClockOffset(reply, sentAtMs, clock.now()),
     };
   }
 
