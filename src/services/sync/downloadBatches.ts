@@ -8,6 +8,12 @@ export async function downloadBatches<Batch>(
 ): Promise<void> {
   let batch = await fetchBatch(null);
   while (batch !== null) {
-    [batch] = await Promise.all([fetchBatch(batch), storeBatch(batch)]);
+    const operations: [Promise<Batch | null>, Promise<void>] = [
+      fetchBatch(batch),
+      storeBatch(batch),
+    ];
+    // If one fails, the other must not outlive the sync.
+    await Promise.allSettled(operations);
+    [batch] = await Promise.all(operations);
   }
 }
