@@ -172,6 +172,21 @@ describe('restore', () => {
     });
   });
 
+  it('keeps the copy that was synced later, whatever its updated_at', () => {
+    const {pushChange, rows} = createPushFixture();
+    const staleCopy = {...rows.visits, synced_at: buildTimestamp('10:00')};
+    const latestCopy = {
+      ...staleCopy,
+      notes: 'Written offline',
+      synced_at: buildTimestamp('11:00'),
+    };
+    pushChange(buildRestore('visits', latestCopy));
+
+    expect(pushChange(buildRestore('visits', staleCopy)).row).toMatchObject({
+      notes: 'Written offline',
+    });
+  });
+
   it('removes no allergy', () => {
     const {pushChange, pushUpdate, rows} = createPushFixture();
     pushUpdate('patients', '10:00', {allergies: ['Latex']});

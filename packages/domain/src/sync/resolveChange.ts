@@ -163,15 +163,15 @@ const resolveDelete: Resolver = (change, state, context) => {
 
 /**
  * Inserts a phone's copy of a row, or merges it into the server's. The copy may
- * be stale, so it counts as no newer than its `synced_at`, removes no list item,
+ * be stale, so it counts as written at its `synced_at`, removes no list item,
  * deletes no stored patient and reports no conflict.
  */
 const resolveRestore: Resolver = (change, state, context) => {
   const copy = parseValues(restoreMetadataSchema, change.payload);
-  const payload = clampUpdatedAt(
-    {...change.payload, ...copy},
-    copy.synced_at ?? copy.updated_at,
-  );
+  const payload = {
+    ...change.payload,
+    updated_at: copy.synced_at ?? copy.updated_at,
+  };
   const row = state.rows[change.table].get(change.row_id);
   if (!row) {
     return resolveInsert({...change, payload}, state, context);
