@@ -93,6 +93,7 @@ CREATE TABLE prescriptions (
   duration_days integer CHECK (duration_days > 0),
   start_date date NOT NULL,
   status text NOT NULL CHECK (status IN ('active', 'ended')),
+  prior_prescription_id uuid,
   entered_in_error boolean NOT NULL,
   created_by uuid,
   updated_at timestamptz NOT NULL,
@@ -101,6 +102,7 @@ CREATE TABLE prescriptions (
   PRIMARY KEY (id, clinic_id),
   FOREIGN KEY (visit_id, clinic_id) REFERENCES visits,
   FOREIGN KEY (patient_id, clinic_id) REFERENCES patients,
+  FOREIGN KEY (prior_prescription_id, clinic_id) REFERENCES prescriptions,
   FOREIGN KEY (clinic_id, created_by) REFERENCES staff_members (clinic_id, id)
 );
 

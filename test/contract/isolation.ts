@@ -34,6 +34,7 @@ export function defineIsolationTests(server: ContractServer) {
       patient_id: foreignRows.patients.id,
       appointment_id: foreignRows.appointments.id,
       visit_id: foreignRows.visits.id,
+      prior_prescription_id: foreignRows.prescriptions.id,
       staff_id: foreignMember.staffId,
     }[field];
   }
@@ -156,6 +157,7 @@ export function defineIsolationTests(server: ContractServer) {
     ['visits', 'appointment_id'],
     ['prescriptions', 'patient_id'],
     ['prescriptions', 'visit_id'],
+    ['prescriptions', 'prior_prescription_id'],
     ['attachments', 'patient_id'],
     ['attachments', 'visit_id'],
     ['measurements', 'patient_id'],

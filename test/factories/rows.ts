@@ -117,6 +117,7 @@ export function buildPrescription(
     duration_days: 7,
     start_date: '2027-02-10',
     status: 'active',
+    prior_prescription_id: null,
     entered_in_error: false,
     created_by: null,
     ...overrides,

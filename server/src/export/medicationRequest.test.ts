@@ -43,3 +43,12 @@ it('names the prescriber', () => {
     reference: `Practitioner/${id}`,
   });
 });
+
+it('references the prescription that a renewal ended', () => {
+  const {id} = buildPrescription();
+  const renewal = buildPrescription({prior_prescription_id: id});
+
+  expect(toMedicationRequest(renewal, '2027-02-10').priorPrescription).toEqual({
+    reference: `MedicationRequest/${id}`,
+  });
+});

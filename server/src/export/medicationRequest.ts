@@ -61,7 +61,11 @@ export function toMedicationRequest(
   prescription: Prescription,
   today: CalendarDate,
 ): MedicationRequest {
-  const {created_by: prescriberId, duration_days: dayCount} = prescription;
+  const {
+    created_by: prescriberId,
+    duration_days: dayCount,
+    prior_prescription_id: priorId,
+  } = prescription;
   return {
     resourceType: 'MedicationRequest',
     id: prescription.id,
@@ -78,6 +82,9 @@ export function toMedicationRequest(
     dosageInstruction: [buildDosage(prescription)],
     dispenseRequest: dayCount
       ? {expectedSupplyDuration: buildDuration(dayCount)}
+      : undefined,
+    priorPrescription: priorId
+      ? buildReference('MedicationRequest', priorId)
       : undefined,
   };
 }

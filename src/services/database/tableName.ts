@@ -9,7 +9,6 @@ type LocalTable =
   | 'downloaded_charts'
   | 'settings'
   | 'typed_texts'
-  | 'renewals'
   | 'file_chunks'
   | 'local_files'
   | 'devices'

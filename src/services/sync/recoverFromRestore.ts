@@ -1,18 +1,33 @@
 import {
+  sortPriorsFirst,
   SYNCED_TABLES,
   toTimestamp,
   WRITABLE_TABLES,
   type ServerRestoredError,
   type Timestamp,
+  type WritableTable,
 } from '@chartwren/domain';
 import type {Transaction} from '../database/Database';
 import {requeueUnconfirmedUploads} from '../database/files/uploadQueue';
 import {prependChanges} from '../database/queue/enqueueChange';
 import type {NewChange} from '../database/queue/pendingChange';
 import {selectRows} from '../database/readRows';
-import {getPatientId} from '../database/rowFields';
+import {getPatientId, type WritableRow} from '../database/rowFields';
 import {readCheckpoint, updateCheckpoint} from '../database/syncCheckpoint';
 import type {SyncContext} from './syncContext';
+
+/** Returns the rows that the backup may lack, each after those it references. */
+async function selectLostRows(
+  transaction: Transaction,
+  table: WritableTable,
+  restoredThrough: Timestamp,
+): Promise<WritableRow[]> {
+  const clause = 'WHERE synced_at > ?';
+  const parameters = [restoredThrough];
+  return table === 'prescriptions'
+    ? sortPriorsFirst(await selectRows(transaction, table, clause, parameters))
+    : selectRows(transaction, table, clause, parameters);
+}
 
 /** Queues the rows that the backup may lack ahead of the changes that need them. */
 async function enqueueLostRows(
@@ -21,9 +36,7 @@ async function enqueueLostRows(
 ): Promise<void> {
   const changes: NewChange[] = [];
   for (const table of WRITABLE_TABLES) {
-    const rows = await selectRows(transaction, table, 'WHERE synced_at > ?', [
-      restoredThrough,
-    ]);
+    const rows = await selectLostRows(transaction, table, restoredThrough);
     for (const row of rows) {
       changes.push({
         table,

@@ -23,6 +23,8 @@ export const prescriptionSchema = z.strictObject({
     .default(null),
   start_date: dateSchema,
   status: z.enum(['active', 'ended']),
+  /** The prescription that this one ended by repeating it. */
+  prior_prescription_id: idSchema.nullable().default(null),
   entered_in_error: z.boolean().default(false),
 });
 

@@ -35,6 +35,7 @@ export const REFERENCED_TABLES = {
   patient_id: 'patients',
   appointment_id: 'appointments',
   visit_id: 'visits',
+  prior_prescription_id: 'prescriptions',
 } as const;
 
 export function createRowMaps(): RowMaps {

@@ -74,6 +74,31 @@ describe('insert', () => {
       );
     },
   );
+
+  it("rejects the renewal of another patient's prescription", () => {
+    const {pushChange, rows} = createPushFixture();
+    const patient = buildPatient();
+    const visit = {
+      ...rows.visits,
+      id: randomUUID(),
+      patient_id: patient.id,
+      appointment_id: null,
+    };
+    pushChange(buildInsert('patients', patient));
+    pushChange(buildInsert('visits', visit));
+    const renewal = {
+      ...rows.prescriptions,
+      id: randomUUID(),
+      patient_id: patient.id,
+      visit_id: visit.id,
+      prior_prescription_id: rows.prescriptions.id,
+    };
+
+    expect(pushChange(buildInsert('prescriptions', renewal))).toMatchObject({
+      reason: 'patient_mismatch',
+      field: 'prior_prescription_id',
+    });
+  });
 });
 
 describe('update', () => {

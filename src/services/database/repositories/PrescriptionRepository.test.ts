@@ -73,6 +73,15 @@ describe('a renewal entered in error', () => {
     expect(await getRenewedStatus()).toBe('ended');
   });
 
+  it('does not reactivate a drug that was stopped before', async () => {
+    await prescriptions.stop(store.rows.prescriptions.id);
+    const renewal = await renewPrescription('250 mg');
+
+    await prescriptions.markEnteredInError(renewal.id);
+
+    expect(await getRenewedStatus()).toBe('ended');
+  });
+
   it('does not reactivate a drug that was prescribed again', async () => {
     const renewal = await renewPrescription('250 mg');
     await store.storeRows('prescriptions', [

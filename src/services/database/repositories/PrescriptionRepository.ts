@@ -1,11 +1,13 @@
-import type {
-  CalendarDate,
-  Prescription,
-  PrescriptionDetails,
+import {
+  isPrescriptionActive,
+  type CalendarDate,
+  type Prescription,
+  type PrescriptionDetails,
 } from '@chartwren/domain';
+import type {Transaction} from '../Database';
 import {getRow, selectRows} from '../readRows';
-import {applyRenewal, revertRenewal} from './renewals';
 import {Repository} from './Repository';
+import {revertRenewal} from './revertRenewal';
 
 export interface NewPrescription extends PrescriptionDetails {
   visit_id: string;
@@ -47,19 +49,15 @@ export class PrescriptionRepository extends Repository {
   create(values: NewPrescription, renewedId?: string): Promise<Prescription> {
     return this.database.transaction(async transaction => {
       const visit = await getRow(transaction, 'visits', values.visit_id);
-      const prescription = await this.writer.insert(
-        transaction,
-        'prescriptions',
-        {
-          ...values,
-          patient_id: visit.patient_id,
-          status: 'active',
-        },
-      );
-      if (renewedId !== undefined) {
-        await applyRenewal(transaction, this.writer, prescription, renewedId);
-      }
-      return prescription;
+      const hasEndedPrior =
+        renewedId !== undefined &&
+        (await this.endIfActive(transaction, renewedId, values.start_date));
+      return this.writer.insert(transaction, 'prescriptions', {
+        ...values,
+        patient_id: visit.patient_id,
+        status: 'active',
+        prior_prescription_id: hasEndedPrior ? renewedId : null,
+      });
     });
   }
 
@@ -80,5 +78,21 @@ export class PrescriptionRepository extends Repository {
       );
       await revertRenewal(transaction, this.writer, prescription);
     });
+  }
+
+  /** Ends the prescription if it is active on `date`. Returns whether it was. */
+  private async endIfActive(
+    transaction: Transaction,
+    id: string,
+    date: CalendarDate,
+  ): Promise<boolean> {
+    const prescription = await getRow(transaction, 'prescriptions', id);
+    const isActive = isPrescriptionActive(prescription, date);
+    if (isActive) {
+      await this.writer.update(transaction, 'prescriptions', id, {
+        status: 'ended',
+      });
+    }
+    return isActive;
   }
 }

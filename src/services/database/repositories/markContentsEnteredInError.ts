@@ -2,7 +2,7 @@ import type {Visit} from '@chartwren/domain';
 import type {Transaction} from '../Database';
 import {selectRows} from '../readRows';
 import type {RowWriter} from '../RowWriter';
-import {revertRenewal} from './renewals';
+import {revertRenewal} from './revertRenewal';
 
 const CONTENT_TABLES = [
   'prescriptions',

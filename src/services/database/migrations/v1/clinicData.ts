@@ -63,6 +63,7 @@ export const CLINIC_DATA_STATEMENTS: string[] = [
     duration_days INTEGER,
     start_date TEXT NOT NULL,
     status TEXT NOT NULL,
+    prior_prescription_id TEXT,
     entered_in_error INTEGER NOT NULL,
     created_by TEXT
   )`,

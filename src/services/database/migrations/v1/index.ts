@@ -3,7 +3,6 @@ import {BLUETOOTH_STATEMENTS} from './bluetooth';
 import {CLINIC_DATA_STATEMENTS} from './clinicData';
 import {FILE_STATEMENTS} from './files';
 import {INDEX_STATEMENTS} from './indexes';
-import {RENEWAL_STATEMENTS} from './renewals';
 import {SETTINGS_STATEMENTS} from './settings';
 import {SYNC_STATEMENTS} from './sync';
 import {TYPED_TEXT_STATEMENTS} from './typedTexts';
@@ -14,7 +13,6 @@ export const VERSION_1: Migration = [
   ...SYNC_STATEMENTS,
   ...SETTINGS_STATEMENTS,
   ...TYPED_TEXT_STATEMENTS,
-  ...RENEWAL_STATEMENTS,
   ...FILE_STATEMENTS,
   ...BLUETOOTH_STATEMENTS,
 ];
