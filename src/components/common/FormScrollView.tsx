@@ -17,10 +17,18 @@ import {spacing} from '../../styles';
 /** Room for a field's label above it and its error below it. */
 const FIELD_MARGIN = spacing.xxl;
 
-type Props = PropsWithChildren<{contentStyle?: StyleProp<ViewStyle>}>;
+type Props = PropsWithChildren<{
+  contentStyle?: StyleProp<ViewStyle>;
+  /** Each new value scrolls to the top. */
+  scrollResetKey?: string;
+}>;
 
 /** A ScrollView that brings its focused field above the keyboard. */
-export function FormScrollView({contentStyle, children}: Props): ReactElement {
+export function FormScrollView({
+  contentStyle,
+  scrollResetKey,
+  children,
+}: Props): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({offset: 0, height: 0});
@@ -46,6 +54,12 @@ export function FormScrollView({contentStyle, children}: Props): ReactElement {
     });
     return () => subscription.remove();
   }, []);
+
+  useEffect(() => {
+    if (scrollResetKey) {
+      scrollView.current?.scrollTo({y: 0});
+    }
+  }, [scrollResetKey]);
 
   return (
     <ScrollView

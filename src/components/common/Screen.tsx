@@ -15,6 +15,8 @@ type Props = PropsWithChildren<{
   footer?: ReactNode;
   /** False when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  /** Each new value scrolls to the top. */
+  scrollResetKey?: string;
 }>;
 
 export function Screen({
@@ -23,6 +25,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollResetKey,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -38,7 +41,9 @@ export function Screen({
       </ScreenHeader>
       <View style={[styles.body, !footer && {paddingBottom: insets.bottom}]}>
         {isScrollable ? (
-          <FormScrollView contentStyle={styles.content}>
+          <FormScrollView
+            contentStyle={styles.content}
+            scrollResetKey={scrollResetKey}>
             {children}
           </FormScrollView>
         ) : (

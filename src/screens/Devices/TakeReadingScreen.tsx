@@ -31,6 +31,7 @@ export function TakeReadingScreen({
     <Screen
       title={t('devices.takeReading')}
       header={patient && <PatientBanner patient={patient} />}
+      scrollResetKey={results.at(0)?.readingId}
       footer={
         targetsQuery.data && <ManualReadingButton targets={targetsQuery.data} />
       }>

@@ -11,7 +11,7 @@ import type {DeviceIdentity} from './profiles';
 
 interface OpenVisit {
   id: string;
-  /** When this visit last became the one that receives readings. */
+  /** When this visit last became the one that receives readings. Infinity while it is not. */
   openedAtMs: number;
 }
 
