@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {AUTHENTICATION_RESULTS} from '../../fakes';
 import type {PreviewServices} from '../services/createPreviewServices';
+import {
+  DATABASE_FAULTS,
+  getDatabaseFault,
+  injectDatabaseFault,
+} from '../services/databaseFaults';
 import type {PhoneStorage} from '../services/PhoneStorage';
 import {CheckboxControl} from './CheckboxControl';
 import {SelectControl} from './SelectControl';
@@ -44,6 +49,15 @@ export function PhoneControls({services, storage}: Props): ReactElement {
         onChange={result => {
           storage.setItem('authenticationResult', result);
           deviceAuthentication.result = result;
+        }}
+      />
+      <SelectControl
+        label="Database fault"
+        options={DATABASE_FAULTS}
+        defaultValue={getDatabaseFault(storage)}
+        onChange={fault => {
+          storage.setItem('databaseFault', fault);
+          injectDatabaseFault(services.database, fault);
         }}
       />
       <button onClick={() => window.location.reload()}>Restart app</button>

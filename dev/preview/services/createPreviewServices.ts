@@ -14,6 +14,7 @@ import {
 } from '../../fakes';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {createBrowserFileServices} from './createBrowserFileServices';
+import {getDatabaseFault, injectDatabaseFault} from './databaseFaults';
 import type {PhoneStorage} from './PhoneStorage';
 
 export type PreviewServices = AppServices &
@@ -60,15 +61,17 @@ export async function createPreviewServices(
   const storedResult = storage.getItem('authenticationResult');
   fakes.deviceAuthentication.result =
     AUTHENTICATION_RESULTS.find(result => result === storedResult) ?? 'success';
+  const database = new FakeDatabaseAdapter({
+    files: await storage.readDatabaseFiles(),
+    persistFiles: files => storage.writeDatabaseFiles(files),
+    sqlJsConfig: {locateFile: fileName => `/sql.js/${fileName}`},
+  });
+  injectDatabaseFault(database, getDatabaseFault(storage));
   return {
     ...fakes,
     clock: browserClock,
     bluetooth: new FakeBluetoothAdapter(browserClock),
-    database: new FakeDatabaseAdapter({
-      files: await storage.readDatabaseFiles(),
-      persistFiles: files => storage.writeDatabaseFiles(files),
-      sqlJsConfig: {locateFile: fileName => `/sql.js/${fileName}`},
-    }),
+    database,
     secureStorage: createSecureStorage(storage),
     files: createBrowserFileServices(fakes.network),
     locale: createLocale(storage, language),

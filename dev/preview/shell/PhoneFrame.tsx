@@ -8,14 +8,15 @@ interface Props {
 
 /** The iframe keeps Modal, Dimensions and layout direction inside the frame. */
 export function PhoneFrame({phoneId, settings}: Props): ReactElement {
-  const {width, language, colorScheme} = settings;
+  const {width, language, colorScheme, textSize} = settings;
+  const query = new URLSearchParams({phoneId, language, textSize});
   return (
     <section className="phone" aria-label={`Phone ${phoneId}`}>
       <div className="bezel">
         <div className="screen">
           <iframe
             title={`Phone ${phoneId} screen`}
-            src={`/phone.html?${new URLSearchParams({phoneId, language})}`}
+            src={`/phone.html?${query}`}
             width={width}
             height={PHONE_HEIGHT_BY_WIDTH[width]}
             style={{colorScheme}}
