@@ -16,6 +16,11 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" android:maxSdkVersion="30" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" android:maxSdkVersion="30" />
 
+    <!-- RxAndroidBle, which react-native-ble-plx uses, declares these without
+         maxSdkVersion. Google Play rejects a manifest that has both forms. -->
+    <uses-permission-sdk-23 android:name="android.permission.ACCESS_COARSE_LOCATION" tools:node="remove" />
+    <uses-permission-sdk-23 android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="remove" />
+
     <!-- CAMERA is absent on purpose: the system's camera app takes photos, and
          Android demands the permission for that only if it is declared. -->
 
