@@ -38,7 +38,12 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen name="PatientHistory" component={PatientHistoryScreen} />
       <Stack.Screen name="Visit" component={VisitScreen} />
       <Stack.Screen name="NewPrescription" component={NewPrescriptionScreen} />
-      <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      <Stack.Screen
+        name="ImageViewer"
+        component={ImageViewerScreen}
+        // From iOS 26, dragging the image would otherwise start the back swipe.
+        options={{fullScreenGestureEnabled: false}}
+      />
       <Stack.Screen name="TakeReading" component={TakeReadingScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
