@@ -1,4 +1,8 @@
-import type {FieldValues, UpdatePayload} from '@chartwren/domain';
+import {
+  WRITABLE_TABLES,
+  type FieldValues,
+  type UpdatePayload,
+} from '@chartwren/domain';
 import type {ServerState} from './serverState';
 import type {LoggedWrite} from './WriteLog';
 
@@ -9,10 +13,22 @@ interface AcceptedChange {
   /** The change's `updated_at` after the server clamped it. */
   updatedAt: string;
   payload: UpdatePayload;
+  isConflict: boolean;
 }
 
 const FINAL_STATUSES: unknown[] = ['done', 'cancelled'];
-const LAST_WRITE_FIELDS = ['phone', 'reason', 'notes'];
+
+/** Payload members that "last write wins" does not decide, or not alone. */
+const SPECIAL_FIELDS = [
+  'updated_at',
+  'previous_values',
+  'allergies',
+  'conditions',
+  'deleted',
+  'status',
+  'starts_at',
+  'ends_at',
+];
 
 /** Returns the payloads that the phones sent, in arrival order. */
 function listAcceptedChanges(
@@ -26,21 +42,42 @@ function listAcceptedChanges(
         rowId: change.row_id,
         updatedAt: entry.updated_at,
         payload: change.payload as UpdatePayload,
+        isConflict: entry.status === 'conflict',
       })),
   );
 }
 
 function checkLastWrite(row: FieldValues, changes: AcceptedChange[]): string[] {
-  return LAST_WRITE_FIELDS.filter(field => {
-    const lastChange = changes
-      .filter(({payload}) => field in payload)
-      .sort(
-        (first, second) =>
-          Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
-      )
-      .at(-1);
-    return lastChange && lastChange.payload[field] !== row[field];
-  }).map(field => `last write to ${field} lost`);
+  const fields = Object.keys(row).filter(
+    field => !SPECIAL_FIELDS.includes(field),
+  );
+  return fields
+    .filter(field => {
+      const lastChange = changes
+        .filter(({payload}) => field in payload)
+        .sort(
+          (first, second) =>
+            Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+        )
+        .at(-1);
+      return lastChange && lastChange.payload[field] !== row[field];
+    })
+    .map(field => `last write to ${field} lost`);
+}
+
+/** The last status and time that the server answered with `ok` must be stored. */
+function checkLastAccepted(
+  row: FieldValues,
+  changes: AcceptedChange[],
+): string[] {
+  return ['status', 'starts_at', 'ends_at']
+    .filter(field => {
+      const lastChange = changes
+        .filter(({payload, isConflict}) => field in payload && !isConflict)
+        .at(-1);
+      return lastChange && lastChange.payload[field] !== row[field];
+    })
+    .map(field => `accepted ${field} not stored`);
 }
 
 function checkFinalStatus(
@@ -81,16 +118,15 @@ export function checkMergeRules(
   state: ServerState,
 ): string[] {
   const acceptedChanges = listAcceptedChanges(writes, state);
-  const rows: FieldValues[] = [
-    ...state.patients,
-    ...state.appointments,
-    ...state.visits,
-  ].map(row => ({...row}));
+  const rows = WRITABLE_TABLES.flatMap<FieldValues>(table =>
+    state[table].map(row => ({...row})),
+  );
   return rows.flatMap(row => {
     const changes = acceptedChanges.filter(({rowId}) => rowId === row.id);
     const hasVisit = state.visits.some(visit => visit.patient_id === row.id);
     return [
       ...checkLastWrite(row, changes),
+      ...checkLastAccepted(row, changes),
       ...checkFinalStatus(row, changes),
       ...checkAllergies(row, changes),
       ...(row.deleted && hasVisit ? ['patient with a visit deleted'] : []),

@@ -78,6 +78,7 @@ export async function createSimulation(
     trace: [],
     violations: [],
     areFaultsEnabled: true,
+    refusedPhones: new Set(),
     activeRequests: new Map(),
     delayedPushes: [],
   };

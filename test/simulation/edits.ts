@@ -1,14 +1,13 @@
 import {randomBytes} from 'node:crypto';
-import type {Appointment} from '@chartwren/domain';
+import {
+  measurementTypeSchema,
+  measurementValuesSchema,
+  type Appointment,
+} from '@chartwren/domain';
 import {CHUNK_BYTES} from '../../src/services/files/ChunkStore';
 import {buildMeasurement, buildPatient} from '../factories';
-import type {TestPhone} from '../phone/TestPhone';
 import {createRowAction, createUniqueText, pickTimeRange} from './editSupport';
-import {
-  addTrace,
-  type Simulation,
-  type SimulationAction,
-} from './simulationState';
+import type {SimulationAction} from './simulationState';
 
 const isScheduled = (appointment: Appointment) =>
   appointment.status === 'scheduled';
@@ -16,7 +15,17 @@ const isScheduled = (appointment: Appointment) =>
 const PATIENT_EDITS: Record<string, SimulationAction> = {
   createPatient: {
     weight: 2,
-    run: (_simulation, phone) => phone.insertRow('patients', buildPatient()),
+    run: (simulation, {repositories}) =>
+      repositories.patients.create({
+        full_name: createUniqueText(simulation),
+        birth_date: '1984-03-01',
+        sex: 'unknown',
+        phone: null,
+        record_number: null,
+        allergies: [],
+        no_known_allergies: false,
+        conditions: [],
+      }),
   },
   editPhoneNumber: createRowAction({
     weight: 3,
@@ -142,14 +151,16 @@ const CHART_EDITS: Record<string, SimulationAction> = {
   addMeasurement: createRowAction({
     weight: 2,
     table: 'patients',
-    run: ({id}, phone, {random}) =>
-      phone.insertRow(
-        'measurements',
-        buildMeasurement({
-          patient_id: id,
-          type: random.pickItem(['bp', 'weight', 'glucose'] as const),
-        }),
-      ),
+    run: ({id}, {repositories}, {random}) =>
+      repositories.measurements.createManual({
+        ...measurementValuesSchema.parse(
+          buildMeasurement({
+            type: random.pickItem(measurementTypeSchema.options),
+          }),
+        ),
+        patient_id: id,
+        visit_id: null,
+      }),
   }),
   markMeasurementEnteredInError: createRowAction({
     weight: 1,
@@ -174,20 +185,4 @@ const CHART_EDITS: Record<string, SimulationAction> = {
   }),
 };
 
-const EDITS = {...PATIENT_EDITS, ...APPOINTMENT_EDITS, ...CHART_EDITS};
-
-export async function runRandomEdit(simulation: Simulation, phone: TestPhone) {
-  const [name, edit] = simulation.random.pickWeighted(EDITS);
-  addTrace(simulation, phone, name);
-  try {
-    await edit.run(simulation, phone);
-    for (const change of await phone.listChanges()) {
-      simulation.writeLog.recordChange(phone, change);
-      simulation.rowIds.add(change.row_id);
-    }
-  } catch (error) {
-    if (phone.isRunning && !phone.services.database.isDiskFull) {
-      simulation.violations.push(`edit ${name} failed: ${error}`);
-    }
-  }
-}
+export const EDITS = {...PATIENT_EDITS, ...APPOINTMENT_EDITS, ...CHART_EDITS};

@@ -7,8 +7,8 @@ import {
 } from '@chartwren/domain';
 import {createSession} from '../../server/src/auth/sessions';
 import type {TestPhone} from '../phone/TestPhone';
-import {runRandomEdit} from './edits';
 import {createRowAction} from './editSupport';
+import {runRandomEdit} from './runRandomEdit';
 import type {Simulation, SimulationAction} from './simulationState';
 
 /** Moves every wall clock and runs no timer, so only events start a sync. */

@@ -7,7 +7,7 @@ import {
 } from '../../dev/fakes';
 import {respondWithApiError} from '../phone/networkFaults';
 import type {TestPhone} from '../phone/TestPhone';
-import {runRandomEdit} from './edits';
+import {runRandomEdit} from './runRandomEdit';
 import type {Weighted} from './SeededRandom';
 import {addTrace, type Simulation} from './simulationState';
 
@@ -63,7 +63,10 @@ const FAULTS: Record<string, Fault> = {
   },
   respondWith413: {
     weight: 2,
-    run: ({request}) => respondWithApiError(request, 413),
+    run: ({simulation, phone, request}) => {
+      simulation.refusedPhones.add(phone);
+      return respondWithApiError(request, 413);
+    },
   },
   respondWithCaptivePortal: {
     weight: 1,

@@ -52,7 +52,7 @@ async function listViolations(simulation: Simulation): Promise<string[]> {
   const writes = simulation.writeLog.listWrites();
   const violations = await Promise.all([
     simulation.violations,
-    checkWrites(writes, state),
+    checkWrites(simulation, state),
     checkMergeRules(writes, state),
     checkFiles(simulation, state),
     ...simulation.phones.map(phone => checkPhone(simulation, phone, state)),

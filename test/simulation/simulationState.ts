@@ -18,6 +18,8 @@ export interface Simulation {
   trace: string[];
   violations: string[];
   areFaultsEnabled: boolean;
+  /** The phones that got a 413. No other phone may have a change rejected. */
+  refusedPhones: Set<TestPhone>;
   activeRequests: Map<Promise<unknown>, TestPhone>;
   /** Each sends a push that its phone has already given up on. */
   delayedPushes: (() => Promise<unknown>)[];
