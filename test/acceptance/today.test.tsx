@@ -176,6 +176,7 @@ describe('the selected date', () => {
     const phone = await startEmptyDay();
 
     await phone.setAppState('background');
+    server.clock.setTime('2027-02-11T00:01:00.000Z');
     phone.services.clock.setTime('2027-02-11T00:01:00.000Z');
     await phone.setAppState('active');
 

@@ -4,15 +4,19 @@ import {useTranslation} from 'react-i18next';
 import {isPhoneClockWrong, isSyncStale} from '../../services/sync/syncHealth';
 import {useLastSyncedText} from '../../shared/hooks/sync/useLastSyncedText';
 import {useClockValue} from '../../shared/hooks/useClockValue';
+import {useServices} from '../../shared/hooks/useServices';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {Notice} from '../common/Notice';
 
 /** Warns that the data on screen may be out of date. Normally renders nothing. */
 export function LastSyncedNotice(): ReactElement | null {
   const {t} = useTranslation();
+  const {clock} = useServices();
   const sync = useAppSelector(state => state.sync);
-  const isStale = useClockValue(nowMs => isSyncStale(sync, nowMs));
-  const isClockWrong = useClockValue(nowMs => isPhoneClockWrong(sync, nowMs));
+  const isStale = useClockValue(() => isSyncStale(sync, clock.now()));
+  const isClockWrong = useClockValue(() =>
+    isPhoneClockWrong(sync, clock.now()),
+  );
   const lastSyncedText = useLastSyncedText();
 
   if (sync.failure === 'storage_full') {

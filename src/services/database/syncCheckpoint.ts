@@ -41,7 +41,7 @@ export async function updateCheckpoint(
 
 /** Returns the corrected phone time, but no time before the last pull. */
 export function estimateServerTime(
-  checkpoint: SyncCheckpoint,
+  checkpoint: Pick<SyncCheckpoint, 'clock_offset_ms' | 'last_pulled_at'>,
   phoneTimeMs: number,
 ): Timestamp {
   return getLaterTimestamp(

@@ -1,16 +1,18 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {useCallback, useSyncExternalStore} from 'react';
 import type {CancelTimer} from '../../services/interfaces';
+import {useCorrectedClock} from './useCorrectedClock';
 import {useServices} from './useServices';
 
 /**
- * Returns `selectValue(now)`, checked at each new minute and on return to the
- * foreground. The component renders again only when the value changes.
+ * Returns `selectValue` of the corrected time, checked at each new minute and on
+ * return to the foreground. The component renders again only when it changes.
  */
 export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (nowMs: number) => Value,
 ): Value {
   const {clock, appState} = useServices();
+  const correctedClock = useCorrectedClock();
 
   const subscribe = useCallback(
     (notify: () => void) => {
@@ -38,5 +40,7 @@ export function useClockValue<Value extends string | number | boolean | null>(
     [clock, appState],
   );
 
-  return useSyncExternalStore(subscribe, () => selectValue(clock.now()));
+  return useSyncExternalStore(subscribe, () =>
+    selectValue(correctedClock.now()),
+  );
 }

@@ -11,7 +11,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import type {DaySchedule} from '../../../shared/hooks/schedule/useDaySchedule';
-import {useServices} from '../../../shared/hooks/useServices';
+import {useCorrectedClock} from '../../../shared/hooks/useCorrectedClock';
 import {spacing} from '../../../styles';
 import {FLOATING_BUTTONS_HEIGHT} from '../FloatingButtons';
 import {CancelledList} from './CancelledList';
@@ -26,7 +26,7 @@ type Props = {schedule: DaySchedule};
 
 /** One day's hour scale. It scrolls to its initial position once, on mount. */
 function TimelineView({schedule}: Props): ReactElement {
-  const {clock} = useServices();
+  const clock = useCorrectedClock();
   const scrollView = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   const {dayBounds, visibleSpan, cancelledAppointments} = schedule;

@@ -5,7 +5,6 @@ import type {
 } from '@chartwren/domain';
 import type {Transaction} from '../Database';
 import {findRow, selectRows} from '../readRows';
-import {estimateServerTime, readCheckpoint} from '../syncCheckpoint';
 import {Repository} from './Repository';
 
 export type NewMeasurement = MeasurementValues &
@@ -78,10 +77,7 @@ export class MeasurementRepository extends Repository {
     return this.database.transaction(async transaction =>
       this.createInTransaction(transaction, {
         ...values,
-        measured_at: estimateServerTime(
-          await readCheckpoint(transaction),
-          this.context.clock.now(),
-        ),
+        measured_at: await this.readCorrectedTime(transaction),
         source: 'manual',
         device_name: null,
       }),

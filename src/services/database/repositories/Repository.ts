@@ -1,6 +1,8 @@
+import type {Timestamp} from '@chartwren/domain';
 import type {Clock} from '../../interfaces';
-import type {Database} from '../Database';
+import type {Database, SqlReader} from '../Database';
 import {RowWriter} from '../RowWriter';
+import {estimateServerTime, readCheckpoint} from '../syncCheckpoint';
 
 export interface RepositoryContext {
   database: Database;
@@ -17,5 +19,11 @@ export abstract class Repository {
   constructor(protected readonly context: RepositoryContext) {
     this.database = context.database;
     this.writer = new RowWriter(context);
+  }
+
+  /** Returns the time that dates a record, even if the phone's clock is wrong. */
+  protected async readCorrectedTime(reader: SqlReader): Promise<Timestamp> {
+    const checkpoint = await readCheckpoint(reader);
+    return estimateServerTime(checkpoint, this.context.clock.now());
   }
 }

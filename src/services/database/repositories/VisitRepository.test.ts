@@ -1,4 +1,4 @@
-import {getDayBounds, MINUTE_MS} from '@chartwren/domain';
+import {DAY_MS, getDayBounds, MINUTE_MS} from '@chartwren/domain';
 import {
   buildAppointment,
   buildPatient,
@@ -9,6 +9,7 @@ import {
   type VisitStore,
 } from '../../../../test/visits/createVisitStore';
 import {getRow} from '../readRows';
+import {updateCheckpoint} from '../syncCheckpoint';
 import {AppointmentStatusError} from './AppointmentRepository';
 import {RESUME_WINDOW_MINUTES, type VisitRepository} from './VisitRepository';
 
@@ -196,5 +197,30 @@ describe('open visit lists', () => {
     );
 
     expect(patientIds).toEqual([store.patientId]);
+  });
+});
+
+describe('on a phone whose clock is a day behind', () => {
+  const SERVER_TIME = '2027-02-11T09:20:30.000Z';
+
+  beforeEach(() =>
+    store.database.transaction(transaction =>
+      updateCheckpoint(transaction, {clock_offset_ms: DAY_MS}),
+    ),
+  );
+
+  it("starts a walk-in at the server's time", async () => {
+    const visit = await visits.startWalkIn(store.patientId, 'Cough');
+
+    expect(visit.started_at).toBe(SERVER_TIME);
+    expect(
+      await getRow(store.database, 'appointments', visit.appointment_id),
+    ).toMatchObject({starts_at: '2027-02-11T09:20:00.000Z'});
+  });
+
+  it("ends a visit at the server's time", async () => {
+    await visits.complete(store.visitId);
+
+    expect((await store.getVisit()).ended_at).toBe(SERVER_TIME);
   });
 });

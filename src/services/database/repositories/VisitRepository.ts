@@ -2,6 +2,7 @@ import {
   addMinutes,
   canChangeStatus,
   createRange,
+  getLaterTimestamp,
   MINUTE_MS,
   toTimestamp,
   type TimeRange,
@@ -90,7 +91,7 @@ export class VisitRepository extends Repository {
       if (openVisit) {
         return openVisit;
       }
-      const nowMs = this.context.clock.now();
+      const nowMs = Date.parse(await this.readCorrectedTime(transaction));
       const startsAt = toTimestamp(nowMs - (nowMs % MINUTE_MS));
       const appointment = await this.writer.insert(
         transaction,
@@ -160,21 +161,21 @@ export class VisitRepository extends Repository {
     });
   }
 
-  private listResumable(
+  private async listResumable(
     transaction: Transaction,
     patientId: string,
   ): Promise<Visit[]> {
-    const {clock, staffId} = this.context;
-    const since = addMinutes(toTimestamp(clock.now()), -RESUME_WINDOW_MINUTES);
+    const now = await this.readCorrectedTime(transaction);
+    const since = addMinutes(now, -RESUME_WINDOW_MINUTES);
     return selectRows(
       transaction,
       'visits',
       'WHERE patient_id = ? AND started_at > ? AND staff_id = ? AND ended_at IS NULL',
-      [patientId, since, staffId],
+      [patientId, since, this.context.staffId],
     );
   }
 
-  private insertVisit(
+  private async insertVisit(
     transaction: Transaction,
     patientId: string,
     appointmentId: string | null,
@@ -183,7 +184,7 @@ export class VisitRepository extends Repository {
       appointment_id: appointmentId,
       patient_id: patientId,
       staff_id: this.context.staffId,
-      started_at: toTimestamp(this.context.clock.now()),
+      started_at: await this.readCorrectedTime(transaction),
       complaint: '',
       notes: '',
       diagnosis: '',
@@ -195,13 +196,10 @@ export class VisitRepository extends Repository {
     visit: Visit,
   ): Promise<void> {
     if (isOpen(visit)) {
-      // The clock of the phone that started the visit can be ahead of this one.
-      const endedAtMs = Math.max(
-        this.context.clock.now(),
-        Date.parse(visit.started_at),
-      );
+      const now = await this.readCorrectedTime(transaction);
       await this.writer.update(transaction, 'visits', visit.id, {
-        ended_at: toTimestamp(endedAtMs),
+        // The phone that started the visit can be ahead of this one.
+        ended_at: getLaterTimestamp(now, visit.started_at),
       });
     }
   }

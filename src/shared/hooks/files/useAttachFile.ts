@@ -6,6 +6,7 @@ import {formatFileSize} from '../../utils/formatFileSize';
 import {useAccount} from '../account/useAccount';
 import {useAction, type Action} from '../useAction';
 import {useConfirm} from '../useConfirm';
+import {useCorrectedClock} from '../useCorrectedClock';
 import {useErrorToast} from '../useErrorToast';
 import {useFormatter} from '../useFormatter';
 import {useServices} from '../useServices';
@@ -14,7 +15,8 @@ import {useToast} from '../useToast';
 /** Lets the user pick a file from a source, and attaches it to the visit. */
 export function useAttachFile(visitId: string): Action<[FileSource]> {
   const {t} = useTranslation();
-  const {clock, permissions, files} = useServices();
+  const {permissions, files} = useServices();
+  const clock = useCorrectedClock();
   const account = useAccount();
   const {formatInstantDate, formatTime} = useFormatter();
   const confirm = useConfirm();

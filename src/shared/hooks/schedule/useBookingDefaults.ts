@@ -10,8 +10,8 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {BookingParams} from '../../../routes/types';
 import {useAccount} from '../account/useAccount';
 import {useClinic} from '../account/useClinic';
+import {useCorrectedClock} from '../useCorrectedClock';
 import {useLocalQuery} from '../useLocalQuery';
-import {useServices} from '../useServices';
 import {useClinicians} from './useClinicians';
 
 export const BOOKING_CLINICIAN_SETTING = 'booking_clinician';
@@ -25,7 +25,7 @@ export function useBookingDefaults({
 }: BookingParams): UseQueryResult<AppointmentDetails> {
   const account = useAccount();
   const {appointments, settings} = account.repositories;
-  const {clock} = useServices();
+  const clock = useCorrectedClock();
   const {timezone} = useClinic();
   const {findClinician} = useClinicians();
 
