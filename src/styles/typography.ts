@@ -5,9 +5,9 @@ export const fonts = {
   bold: 'Cairo-Bold',
 };
 
-// Cairo's Arabic glyphs are clipped below a line height of about 1.5.
+// Both platforms clip glyphs if `lineHeight` is less than 1.5 times `fontSize`.
 export const typography = {
-  display: {fontFamily: fonts.bold, fontSize: 48, lineHeight: 68},
+  display: {fontFamily: fonts.bold, fontSize: 48, lineHeight: 72},
   headline: {fontFamily: fonts.bold, fontSize: 28, lineHeight: 42},
   title: {fontFamily: fonts.bold, fontSize: 20, lineHeight: 30},
   heading: {fontFamily: fonts.bold, fontSize: 16, lineHeight: 24},
