@@ -84,6 +84,11 @@ describe('Visit', () => {
 
     expect(screen.queryByText(/Penicillin/)).not.toBeOnTheScreen();
     expect(screen.getByText('Mara Lindqvist')).toBeOnTheScreen();
+
+    DeviceEventEmitter.emit('keyboardDidHide');
+    await waitForIdle();
+
+    expect(screen.getByText(/Penicillin/)).toBeOnTheScreen();
   });
 
   it('strikes through a visit entered in error and offers Book again', async () => {

@@ -1,17 +1,13 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  StatusBar,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, MAX_OVERLAY_WIDTH, spacing} from '../../styles';
 import {AppLogo} from '../common/AppLogo';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {FormScrollView} from '../common/FormScrollView';
+import {KeyboardInsetView} from '../common/KeyboardInsetView';
 
 const HEADER_HEIGHT_RATIO = 0.38;
 const CARD_OVERLAP = spacing.xxl;
@@ -35,10 +31,7 @@ export function BrandScreen({
   const minHeight =
     useWindowDimensions().height * HEADER_HEIGHT_RATIO - insets.top;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}>
+    <KeyboardInsetView style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[styles.statusBar, {height: insets.top}]} />
       <FormScrollView contentStyle={styles.scrollContent}>
@@ -61,7 +54,7 @@ export function BrandScreen({
         </View>
       </FormScrollView>
       <View style={{height: insets.bottom}} />
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useRef,
   type PropsWithChildren,
@@ -33,7 +34,7 @@ export function FormScrollView({
   const content = useRef<View>(null);
   const viewport = useRef({offset: 0, height: 0});
 
-  useEffect(() => {
+  const revealFocusedField = useCallback(() => {
     function scrollToField(top: number, height: number): void {
       const bottomAlignedOffset =
         top + height + FIELD_MARGIN - viewport.current.height;
@@ -43,17 +44,22 @@ export function FormScrollView({
       }
     }
 
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (content.current) {
-        // The callback is not called for a field outside `content`.
-        TextInput.State.currentlyFocusedInput()?.measureLayout(
-          content.current,
-          (_left, top, _width, height) => scrollToField(top, height),
-        );
-      }
-    });
-    return () => subscription.remove();
+    if (content.current && Keyboard.isVisible()) {
+      // The callback is not called for a field outside `content`.
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        content.current,
+        (_left, top, _width, height) => scrollToField(top, height),
+      );
+    }
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedField,
+    );
+    return () => subscription.remove();
+  }, [revealFocusedField]);
 
   useEffect(() => {
     if (scrollResetKey) {
@@ -68,6 +74,8 @@ export function FormScrollView({
       scrollEventThrottle={100}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;
+        // On Android the viewport shrinks only after keyboardDidShow.
+        revealFocusedField();
       }}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;

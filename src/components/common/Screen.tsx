@@ -1,8 +1,9 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../../styles';
 import {FormScrollView} from './FormScrollView';
+import {KeyboardInsetView} from './KeyboardInsetView';
 import {ScreenHeader} from './ScreenHeader';
 
 type Props = PropsWithChildren<{
@@ -31,11 +32,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    // The keyboard covers the home bar, so the offset removes that inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}>
+    <KeyboardInsetView style={styles.screen}>
       <ScreenHeader title={title} actions={actions}>
         {header}
       </ScreenHeader>
@@ -56,7 +53,7 @@ export function Screen({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -4,16 +4,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import {Animated, Easing, Pressable, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../shared/hooks/useBackButton';
 import {createStyles, MAX_OVERLAY_WIDTH, spacing} from '../../styles';
+import {KeyboardInsetView} from '../common/KeyboardInsetView';
 
 const ENTRY_DURATION_MS = 180;
 const ENTRY_DISTANCE = 48;
@@ -46,9 +41,7 @@ export function ModalLayer({
   }, [translateY]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <KeyboardInsetView
       style={[
         styles.layer,
         styles[placement],
@@ -67,7 +60,7 @@ export function ModalLayer({
         style={[styles.panel, {transform: [{translateY}]}]}>
         {children}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

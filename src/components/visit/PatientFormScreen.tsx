@@ -1,7 +1,7 @@
 import type {Patient} from '@chartwren/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useKeyboardTop} from '../../shared/hooks/visit/useKeyboardTop';
+import {useKeyboardMetrics} from '../../shared/hooks/useKeyboardMetrics';
 import {AppText} from '../common/AppText';
 import {Screen} from '../common/Screen';
 import {PatientBanner} from '../patients/PatientBanner';
@@ -21,9 +21,9 @@ export function PatientFormScreen({
   ...screenProps
 }: Props): ReactElement {
   const {fontScale} = useWindowDimensions();
-  const keyboardTop = useKeyboardTop();
+  const keyboard = useKeyboardMetrics();
   const hasBanner =
-    keyboardTop === null || keyboardTop >= MIN_HEIGHT_WITH_BANNER * fontScale;
+    !keyboard || keyboard.screenY >= MIN_HEIGHT_WITH_BANNER * fontScale;
   const patientName = (
     <AppText role="heading" variant="heading" numberOfLines={1}>
       {patient.full_name}
