@@ -1,20 +1,29 @@
-import {useEffect, useEffectEvent} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Handles Android's Back button in place of the navigator while mounted. */
+/**
+ * Handles Android's Back button in place of the navigator while mounted, unless
+ * another screen covers the caller's screen.
+ */
 export function useBackButton(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  // Undefined outside the navigators.
+  const navigation = useContext(NavigationContext);
+
+  const handleBackPress = useEffectEvent((): boolean => {
+    if (navigation && !navigation.isFocused()) {
+      return false;
+    }
+    onBack();
+    return true;
+  });
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;
     }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBack();
-        return true;
-      },
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
     );
     return () => subscription.remove();
   }, []);
