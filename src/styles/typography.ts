@@ -16,6 +16,7 @@ export const typography = {
   label: {fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 22},
   caption: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 22},
   small: {fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 20},
+  footnote: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 20},
 };
 
 export type TextVariant = keyof typeof typography;

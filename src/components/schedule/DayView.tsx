@@ -30,7 +30,8 @@ export function DayView({
       <EmptyState
         icon={CircleAlert}
         tone="danger"
-        title={t('schedule.today.loadFailed')}>
+        title={t('schedule.today.loadFailed')}
+        message={t('common.errors.loadFailedMessage')}>
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     );

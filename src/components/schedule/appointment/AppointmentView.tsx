@@ -87,8 +87,8 @@ export function AppointmentView({appointment, patient}: Props): ReactElement {
         patientId={patient.id}
         excludedAppointmentId={appointment.id}
       />
-      <ActivePrescriptionsCard patientId={patient.id} />
       <LatestVitals patient={patient} />
+      <ActivePrescriptionsCard patientId={patient.id} />
       {!isFooterWide && scheduledActions && <Card>{scheduledActions}</Card>}
       {isEditingTime && (
         <EditAppointmentSheet

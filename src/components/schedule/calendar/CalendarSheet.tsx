@@ -65,7 +65,7 @@ export function CalendarSheet({
 
 const styles = StyleSheet.create({
   // Extends into the sheet's padding to widen the days' touch targets.
-  calendar: {marginHorizontal: -spacing.md},
+  calendar: {marginHorizontal: -spacing.lg},
   monthRow: {
     flexDirection: 'row',
     alignItems: 'center',

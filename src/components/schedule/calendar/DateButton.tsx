@@ -1,7 +1,8 @@
 import type {CalendarDate} from '@chartwren/domain';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {createStyles, radius, TOUCH_TARGET} from '../../../styles';
+import {createStyles, radius, spacing, TOUCH_TARGET} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Touchable} from '../../common/Touchable';
 
@@ -33,11 +34,14 @@ export function DateButton({
       aria-label={formatDate(date, 'full')}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[
-        styles.button,
-        isToday && styles.today,
-        isSelected && styles.selected,
-      ]}>
+      style={styles.button}>
+      <View
+        style={[
+          styles.highlight,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      />
       {hasWeekday && (
         <AppText
           variant="small"
@@ -63,6 +67,14 @@ const useStyles = createStyles(colors => ({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  // Narrower than the touch target, which reaches the screen's edge.
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: spacing.xxs,
+    end: spacing.xxs,
     borderRadius: radius.card,
     borderWidth: 1.5,
     borderColor: colors.card,

@@ -11,7 +11,6 @@ import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
 import {CalendarSheet} from './CalendarSheet';
-import {MAX_DATE_FONT_SCALE} from './DateButton';
 
 type Props = {
   selectedDate: CalendarDate;
@@ -32,7 +31,7 @@ export function DateTitle({selectedDate, onSelect}: Props): ReactElement {
         accessibilityHint={t('schedule.today.openCalendar')}
         onPress={() => setIsCalendarOpen(true)}
         style={styles.title}>
-        <AppText variant="title" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
+        <AppText variant="title">
           {isToday
             ? t('schedule.today.title', {date})
             : formatDay(selectedDate)}

@@ -91,7 +91,7 @@ export function MonthGrid({
 
 const styles = StyleSheet.create({
   // Fits the header and six weeks, so the month arrows never move.
-  calendar: {minHeight: 6.5 * TOUCH_TARGET},
+  calendar: {minHeight: 6.5 * TOUCH_TARGET, paddingLeft: 0, paddingRight: 0},
   weekdays: {flexDirection: 'row'},
   weekday: {flex: 1},
 });

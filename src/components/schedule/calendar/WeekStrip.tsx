@@ -39,7 +39,7 @@ export function WeekStrip({selectedDate, onSelect}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // Extends into the header's padding to widen the days' touch targets.
-  viewport: {marginHorizontal: -spacing.sm, overflow: 'hidden'},
-  strip: {flexDirection: 'row', gap: spacing.xxs, paddingBottom: spacing.xs},
+  viewport: {marginHorizontal: -spacing.lg, overflow: 'hidden'},
+  strip: {flexDirection: 'row', paddingBottom: spacing.xs},
   column: {flex: 1},
 });

@@ -3,28 +3,22 @@ import {View} from 'react-native';
 import type {AppointmentWithPatient} from '../../../services/database/repositories/AppointmentRepository';
 import {useAppointmentItem} from '../../../shared/hooks/schedule/useAppointmentItem';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {createStyles, radius, shadows, spacing} from '../../../styles';
+import {createStyles, radius, spacing} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Touchable} from '../../common/Touchable';
 import {AppointmentStatusBadge} from '../AppointmentStatusBadge';
-import {PatientName} from './PatientName';
+import {AllergyMark} from './AllergyMark';
 
-type Props = {
-  appointment: AppointmentWithPatient;
-  /** Puts each detail on its own line, to fit a column of an expanded stack. */
-  isNarrow?: boolean;
-};
+type Props = {appointment: AppointmentWithPatient};
 
-export function AppointmentBlock({appointment, isNarrow}: Props): ReactElement {
+export function AppointmentBlock({appointment}: Props): ReactElement {
   const styles = useStyles();
   const {formatDetails} = useFormatter();
   const item = useAppointmentItem(appointment);
-  const badge = (
-    <AppointmentStatusBadge status={appointment.status} isNow={item.isNow} />
-  );
-  const detailLines = isNarrow
-    ? [item.timeRange, appointment.reason, item.clinicianName]
-    : [formatDetails([item.timeRange, appointment.reason]), item.clinicianName];
+  const details = [
+    formatDetails([item.timeRange, appointment.reason]),
+    item.clinicianName,
+  ];
 
   return (
     <Touchable
@@ -32,29 +26,31 @@ export function AppointmentBlock({appointment, isNarrow}: Props): ReactElement {
       onPress={item.openAppointment}
       style={[
         styles.block,
-        isNarrow && styles.narrowBlock,
         item.isNow && styles.currentBlock,
         appointment.status === 'cancelled' && styles.cancelledBlock,
       ]}>
-      <View style={styles.titleRow}>
-        <View style={styles.name}>
-          <PatientName
-            name={item.patientName}
-            hasAllergies={item.hasAllergies}
-          />
+      <View style={styles.row}>
+        <View style={[styles.name, styles.opaque]}>
+          <AppText variant="heading">{item.patientName}</AppText>
+          {item.hasAllergies && <AllergyMark />}
         </View>
-        {!isNarrow && badge}
+        <AppointmentStatusBadge
+          status={appointment.status}
+          isNow={item.isNow}
+        />
       </View>
-      {detailLines.filter(Boolean).map((line, index) => (
-        <AppText
-          key={index}
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={2}>
-          {line}
-        </AppText>
-      ))}
-      {isNarrow && <View style={styles.footer}>{badge}</View>}
+      <View style={styles.row}>
+        {details.filter(Boolean).map((detail, index) => (
+          <AppText
+            key={index}
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.opaque}>
+            {detail}
+          </AppText>
+        ))}
+      </View>
     </Touchable>
   );
 }
@@ -62,27 +58,26 @@ export function AppointmentBlock({appointment, isNarrow}: Props): ReactElement {
 const useStyles = createStyles(colors => ({
   block: {
     flexGrow: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
+    borderColor: 'transparent',
   },
-  narrowBlock: {paddingHorizontal: spacing.sm, borderRadius: radius.tile},
   currentBlock: {borderColor: colors.accent},
-  cancelledBlock: {
-    borderColor: colors.divider,
-    backgroundColor: colors.background,
-  },
-  titleRow: {
+  cancelledBlock: {backgroundColor: colors.card},
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    columnGap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
   },
-  // The badge wraps below the name only if it needs over half of the row.
-  name: {flexGrow: 1, flexBasis: '50%'},
-  footer: {marginTop: 'auto', paddingTop: spacing.xs},
+  name: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  // Hides the now-line behind the text.
+  opaque: {paddingHorizontal: spacing.xxs, backgroundColor: colors.card},
 }));

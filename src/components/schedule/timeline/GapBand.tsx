@@ -3,15 +3,14 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {AppNavigation} from '../../../routes/types';
 import {useTimelineFilter} from '../../../shared/hooks/schedule/useTimelineFilter';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {createStyles, radius, spacing} from '../../../styles';
+import {createStyles, spacing} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
-
-const BORDER_ALPHA_HEX = '70';
 
 export function GapBand({gap}: {gap: TimeRange}): ReactElement {
   const {t} = useTranslation();
@@ -31,10 +30,12 @@ export function GapBand({gap}: {gap: TimeRange}): ReactElement {
       accessibilityHint={t('schedule.timeline.bookGap')}
       onPress={() => navigation.navigate('Booking', {gap, staffId})}
       style={styles.band}>
-      <Icon icon={Plus} size="sm" color="primary" />
-      <AppText variant="label" color="primary">
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <Icon icon={Plus} size="sm" color="primary" />
+        <AppText variant="label" color="primary">
+          {label}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -42,15 +43,17 @@ export function GapBand({gap}: {gap: TimeRange}): ReactElement {
 const useStyles = createStyles(colors => ({
   band: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    padding: spacing.sm,
+  },
+  // The background hides the now-line behind the text.
+  label: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: `${colors.accent}${BORDER_ALPHA_HEX}`,
     backgroundColor: colors.background,
   },
 }));

@@ -17,8 +17,6 @@ import {TimeMarker} from './TimeMarker';
 type Props = {
   /** The time that the parent's height represents. */
   range: TimeRange;
-  /** Fades the line's middle, so that it does not strike through text. */
-  isOverText?: boolean;
 };
 
 /** Draws the current time over its parent while that time is in `range`. */
@@ -28,7 +26,7 @@ export function NowLine(props: Props): ReactElement | null {
 }
 
 /** The only component of the timeline that renders every minute. */
-function CurrentTimeMarker({range, isOverText}: Props): ReactElement {
+function CurrentTimeMarker({range}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const nowMs = useNow();
@@ -46,8 +44,6 @@ function CurrentTimeMarker({range, isOverText}: Props): ReactElement {
         </AppText>
       </View>
       <View style={styles.line} />
-      <View style={[styles.line, styles.middle, isOverText && styles.faded]} />
-      <View style={styles.line} />
     </TimeMarker>
   );
 }
@@ -59,7 +55,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.danger,
   },
-  line: {width: spacing.md, height: 2, backgroundColor: colors.danger},
-  middle: {flex: 1},
-  faded: {opacity: 0.3},
+  line: {flex: 1, height: 2, backgroundColor: colors.danger},
 }));

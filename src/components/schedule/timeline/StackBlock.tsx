@@ -8,29 +8,24 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Layers from 'lucide-react-native/icons/layers';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {AppointmentWithPatient} from '../../../services/database/repositories/AppointmentRepository';
 import {useClockValue} from '../../../shared/hooks/useClockValue';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {createStyles, radius, spacing, TOUCH_TARGET} from '../../../styles';
+import {spacing, TOUCH_TARGET} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
-import {AppointmentBlock} from './AppointmentBlock';
 import {StackTile} from './StackTile';
 import {TileGrid} from './TileGrid';
 
 /** A stack expands this long before it starts, so its patients are one tap away. */
 const AUTO_EXPAND_MINUTES = 15;
 
-const MIN_COLLAPSED_TILE_WIDTH = 100;
-const MIN_EXPANDED_TILE_WIDTH = 120;
-
 type Props = {block: TimelineBlock<AppointmentWithPatient>};
 
 export function StackBlock({block}: Props): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {formatTime} = useFormatter();
   const {starts_at, ends_at, appointments} = block;
   const autoExpandRange = {
@@ -46,6 +41,17 @@ export function StackBlock({block}: Props): ReactElement {
     size: appointments.length,
     time: formatTime(starts_at),
   });
+  const tiles = (
+    <TileGrid>
+      {appointments.map(appointment => (
+        <StackTile
+          key={appointment.id}
+          appointment={appointment}
+          isExpanded={isExpanded}
+        />
+      ))}
+    </TileGrid>
+  );
 
   return (
     <View style={styles.stack}>
@@ -61,35 +67,15 @@ export function StackBlock({block}: Props): ReactElement {
           </AppText>
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
         </View>
-        {!isExpanded && (
-          <TileGrid minTileWidth={MIN_COLLAPSED_TILE_WIDTH}>
-            {appointments.map(appointment => (
-              <StackTile key={appointment.id} appointment={appointment} />
-            ))}
-          </TileGrid>
-        )}
+        {!isExpanded && tiles}
       </Touchable>
-      {isExpanded && (
-        <TileGrid minTileWidth={MIN_EXPANDED_TILE_WIDTH}>
-          {appointments.map(appointment => (
-            <AppointmentBlock
-              key={appointment.id}
-              appointment={appointment}
-              isNarrow
-            />
-          ))}
-        </TileGrid>
-      )}
+      {isExpanded && tiles}
     </View>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  stack: {
-    flexGrow: 1,
-    borderRadius: radius.card,
-    backgroundColor: colors.primaryTintStrong,
-  },
+const styles = StyleSheet.create({
+  stack: {flexGrow: 1},
   collapsedTarget: {flexGrow: 1},
   header: {
     minHeight: TOUCH_TARGET,
@@ -99,4 +85,4 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.md,
   },
   title: {flex: 1},
-}));
+});

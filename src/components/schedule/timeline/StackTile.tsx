@@ -6,48 +6,88 @@ import {useAppointmentItem} from '../../../shared/hooks/schedule/useAppointmentI
 import {useFormatter} from '../../../shared/hooks/useFormatter';
 import {createStyles, radius, spacing, TONE_COLORS} from '../../../styles';
 import {AppText} from '../../common/AppText';
+import {Touchable} from '../../common/Touchable';
 import {STATUS_TONES} from '../AppointmentStatusBadge';
-import {PatientName} from './PatientName';
+import {AllergyMark} from './AllergyMark';
 
 /** Shortens "Lina Haddad" to "L. Haddad". A script without capitals is unchanged. */
 function abbreviateName(fullName: string): string {
   return fullName.replace(/^(\p{Lu})[\p{L}-]+ /u, '$1. ');
 }
 
-type Props = {appointment: AppointmentWithPatient};
+type Props = {appointment: AppointmentWithPatient; isExpanded: boolean};
 
-/** One appointment in a collapsed stack. */
-export function StackTile({appointment}: Props): ReactElement {
+/** One appointment of a stack. Expanded, it shows every detail and opens the appointment. */
+export function StackTile({appointment, isExpanded}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatTime} = useFormatter();
-  const {patientName, hasAllergies} = useAppointmentItem(appointment);
-  const {starts_at, status} = appointment;
-  return (
-    <View style={styles.tile}>
-      <AppText variant="small" color="textSecondary">
-        {formatTime(starts_at)}
-      </AppText>
-      <PatientName
-        variant="label"
-        name={abbreviateName(patientName)}
-        hasAllergies={hasAllergies}
-      />
+  const item = useAppointmentItem(appointment);
+  const {starts_at, reason, status} = appointment;
+  const isDue = item.isNow && status === 'scheduled';
+  const tileStyle = [styles.tile, item.isNow && styles.currentTile];
+  const statusRow = (
+    <View style={styles.statusRow}>
       <AppText
         variant="small"
-        color={TONE_COLORS[STATUS_TONES[status]].foreground}>
-        {t(`schedule.status.${status}`)}
+        color={
+          isDue ? 'primary' : TONE_COLORS[STATUS_TONES[status]].foreground
+        }>
+        {t(isDue ? 'schedule.timeline.now' : `schedule.status.${status}`)}
       </AppText>
+      {item.hasAllergies && <AllergyMark />}
     </View>
   );
+
+  if (!isExpanded) {
+    return (
+      <View style={tileStyle}>
+        <Detail text={formatTime(starts_at)} />
+        <AppText variant="small" numberOfLines={1}>
+          {abbreviateName(item.patientName)}
+        </AppText>
+        {statusRow}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={item.accessibilityLabel}
+      onPress={item.openAppointment}
+      style={tileStyle}>
+      <Detail text={item.timeRange} />
+      <AppText variant="label">{item.patientName}</AppText>
+      <Detail text={reason} />
+      <Detail text={item.clinicianName} />
+      {statusRow}
+    </Touchable>
+  );
+}
+
+function Detail({text}: {text: string | null}): ReactElement | null {
+  return text ? (
+    <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+      {text}
+    </AppText>
+  ) : null;
 }
 
 const useStyles = createStyles(colors => ({
   tile: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
     borderRadius: radius.tile,
+    borderWidth: 2,
+    borderColor: colors.card,
     backgroundColor: colors.card,
+  },
+  currentTile: {borderColor: colors.accent},
+  statusRow: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
 }));

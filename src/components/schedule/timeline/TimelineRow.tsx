@@ -14,6 +14,7 @@ import {GapBand} from './GapBand';
 import {HourMark} from './HourMark';
 import {GUTTER_WIDTH, SEGMENT_MARGIN, TIMELINE_SCALE} from './metrics';
 import {NowLine} from './NowLine';
+import {SegmentSurface, type SurfaceVariant} from './SegmentSurface';
 import {StackBlock} from './StackBlock';
 
 type Segment = TimelineSegment<AppointmentWithPatient>;
@@ -30,7 +31,6 @@ export function TimelineRow({
   hourStarts,
   onLayout,
 }: Props): ReactElement {
-  const hasContent = segment.kind !== 'empty';
   return (
     <View
       onLayout={onLayout}
@@ -44,26 +44,39 @@ export function TimelineRow({
             fraction={getElapsedFraction(segment, hourStart)}
           />
         ))}
-      {hasContent && (
-        <View style={styles.content}>
-          <SegmentContent segment={segment} />
-        </View>
+      {segment.kind === 'empty' ? (
+        <NowLine range={segment} />
+      ) : (
+        <SegmentContent segment={segment} />
       )}
-      <NowLine range={segment} isOverText={hasContent} />
     </View>
   );
 }
 
 function SegmentContent({segment}: {segment: Segment}): ReactElement {
+  function renderLayers(
+    variant: SurfaceVariant,
+    content: ReactElement,
+  ): ReactElement {
+    return (
+      <>
+        <SegmentSurface variant={variant} />
+        <NowLine range={segment} />
+        <View style={styles.content}>{content}</View>
+      </>
+    );
+  }
+
   if (segment.kind !== 'block') {
-    return <GapBand gap={segment} />;
+    return renderLayers('gap', <GapBand gap={segment} />);
   }
   const {block} = segment;
-  return block.appointments.length === 1 ? (
-    <AppointmentBlock appointment={block.appointments[0]} />
-  ) : (
-    <StackBlock block={block} />
-  );
+  return block.appointments.length === 1
+    ? renderLayers(
+        'appointment',
+        <AppointmentBlock appointment={block.appointments[0]} />,
+      )
+    : renderLayers('stack', <StackBlock block={block} />);
 }
 
 const styles = StyleSheet.create({
