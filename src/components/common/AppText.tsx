@@ -7,6 +7,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../styles';
+import {useMaxFontScale} from './FontScaleLimit';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -25,8 +26,10 @@ export function AppText({
 }: Props): ReactElement {
   const colors = useColors();
   const isRightToLeft = useIsRightToLeft();
+  const maxFontScale = useMaxFontScale();
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

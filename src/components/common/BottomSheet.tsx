@@ -8,6 +8,7 @@ import {createStyles, radius, spacing} from '../../styles';
 import {ModalLayer} from '../overlays/ModalLayer';
 import {Portal} from '../overlays/Portal';
 import {AppText} from './AppText';
+import {FontScaleLimit} from './FontScaleLimit';
 import {FormScrollView} from './FormScrollView';
 import {IconButton} from './IconButton';
 
@@ -47,9 +48,11 @@ export function BottomSheet({
       <ModalLayer placement="bottom" onRequestClose={requestClose}>
         <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
+            <FontScaleLimit>
+              <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+              </AppText>
+            </FontScaleLimit>
             <IconButton
               icon={X}
               color="textSecondary"
@@ -66,7 +69,11 @@ export function BottomSheet({
               {children}
             </View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <FontScaleLimit>{footer}</FontScaleLimit>
+            </View>
+          )}
         </View>
       </ModalLayer>
     </Portal>

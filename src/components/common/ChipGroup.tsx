@@ -56,8 +56,9 @@ export function ChipGroup<Value extends string | number | null>({
 }
 
 const useStyles = createStyles(colors => ({
-  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
   target: {
+    flexGrow: 1,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
@@ -69,7 +70,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs + spacing.xxs,
     paddingVertical: spacing.sm,
     borderRadius: radius.sheet,
     backgroundColor: colors.primaryTint,

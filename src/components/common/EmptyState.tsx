@@ -31,7 +31,7 @@ export function EmptyState({
           {message}
         </AppText>
       )}
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -42,5 +42,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
+  },
+  actions: {
+    minWidth: 160,
+    maxWidth: '100%',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
   },
 });

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {spacing, TOUCH_TARGET} from '../../styles';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -22,10 +23,12 @@ export function ListRow({
   onPress,
   isStruckThrough,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading}
-      <View style={styles.text}>
+      {!isLargeText && leading}
+      <View style={isLargeText ? styles.wideText : styles.text}>
         <AppText
           color={isStruckThrough ? 'textSecondary' : 'text'}
           isStruckThrough={isStruckThrough}>
@@ -37,15 +40,19 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && (
+        <View style={isLargeText ? styles.wideTrailing : styles.trailing}>
+          {trailing}
+        </View>
+      )}
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -54,8 +61,12 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
   text: {flex: 1},
   trailing: {maxWidth: '45%'},
+  // With large text, a chevron stays beside the text and a badge wraps below it.
+  wrappingRow: {flexWrap: 'wrap', alignContent: 'center'},
+  wideText: {flexGrow: 1, flexBasis: '80%'},
+  wideTrailing: {maxWidth: '100%'},
 });

@@ -26,11 +26,7 @@ export function QueryView<Data>({query, children}: Props<Data>): ReactNode {
       tone="danger"
       title={t('common.errors.loadFailedTitle')}
       message={t('common.errors.loadFailedMessage')}>
-      <Button
-        variant="secondary"
-        label={t('common.retry')}
-        onPress={query.refetch}
-      />
+      <Button label={t('common.retry')} onPress={query.refetch} />
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing} from '../../styles';
+import {FontScaleLimit} from './FontScaleLimit';
 import {FormScrollView} from './FormScrollView';
 import {KeyboardInsetView} from './KeyboardInsetView';
 import {ScreenHeader} from './ScreenHeader';
@@ -50,7 +51,7 @@ export function Screen({
       {footer && (
         <View
           style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
-          {footer}
+          <FontScaleLimit>{footer}</FontScaleLimit>
         </View>
       )}
     </KeyboardInsetView>

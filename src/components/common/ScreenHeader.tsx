@@ -12,6 +12,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing, TOUCH_TARGET} from '../../styles';
 import {AppText} from './AppText';
+import {FontScaleLimit} from './FontScaleLimit';
 import {IconButton} from './IconButton';
 
 type Props = PropsWithChildren<{
@@ -29,29 +30,31 @@ export function ScreenHeader({title, actions, children}: Props): ReactElement {
   const [hasBackButton] = useState(() => navigation?.canGoBack() ?? false);
 
   return (
-    <View style={[styles.header, {paddingTop: insets.top + spacing.xs}]}>
-      <View style={[styles.titleRow, !hasBackButton && styles.rootTitleRow]}>
-        {hasBackButton && (
-          <IconButton
-            icon={ArrowLeft}
-            isDirectional
-            label={t('common.back')}
-            onPress={() => navigation?.goBack()}
-          />
-        )}
-        <View style={styles.title}>
-          {typeof title === 'string' ? (
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
-              {title}
-            </AppText>
-          ) : (
-            title
+    <FontScaleLimit>
+      <View style={[styles.header, {paddingTop: insets.top + spacing.xs}]}>
+        <View style={[styles.titleRow, !hasBackButton && styles.rootTitleRow]}>
+          {hasBackButton && (
+            <IconButton
+              icon={ArrowLeft}
+              isDirectional
+              label={t('common.back')}
+              onPress={() => navigation?.goBack()}
+            />
           )}
+          <View style={styles.title}>
+            {typeof title === 'string' ? (
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+            ) : (
+              title
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
+        {children && <View style={styles.content}>{children}</View>}
       </View>
-      {children && <View style={styles.content}>{children}</View>}
-    </View>
+    </FontScaleLimit>
   );
 }
 

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createStyles, radius, spacing, TOUCH_TARGET} from '../../styles';
 import {AppText} from './AppText';
 import type {Option} from './option';
 import {Touchable} from './Touchable';
+
+/** The width that the widest control needs at the default text size. */
+const MIN_SCREEN_WIDTH = 270;
 
 type Props<Value> = {
   options: readonly Option<Value>[];
@@ -17,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const {width} = useWindowDimensions();
   return (
     <View role="tablist" style={styles.control}>
       <View style={styles.track} />
@@ -30,10 +34,15 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}>
             <View
-              style={[styles.segment, isSelected && styles.selectedSegment]}>
+              style={[
+                styles.segment,
+                options.length > 2 && styles.narrowSegment,
+                isSelected && styles.selectedSegment,
+              ]}>
               <AppText
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'primary'}
+                maxFontSizeMultiplier={Math.max(1, width / MIN_SCREEN_WIDTH)}
                 isCentered>
                 {option.label}
               </AppText>
@@ -71,5 +80,6 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.sheet,
   },
+  narrowSegment: {paddingHorizontal: spacing.xxs},
   selectedSegment: {backgroundColor: colors.primary},
 }));

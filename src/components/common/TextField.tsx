@@ -15,6 +15,8 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<TextInput>;
     /** A unit shown after the value. */
     suffix?: string;
+    /** Marks the field for an error that its group shows. */
+    isInvalid?: boolean;
   };
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   hint,
   error,
   suffix,
+  isInvalid = Boolean(error),
   secureTextEntry,
   onFocus,
   onBlur,
@@ -41,7 +44,7 @@ export function TextField({
         style={[
           inputStyles.frame,
           isFocused && inputStyles.focusedFrame,
-          Boolean(error) && inputStyles.invalidFrame,
+          isInvalid && inputStyles.invalidFrame,
         ]}>
         <TextInput
           aria-label={label}

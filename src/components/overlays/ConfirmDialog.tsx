@@ -6,6 +6,7 @@ import {createStyles, radius, spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {ModalLayer} from './ModalLayer';
 import {Portal} from './Portal';
 
@@ -26,25 +27,29 @@ export function ConfirmDialog({
       <ModalLayer placement="center" onRequestClose={() => onAnswer(false)}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
+            <FontScaleLimit>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+            </FontScaleLimit>
             {message !== undefined && (
               <AppText color="textSecondary">{message}</AppText>
             )}
           </ScrollView>
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onAnswer(false)}
-            />
-            <Button
-              variant={isDestructive ? 'dangerSolid' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-          </ButtonRow>
+          <FontScaleLimit>
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onAnswer(false)}
+              />
+              <Button
+                variant={isDestructive ? 'dangerSolid' : 'primary'}
+                label={confirmLabel}
+                onPress={() => onAnswer(true)}
+              />
+            </ButtonRow>
+          </FontScaleLimit>
         </View>
       </ModalLayer>
     </Portal>
@@ -55,7 +60,7 @@ const useStyles = createStyles(colors => ({
   dialog: {
     flexShrink: 1,
     gap: spacing.xl,
-    margin: spacing.xl,
+    margin: spacing.lg,
     padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,

@@ -14,7 +14,16 @@ import {
   type ShowToast,
   type ToastTone,
 } from '../../shared/hooks/useToast';
-import {radius, shadows, spacing, TOUCH_TARGET} from '../../styles';
+import {
+  MAX_OVERLAY_WIDTH,
+  radius,
+  shadows,
+  spacing,
+  TOUCH_TARGET,
+  useColors,
+} from '../../styles';
+import {FontScaleLimit} from '../common/FontScaleLimit';
+import {KeyboardInsetView} from '../common/KeyboardInsetView';
 import {Notice} from '../common/Notice';
 import {Touchable} from '../common/Touchable';
 
@@ -23,6 +32,9 @@ const TOAST_DURATIONS_MS: Record<ToastTone, number> = {
   danger: 10 * SECOND_MS,
 };
 
+/** Keeps a footer with two rows of buttons uncovered. */
+const FOOTER_CLEARANCE = 2 * (TOUCH_TARGET + spacing.lg) + spacing.sm;
+
 interface Toast {
   message: string;
   tone: ToastTone;
@@ -30,6 +42,7 @@ interface Toast {
 
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const {clock} = useServices();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
@@ -51,23 +64,37 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
     <ToastContext.Provider value={showToast}>
       {children}
       {toast && (
-        <Touchable
-          onPress={() => setToast(null)}
-          style={[styles.toast, {top: insets.top}]}>
-          <Notice message={toast.message} tone={toast.tone} />
-        </Touchable>
+        <KeyboardInsetView style={[StyleSheet.absoluteFill, styles.layer]}>
+          <Touchable
+            onPress={() => setToast(null)}
+            style={[
+              styles.toast,
+              {
+                marginBottom: insets.bottom + FOOTER_CLEARANCE,
+                borderColor: colors[toast.tone],
+              },
+            ]}>
+            <FontScaleLimit>
+              <Notice message={toast.message} tone={toast.tone} />
+            </FontScaleLimit>
+          </Touchable>
+        </KeyboardInsetView>
       )}
     </ToastContext.Provider>
   );
 }
 
 const styles = StyleSheet.create({
-  // The top margin keeps the Back button uncovered.
+  layer: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xl,
+    pointerEvents: 'box-none',
+  },
   toast: {
-    position: 'absolute',
-    start: spacing.lg,
-    end: spacing.lg,
-    marginTop: TOUCH_TARGET + spacing.sm,
+    width: '100%',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    borderWidth: 1,
     borderRadius: radius.card,
     boxShadow: shadows.floating,
   },

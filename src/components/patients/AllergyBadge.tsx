@@ -6,6 +6,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePatientFormatter} from '../../shared/hooks/patients/usePatientFormatter';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {TOUCH_TARGET} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -14,6 +15,7 @@ import {Touchable} from '../common/Touchable';
 
 /** A longer list would push the screen's content out from under its fixed header. */
 const MAX_SHOWN_ALLERGY_COUNT = 8;
+const MAX_SHOWN_LARGE_TEXT_ALLERGY_COUNT = 4;
 
 const BADGE_PROPS = {
   listed: {tone: 'danger', icon: TriangleAlert},
@@ -26,10 +28,13 @@ export function AllergyBadge({patient}: {patient: Patient}): ReactElement {
   const {formatAllergies} = usePatientFormatter();
   const [isListOpen, setIsListOpen] = useState(false);
   const badgeProps = BADGE_PROPS[getAllergyState(patient)];
-  const hiddenCount = patient.allergies.length - MAX_SHOWN_ALLERGY_COUNT;
+  const shownCount = useIsLargeText()
+    ? MAX_SHOWN_LARGE_TEXT_ALLERGY_COUNT
+    : MAX_SHOWN_ALLERGY_COUNT;
+  const hiddenCount = patient.allergies.length - shownCount;
   const label = formatAllergies({
     ...patient,
-    allergies: patient.allergies.slice(0, MAX_SHOWN_ALLERGY_COUNT),
+    allergies: patient.allergies.slice(0, shownCount),
   });
 
   if (hiddenCount <= 0) {

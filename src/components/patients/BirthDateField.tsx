@@ -3,7 +3,7 @@ import {
   toBirthDateInput,
   type BirthDateInput,
 } from '@chartwren/domain';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Calendar from 'lucide-react-native/icons/calendar';
 import {
   useMemo,
   useRef,
@@ -66,6 +66,7 @@ export function BirthDateField({
           label={t(`patients.form.${part}`)}
           accessibilityHint={t('patients.fields.birth_date')}
           value={field.value[part]}
+          isInvalid={fieldState.invalid}
           inputMode="numeric"
           maxLength={DIGIT_COUNTS[part]}
           // Selecting in an empty field can land after its first keystroke.
@@ -95,7 +96,7 @@ export function BirthDateField({
         {renderPart('month', monthInput, yearInput)}
         {renderPart('year', yearInput)}
         <IconButton
-          icon={CalendarDays}
+          icon={Calendar}
           color="primary"
           label={t('patients.form.pickBirthDate')}
           onPress={() => setIsPickerOpen(true)}

@@ -21,7 +21,7 @@ export function SaveIndicator({editor}: Props): ReactElement {
       {status === 'failed' && (
         <Icon icon={CircleAlert} size="sm" color={color} />
       )}
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color={color}>
         {t(`visit.saveStatus.${status}`)}
       </AppText>
     </View>

@@ -30,7 +30,7 @@ export const auth = {
   },
   resetPassword: {
     title: 'Forgot password',
-    intro: 'We will e-mail you a code with which you can set a new password.',
+    intro: 'We will e-mail you a code to set a new password.',
     newPassword: 'New password',
     submit: 'Set new password',
     done: 'Password changed. Sign in with the new one.',
