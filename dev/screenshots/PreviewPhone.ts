@@ -90,12 +90,33 @@ export class PreviewPhone {
     return this.controls.getByLabel('Airplane mode').setChecked(isOn);
   }
 
+  /** Chooses `option` in the control labelled `label`, beside the frame. */
+  async selectOption(label: string, option: string): Promise<void> {
+    await this.controls.getByLabel(label).selectOption(option);
+  }
+
+  /** Presses the button `name` of the controls titled `group`, beside the frame. */
+  pressButton(group: TextMatch, name: string): Promise<void> {
+    return this.controls
+      .getByRole('group', {name: group})
+      .getByRole('button', {name, exact: true})
+      .click();
+  }
+
+  restartApp(): Promise<void> {
+    return this.pressButton(/^Phone/, 'Restart app');
+  }
+
   /** Saves the first of two equal consecutive frames, so that no animation shows. */
-  async saveScreenshot(path: string): Promise<void> {
+  async saveScreenshot(
+    path: string,
+    scale: 'css' | 'device' = 'device',
+  ): Promise<void> {
     let previousImage: Buffer | undefined;
     for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
       const image = await this.section.locator('.screen').screenshot({
         path,
+        scale,
         animations: 'disabled',
         style: '.bezel { border-radius: 0 }',
       });

@@ -16,6 +16,10 @@ export interface Preview {
   consoleErrors: string[];
 }
 
+export type PreviewOpener = (
+  settings: Partial<PreviewSettings>,
+) => Promise<Preview>;
+
 function collectConsoleErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
@@ -30,11 +34,15 @@ function collectConsoleErrors(page: Page): string[] {
   return errors;
 }
 
-/** Opens the preview at `url` on new phones. Rejects with Metro's message if the build fails. */
+/**
+ * Opens the preview at `url` on new phones, whose clocks run from `startTimeMs`
+ * if it is given. Rejects with Metro's message if the build fails.
+ */
 export async function openPreview(
   browser: Browser,
   url: string,
   settings: Partial<PreviewSettings> = {},
+  startTimeMs?: number,
 ): Promise<Preview> {
   const page = await browser.newPage({
     viewport: {width: 1500, height: 1020},
@@ -43,6 +51,9 @@ export async function openPreview(
     colorScheme: null,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  if (startTimeMs !== undefined) {
+    await page.clock.install({time: startTimeMs});
+  }
   const consoleErrors = collectConsoleErrors(page);
   const [bundleResponse] = await Promise.all([
     page.waitForResponse(/phoneEntry\.bundle/),

@@ -16,6 +16,7 @@ export const developmentConfigurationSchema = z.object({
   DEV_CLINIC_TIMEZONE: timezoneSchema.default(
     Intl.DateTimeFormat().resolvedOptions().timeZone,
   ),
+  DEV_CLOCK_OFFSET_MS: z.coerce.number().int().default(0),
 });
 
 export type DevelopmentConfiguration = z.infer<

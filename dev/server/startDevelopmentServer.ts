@@ -24,6 +24,7 @@ export interface DevelopmentUrls {
 
 async function createDependencies(
   databaseName: string,
+  clockOffsetMs: number,
 ): Promise<ServerDependencies> {
   const databaseUrl = await ensureDatabase(databaseName);
   await migrateDatabase(databaseUrl);
@@ -33,7 +34,7 @@ async function createDependencies(
     pool: createPool(databaseUrl, logger),
     mailer: consoleMailer,
     fileStore: new DiskFileStore(getAttachmentDirectory(databaseName)),
-    clock: systemClock,
+    clock: {now: () => systemClock.now() + clockOffsetMs},
     logger,
   };
 }
@@ -45,6 +46,7 @@ export async function startDevelopmentServer(
   const host = configuration.DEV_HOST;
   const dependencies = await createDependencies(
     configuration.DEV_DATABASE_NAME,
+    configuration.DEV_CLOCK_OFFSET_MS,
   );
   await seedDatabase(dependencies, configuration.DEV_CLINIC_TIMEZONE);
 

@@ -1,0 +1,32 @@
+import {captureLock, captureSettings, captureSignIn} from './access';
+import {captureChart, captureChartStates, capturePatients} from './patients';
+import {captureAppointment, captureToday} from './schedule';
+import type {Scenario} from './steps';
+import {captureSync} from './sync';
+import {captureReadings, captureVisit} from './visit';
+
+export const SCENARIOS: Record<string, Scenario> = {
+  today: captureToday,
+  appointment: captureAppointment,
+  visit: captureVisit,
+  readings: captureReadings,
+  chart: captureChart,
+  chartStates: captureChartStates,
+  patients: capturePatients,
+  sync: captureSync,
+  settings: captureSettings,
+  signIn: captureSignIn,
+  lock: captureLock,
+};
+
+/** Returns every scenario if `names` is empty. */
+export function selectScenarios(names: string[]): Scenario[] {
+  const knownNames = Object.keys(SCENARIOS);
+  const unknownName = names.find(name => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(
+      `scenario "${unknownName}" is not one of ${knownNames.join(', ')}`,
+    );
+  }
+  return (names.length > 0 ? names : knownNames).map(name => SCENARIOS[name]);
+}
