@@ -2,6 +2,7 @@ import {
   DAY_MS,
   measurementValuesSchema,
   type Measurement,
+  type Visit,
 } from '@chartwren/domain';
 import {buildMeasurement, buildVisit} from '../../../../test/factories';
 import {createTestStore} from '../../../../test/phone/createTestStore';
@@ -83,5 +84,39 @@ describe('MeasurementRepository', () => {
     expect(await measurements.listByVisit(visit.id)).toMatchObject([
       {id: linked.id},
     ]);
+  });
+});
+
+describe('a measurement without a visit', () => {
+  function buildOpenVisit(started_at = '2027-01-08T08:30:00.000Z') {
+    return buildVisit({patient_id: patientId, started_at});
+  }
+
+  async function createWeightWith(...visits: Visit[]) {
+    const store = await createTestStore();
+    await store.storeRows('visits', visits);
+    return store.repositories.measurements.createManual({
+      ...measurementValuesSchema.parse({type: 'weight', weight_kg: 71.4}),
+      patient_id: patientId,
+      visit_id: null,
+    });
+  }
+
+  it("joins the patient's visit in progress", async () => {
+    const openVisit = buildOpenVisit();
+
+    expect((await createWeightWith(openVisit)).visit_id).toBe(openVisit.id);
+  });
+
+  it('joins neither of two visits in progress', async () => {
+    const weight = await createWeightWith(buildOpenVisit(), buildOpenVisit());
+
+    expect(weight.visit_id).toBeNull();
+  });
+
+  it('does not join an unfinished visit of an earlier day', async () => {
+    const unfinishedVisit = buildOpenVisit('2027-01-07T16:00:00.000Z');
+
+    expect((await createWeightWith(unfinishedVisit)).visit_id).toBeNull();
   });
 });

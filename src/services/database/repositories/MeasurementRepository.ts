@@ -1,10 +1,11 @@
-import type {
-  Measurement,
-  MeasurementType,
-  MeasurementValues,
+import {
+  toClinicDate,
+  type Measurement,
+  type MeasurementType,
+  type MeasurementValues,
 } from '@chartwren/domain';
 import type {Transaction} from '../Database';
-import {findRow, selectRows} from '../readRows';
+import {findRow, getRow, selectRows} from '../readRows';
 import {Repository} from './Repository';
 
 export type NewMeasurement = MeasurementValues &
@@ -84,11 +85,16 @@ export class MeasurementRepository extends Repository {
     );
   }
 
-  createInTransaction(
+  /** Without a `visit_id`, the measurement joins the patient's visit in progress. */
+  async createInTransaction(
     transaction: Transaction,
     values: NewMeasurement,
   ): Promise<Measurement> {
-    return this.writer.insert(transaction, 'measurements', values);
+    return this.writer.insert(transaction, 'measurements', {
+      ...values,
+      visit_id:
+        values.visit_id ?? (await this.findOpenVisitId(transaction, values)),
+    });
   }
 
   markEnteredInError(id: string): Promise<Measurement> {
@@ -104,5 +110,25 @@ export class MeasurementRepository extends Repository {
     return this.writer.update(transaction, 'measurements', id, {
       entered_in_error: true,
     });
+  }
+
+  /** Returns null unless exactly one open visit started on the day of `measured_at`. */
+  private async findOpenVisitId(
+    transaction: Transaction,
+    {patient_id, measured_at}: NewMeasurement,
+  ): Promise<string | null> {
+    const {clinicId} = this.context;
+    const {timezone} = await getRow(transaction, 'clinics', clinicId);
+    const date = toClinicDate(measured_at, timezone);
+    const openVisits = await selectRows(
+      transaction,
+      'visits',
+      'WHERE patient_id = ? AND ended_at IS NULL AND entered_in_error = 0',
+      [patient_id],
+    );
+    const sameDayVisits = openVisits.filter(
+      visit => toClinicDate(visit.started_at, timezone) === date,
+    );
+    return sameDayVisits.length === 1 ? sameDayVisits[0].id : null;
   }
 }
