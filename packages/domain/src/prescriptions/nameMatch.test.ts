@@ -17,6 +17,13 @@ describe('isDrugNameMatch', () => {
     ['ASA 100', 'ASA'],
     ['Vitamin D3', 'Vitamin D'],
     ['بنسلين', 'حساسية البنسلين'],
+    ['Phenoxymethylpenicillin', 'Penicillins'],
+    ['Penicillin V', 'Penicilin'],
+    ['Amoxicillin', 'Amoxycillin (hives)'],
+    ['Cefalexin', 'Cephalexin'],
+    ['Sulfasalazine', 'Sulpha drugs'],
+    ['Vitamin B12 injection', 'Vitamin B12 (rash)'],
+    ['بنسيلين', 'حساسية البنسلين'],
   ])('matches %s with %s', (first, second) => {
     expect(isDrugNameMatch(first, second)).toBe(true);
   });
@@ -27,6 +34,8 @@ describe('isDrugNameMatch', () => {
     ['Vitamin D', 'Vitamin B12'],
     ['Spironolactone', 'Iron'],
     ['Aspirin', '?'],
+    ['Losartan', 'Valsartan'],
+    ['Metformin', 'Metoprolol'],
   ])('does not match %s with %s', (first, second) => {
     expect(isDrugNameMatch(first, second)).toBe(false);
   });

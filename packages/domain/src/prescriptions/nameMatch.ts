@@ -1,10 +1,14 @@
 import type {Prescription} from '../rows';
-import {normalizeSearchText, splitSearchWords} from '../text';
+import {isWithinOneEdit, normalizeSearchText, splitSearchWords} from '../text';
 import type {CalendarDate} from '../time';
 import {isPrescriptionActive} from './status';
 
 const MIN_WORD_LENGTH = 3;
 const MIN_AFFIX_LENGTH = 4;
+const MIN_MISSPELLED_WORD_LENGTH = 6;
+
+/** The Arabic definite article and the English plural ending of a long word. */
+const INFLECTIONS = /^\u0627\u0644(?=.{4})|(?<=.{4})s$/g;
 
 /** Forms, salts, units and filler words, which unrelated names have in common. */
 const GENERIC_WORDS = new Set(
@@ -21,7 +25,13 @@ const GENERIC_WORDS = new Set(
 function listDistinctiveWords(name: string): string[] {
   return normalizeSearchText(name)
     .split(/[\d ]+/)
-    .filter(word => word.length >= MIN_WORD_LENGTH && !GENERIC_WORDS.has(word));
+    .filter(word => word.length >= MIN_WORD_LENGTH && !GENERIC_WORDS.has(word))
+    .map(word => word.replace(INFLECTIONS, '').replace(/ph/g, 'f'));
+}
+
+/** Returns "b12" for "Vitamin B12", which has no distinctive word. */
+function listVitamins(name: string): string[] {
+  return normalizeSearchText(name).match(/(?<=vitamin )[a-z]\d*\b/g) ?? [];
 }
 
 /** Returns true if the texts are equal, or one starts or ends with the other. */
@@ -34,6 +44,15 @@ function isAffixMatch(first: string, second: string): boolean {
   return longer.startsWith(shorter) || longer.endsWith(shorter);
 }
 
+function isWordMatch(first: string, second: string): boolean {
+  const isLongEnough =
+    Math.min(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH;
+  return (
+    isAffixMatch(first, second) ||
+    (isLongEnough && isWithinOneEdit(first, second))
+  );
+}
+
 /**
  * Compares spelling only. Drug classes and brand names are not known, so false
  * says nothing about safety.
@@ -43,9 +62,12 @@ export function isDrugNameMatch(first: string, second: string): boolean {
   if (isAffixMatch(joinWords(first), joinWords(second))) {
     return true;
   }
-  const secondWords = listDistinctiveWords(second);
-  return listDistinctiveWords(first).some(firstWord =>
-    secondWords.some(secondWord => isAffixMatch(firstWord, secondWord)),
+  const [firstWords, secondWords] = [first, second].map(name => [
+    ...listDistinctiveWords(name),
+    ...listVitamins(name),
+  ]);
+  return firstWords.some(firstWord =>
+    secondWords.some(secondWord => isWordMatch(firstWord, secondWord)),
   );
 }
 

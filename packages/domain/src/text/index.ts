@@ -1,3 +1,4 @@
+export * from './editDistance';
 export * from './html';
 export * from './numbers';
 export * from './searchText';
