@@ -32,9 +32,17 @@ export function PrescriptionActionSheet({
   const name = usePrescriptionFormatter().formatName(prescription);
 
   function confirmChange(change: 'stop' | 'enteredInError'): Promise<boolean> {
+    const revertsRenewal =
+      change === 'enteredInError' &&
+      prescription.status === 'active' &&
+      prescription.prior_prescription_id !== null;
+    const paragraphs = [
+      t(`prescriptions.${change}.message`),
+      revertsRenewal && t('prescriptions.enteredInError.renewal'),
+    ];
     return confirm({
       title: t(`prescriptions.${change}.title`, {prescription: name}),
-      message: t(`prescriptions.${change}.message`),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t(`prescriptions.${change}.confirm`),
       isDestructive: true,
     });

@@ -1,4 +1,5 @@
 import {
+  isPrescriptionActive,
   listRepeatablePrescriptions,
   type Prescription,
 } from '@chartwren/domain';
@@ -10,6 +11,7 @@ import {ScrollView, View} from 'react-native';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
 import {usePatientPrescriptions} from '../../shared/hooks/prescriptions/usePatientPrescriptions';
 import {usePrescriptionFormatter} from '../../shared/hooks/prescriptions/usePrescriptionFormatter';
+import {useFormatter} from '../../shared/hooks/useFormatter';
 import {useToday} from '../../shared/hooks/useToday';
 import {createStyles, radius, shadows, spacing} from '../../styles';
 import {AppText} from '../common/AppText';
@@ -33,6 +35,7 @@ export function RepeatOptions({
   const {t} = useTranslation();
   const styles = useStyles();
   const today = useToday();
+  const {formatDetails} = useFormatter();
   const {formatName, formatCourse} = usePrescriptionFormatter();
   const {data: prescriptions} = usePatientPrescriptions(visit.patient_id);
   const options = useMemo(
@@ -46,7 +49,10 @@ export function RepeatOptions({
   function renderTile(prescription: Prescription): ReactElement {
     const isSelected = prescription.id === selectedId;
     const name = formatName(prescription);
-    const course = formatCourse(prescription);
+    const course = formatDetails([
+      !isPrescriptionActive(prescription, today) && t('prescriptions.ended'),
+      formatCourse(prescription),
+    ]);
     return (
       <Touchable
         key={prescription.id}

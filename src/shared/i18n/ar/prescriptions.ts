@@ -27,6 +27,8 @@ export const prescriptions: Translation<typeof english> = {
     title: 'هل أُدخلت وصفة {{prescription}} بالخطأ؟',
     message:
       'تبقى مشطوبة في ملف المريض، وتُستبعد من الملخصات. لا يمكن التراجع عن ذلك.',
+    renewal:
+      'تعود الوصفة السابقة التي حلّت هذه محلها سارية، ما لم تنتهِ مدتها أو يوصف الدواء من جديد.',
     confirm: 'شطب الوصفة',
   },
   form: {
@@ -34,6 +36,8 @@ export const prescriptions: Translation<typeof english> = {
     repeat: 'تكرار وصفة سابقة',
     repeatItem: 'تكرار {{name}}، {{course}}',
     renewal: 'عند الحفظ تنتهي الوصفة السابقة وتحل هذه محلها.',
+    visitInError:
+      'شُطبت هذه الزيارة للتو لأنها أُدخلت بالخطأ. ابدأ زيارة جديدة لوصف الدواء.',
     drug: 'الدواء',
     dose: 'الجرعة',
     frequency: 'عدد المرات',

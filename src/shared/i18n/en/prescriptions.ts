@@ -20,6 +20,8 @@ export const prescriptions = {
     title: 'Mark {{prescription}} as entered in error?',
     message:
       'It stays in the chart, struck through, and is left out of summaries. This cannot be undone.',
+    renewal:
+      'The prescription that this one repeated becomes active again, unless it has run out or the drug was prescribed since.',
     confirm: 'Mark prescription',
   },
   form: {
@@ -27,6 +29,8 @@ export const prescriptions = {
     repeat: 'Repeat an earlier prescription',
     repeatItem: 'Repeat {{name}}, {{course}}',
     renewal: 'Saving ends the prescription that this one repeats.',
+    visitInError:
+      'This visit was just marked as entered in error. To prescribe, start a new visit.',
     drug: 'Drug',
     dose: 'Dose',
     frequency: 'Frequency',

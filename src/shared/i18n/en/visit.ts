@@ -38,7 +38,7 @@ export const visit = {
   enteredInError: {
     title: 'Mark this visit of {{name}} as entered in error?',
     message:
-      'Its text, readings, prescriptions and files stay in the chart, struck through, and are left out of summaries. This cannot be undone.',
+      'Its text, readings, prescriptions and files stay in the chart, struck through, and are left out of summaries. A prescription that it repeated becomes active again. This cannot be undone.',
     confirm: 'Mark visit',
   },
   replacedText: {
