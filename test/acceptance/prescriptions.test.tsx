@@ -12,6 +12,7 @@ import {
   startPhone,
   tap,
   typeText,
+  waitForIdle,
 } from './support';
 
 const AMLODIPINE = {drug: 'Amlodipine', dose: '10 mg', duration_days: 90};
@@ -102,6 +103,40 @@ it('keeps a repeated prescription active if the drug is then changed', async () 
     {drug: 'Amlodipine', status: 'active'},
     {drug: 'Ramipril', status: 'active'},
   ]);
+});
+
+it('says that a prescription offered for a repeat has ended', async () => {
+  await openVisit(server, [{...AMLODIPINE, status: 'ended'}]);
+
+  await tap('Prescribe');
+
+  expect(
+    await findControl(/^Repeat Amlodipine 10 mg, Ended/),
+  ).toBeOnTheScreen();
+});
+
+it('dates a prescription by the last sync if the phone shows the year 2000', async () => {
+  const {phone, visit} = await openVisit(server);
+  await phone.setAirplaneMode(true);
+  phone.services.clock.setTime('2000-01-01T00:00:00.000Z');
+
+  await fillPrescription('Ramipril');
+  await tap('Save prescription');
+
+  expect(
+    await phone.account.repositories.prescriptions.listByVisit(visit.id),
+  ).toMatchObject([{start_date: '2027-02-10'}]);
+});
+
+it('offers no Save once the visit is marked entered in error', async () => {
+  const {phone, visit} = await openVisit(server);
+  await tap('Prescribe');
+
+  await phone.account.repositories.visits.markEnteredInError(visit.id);
+  await waitForIdle();
+
+  expect(screen.getByText(/start a new visit/)).toBeOnTheScreen();
+  expect(screen.queryByText('Save prescription')).toBeNull();
 });
 
 it('asks before Back discards half a prescription', async () => {

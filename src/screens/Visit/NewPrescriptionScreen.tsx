@@ -42,7 +42,14 @@ function PrescriptionForm({visit, patient}: FormProps): ReactElement {
       title={t('prescriptions.form.title')}
       patient={patient}
       footer={
-        <Button label={t('prescriptions.form.save')} onPress={submitForm} />
+        visit.entered_in_error ? (
+          <Notice
+            tone="danger"
+            message={t('prescriptions.form.visitInError')}
+          />
+        ) : (
+          <Button label={t('prescriptions.form.save')} onPress={submitForm} />
+        )
       }>
       <ChartDownloadNotice patientId={patient.id} />
       <RepeatOptions
