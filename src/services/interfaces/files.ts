@@ -8,7 +8,7 @@ export interface PickedFile {
 export type FileSource = 'camera' | 'photos' | 'documents';
 
 export interface FilePickerAdapter {
-  /** Resolves null if the user cancels. */
+  /** Resolves null if the user cancels. Can reject with `FileSizeError`. */
   pickFile(source: FileSource): Promise<PickedFile | null>;
 }
 

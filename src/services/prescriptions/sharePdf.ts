@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '@chartwren/domain';
+import {deleteTemporaryFile} from '../files/temporaryFiles';
 import type {AppServices} from '../interfaces';
 
 /** On Android the share sheet closes before the chosen app reads the file. */
@@ -14,9 +15,9 @@ export async function sharePdf(
   try {
     await files.sharing.shareFile(path, 'application/pdf');
   } finally {
-    clock.setTimeout(() => {
-      // A file that cannot be deleted now is deleted at the next app start.
-      files.system.deleteFile(path).catch(() => undefined);
-    }, PDF_RETENTION_MS);
+    clock.setTimeout(
+      () => deleteTemporaryFile(files.system, path),
+      PDF_RETENTION_MS,
+    );
   }
 }

@@ -1,9 +1,11 @@
+import {MAX_ATTACHMENT_BYTES} from '@chartwren/domain';
 import {
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
+import {FileSizeError} from '../../files/fileErrors';
 import type {PickedFile} from '../../interfaces';
 import {fromFileUri} from './fileUri';
 
@@ -22,7 +24,11 @@ async function copyToCache(uri: string): Promise<string> {
 
 export async function pickDocument(): Promise<PickedFile | null> {
   try {
-    const [{uri, name, type}] = await pick();
+    const [{uri, name, type, size}] = await pick();
+    // Copying a long video first would take minutes, and could fill the disk.
+    if (size !== null && size > MAX_ATTACHMENT_BYTES) {
+      throw new FileSizeError(size);
+    }
     return {path: await copyToCache(uri), name, mime: type};
   } catch (error) {
     if (

@@ -1,3 +1,4 @@
+import {MAX_ATTACHMENT_BYTES} from '@chartwren/domain';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {createFilePicker} from './filePicker';
@@ -85,4 +86,14 @@ it('rejects if the document cannot be copied', async () => {
   ]);
 
   await expect(picker.pickFile('documents')).rejects.toThrow('ENOSPC');
+});
+
+it('refuses a document over the size limit without copying it', async () => {
+  const size = MAX_ATTACHMENT_BYTES + 1;
+  pick.mockResolvedValue([{uri: 'content://downloads/13', size}]);
+
+  await expect(picker.pickFile('documents')).rejects.toMatchObject({
+    sizeBytes: size,
+  });
+  expect(keepLocalCopy).not.toHaveBeenCalled();
 });
