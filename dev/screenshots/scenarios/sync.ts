@@ -62,12 +62,10 @@ export const captureSync: Scenario = async context => {
     }),
   );
   await phone.setAirplaneMode(false);
-  await phone.waitForText(t('sync.sections.failed', {itemCount: 2}));
+  await phone.getControl(t('common.retry')).scrollIntoViewIfNeeded();
   await captureScreen('sync-failed');
   await page.unrouteAll();
-  await phone.tap(t('common.retry'));
-  await phone.waitForText(t('sync.sections.failed', {itemCount: 1}));
-  await phone.tap(t('common.retry'));
+  await phone.tap(t('sync.syncNow'));
   await phone.getText(t('sync.conflict.keptValues')).scrollIntoViewIfNeeded();
   await captureScreen('sync-conflict');
   await phone

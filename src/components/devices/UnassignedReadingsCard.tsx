@@ -9,6 +9,7 @@ import {useAction} from '../../shared/hooks/useAction';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {DividedList} from '../common/DividedList';
 import {Icon} from '../common/Icon';
 import {ListRow} from '../common/ListRow';
 
@@ -50,17 +51,19 @@ export function UnassignedReadingsCard({
       <AppText variant="caption" color="textSecondary">
         {t('devices.unassigned.hint')}
       </AppText>
-      {readings.slice(0, visibleCount).map(reading => (
-        <ListRow
-          key={reading.id}
-          title={formatMeasurement(reading)}
-          subtitle={formatCaption(reading.device_name, reading.measured_at)}
-          trailing={
-            <Icon icon={ChevronRight} color="textSecondary" isDirectional />
-          }
-          onPress={() => onSelect(reading.id)}
-        />
-      ))}
+      <DividedList>
+        {readings.slice(0, visibleCount).map(reading => (
+          <ListRow
+            key={reading.id}
+            title={formatMeasurement(reading)}
+            subtitle={formatCaption(reading.device_name, reading.measured_at)}
+            trailing={
+              <Icon icon={ChevronRight} color="textSecondary" isDirectional />
+            }
+            onPress={() => onSelect(reading.id)}
+          />
+        ))}
+      </DividedList>
       {readings.length > visibleCount && (
         <Button
           variant="link"

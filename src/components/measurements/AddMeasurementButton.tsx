@@ -1,6 +1,6 @@
 import type {MeasurementType} from '@chartwren/domain';
 import {useNavigation} from '@react-navigation/native';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Activity from 'lucide-react-native/icons/activity';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactElement} from 'react';
@@ -29,7 +29,7 @@ export function AddMeasurementButton({
   const actions: SheetAction[] = [
     {
       label: t('measurements.takeReading'),
-      icon: Bluetooth,
+      icon: Activity,
       onPress: () => navigation.navigate('TakeReading', {patientId}),
     },
     {

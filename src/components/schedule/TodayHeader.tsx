@@ -1,18 +1,16 @@
 import type {CalendarDate} from '@chartwren/domain';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {DaySchedule} from '../../shared/hooks/schedule/useDaySchedule';
 import type {DownloadStatus} from '../../shared/hooks/sync/useDownloadStatus';
 import {spacing} from '../../styles';
+import {HeaderNotices} from '../common/HeaderNotices';
 import {DownloadNotice} from '../sync/DownloadNotice';
 import {LastSyncedNotice} from '../sync/LastSyncedNotice';
 import {WeekStrip} from './calendar/WeekStrip';
 import {ClinicianFilter} from './ClinicianFilter';
 import {DaySummary} from './DaySummary';
 import {UnfinishedVisits} from './UnfinishedVisits';
-
-/** More notices than fit in this height scroll, so the timeline stays visible. */
-const MAX_NOTICES_HEIGHT = 140;
 
 type Props = {
   selectedDate: CalendarDate;
@@ -38,14 +36,11 @@ export function TodayHeader({
         </View>
         <ClinicianFilter />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.notices}
-        contentContainerStyle={styles.noticeList}>
+      <HeaderNotices>
         <DownloadNotice subject="day" status={downloadStatus} />
         <LastSyncedNotice />
         <UnfinishedVisits />
-      </ScrollView>
+      </HeaderNotices>
     </View>
   );
 }
@@ -59,6 +54,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   summary: {flexGrow: 1, flexBasis: '33%'},
-  notices: {maxHeight: MAX_NOTICES_HEIGHT},
-  noticeList: {gap: spacing.xs},
 });

@@ -6,6 +6,7 @@ import {useLastSyncedText} from '../../shared/hooks/sync/useLastSyncedText';
 import {useClockValue} from '../../shared/hooks/useClockValue';
 import {useServices} from '../../shared/hooks/useServices';
 import {useAppSelector} from '../../shared/redux/hooks';
+import {Badge} from '../common/Badge';
 import {Notice} from '../common/Notice';
 
 /** Warns that the data on screen may be out of date. Normally renders nothing. */
@@ -38,6 +39,6 @@ export function LastSyncedNotice(): ReactElement | null {
     );
   }
   return isStale ? (
-    <Notice tone="warning" icon={CloudOff} message={lastSyncedText} />
+    <Badge tone="warning" icon={CloudOff} label={lastSyncedText} />
   ) : null;
 }

@@ -2,8 +2,10 @@ import type {Patient} from '@chartwren/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/common/Button';
 import {ButtonRow} from '../../components/common/ButtonRow';
+import {HeaderNotices} from '../../components/common/HeaderNotices';
 import {Screen} from '../../components/common/Screen';
 import {SegmentedControl} from '../../components/common/SegmentedControl';
 import {ChartFilesTab} from '../../components/files/ChartFilesTab';
@@ -66,10 +68,12 @@ export function PatientChartScreen({
           isScrollable={false}
           actions={<ChartMenu patient={patient} />}
           header={
-            <>
+            <View>
               <PatientBanner patient={patient} />
-              <LastSyncedNotice />
-              <DownloadNotice subject="chart" status={downloadStatus} />
+              <HeaderNotices>
+                <LastSyncedNotice />
+                <DownloadNotice subject="chart" status={downloadStatus} />
+              </HeaderNotices>
               <SegmentedControl
                 options={TABS.map(value => ({
                   value,
@@ -78,7 +82,7 @@ export function PatientChartScreen({
                 value={tab}
                 onChange={value => navigation.setParams({tab: value})}
               />
-            </>
+            </View>
           }
           footer={footer}>
           {renderTab(tab, patient)}

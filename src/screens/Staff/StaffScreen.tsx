@@ -5,6 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/common/Button';
 import {Card} from '../../components/common/Card';
+import {DividedList} from '../../components/common/DividedList';
 import {EmptyState} from '../../components/common/EmptyState';
 import {Notice} from '../../components/common/Notice';
 import {Screen} from '../../components/common/Screen';
@@ -54,13 +55,15 @@ function StaffList(): ReactElement {
         <Card
           key={section.status}
           title={t(`staff.sections.${section.status}`)}>
-          {section.members.map(member => (
-            <MemberRow
-              key={member.id}
-              member={member}
-              onInviteAgain={() => setInviteEmail(member.invited_email ?? '')}
-            />
-          ))}
+          <DividedList>
+            {section.members.map(member => (
+              <MemberRow
+                key={member.id}
+                member={member}
+                onInviteAgain={() => setInviteEmail(member.invited_email ?? '')}
+              />
+            ))}
+          </DividedList>
         </Card>
       ))}
       {inviteEmail !== null && (
