@@ -15,9 +15,14 @@ const START_TIME = '2027-03-07T15:00:00.000Z';
 const TIMEZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu'];
 const SEEDED_DAY_OFFSETS = [-400, -9, 0, 12];
 
-/** Node's HTTP client takes less CPU time than `fetch`. */
+/** Node's HTTP client and uncompressed replies take the least CPU time. */
 const sendOverHttp: AxiosAdapter = request =>
-  getAdapter('http')({...request, proxy: false, maxRedirects: 0});
+  getAdapter('http')({
+    ...request,
+    headers: request.headers.concat({'Accept-Encoding': 'identity'}),
+    proxy: false,
+    maxRedirects: 0,
+  });
 
 /** Returns the ids of the stored rows, and the bytes of the stored files. */
 async function seedClinic(server: TestServer, author: TestMember) {
