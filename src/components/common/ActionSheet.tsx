@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
   },
-  label: {flex: 1},
+  label: {flex: 1, paddingVertical: spacing.sm},
 });

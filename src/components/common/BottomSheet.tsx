@@ -99,12 +99,13 @@ const useStyles = createStyles(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
   fixedContent: {flexShrink: 1},
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 }));

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {spacing, type Tone} from '../../styles';
 import {AppText} from './AppText';
 import {IconCircle} from './IconCircle';
@@ -20,9 +21,10 @@ export function EmptyState({
   tone,
   children,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} isLarge />
+    <View style={[styles.container, isLargeText && styles.compact]}>
+      {!isLargeText && <IconCircle icon={icon} tone={tone} isLarge />}
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compact: {paddingHorizontal: spacing.sm, paddingVertical: spacing.sm},
   actions: {
     minWidth: 160,
     maxWidth: '100%',

@@ -6,7 +6,7 @@ import type {Option} from './option';
 import {Touchable} from './Touchable';
 
 /** The width that the widest control needs at the default text size. */
-const MIN_SCREEN_WIDTH = 270;
+const MIN_SCREEN_WIDTH = 280;
 
 type Props<Value> = {
   options: readonly Option<Value>[];

@@ -10,6 +10,9 @@ import {FontScaleLimit} from '../common/FontScaleLimit';
 import {ModalLayer} from './ModalLayer';
 import {Portal} from './Portal';
 
+/** Keeps a long word of the title on one line at 320 dp. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 type Props = ConfirmOptions & {onAnswer: (isConfirmed: boolean) => void};
 
 export function ConfirmDialog({
@@ -27,11 +30,12 @@ export function ConfirmDialog({
       <ModalLayer placement="center" onRequestClose={() => onAnswer(false)}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.text}>
-            <FontScaleLimit>
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-            </FontScaleLimit>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+              {title}
+            </AppText>
             {message !== undefined && (
               <AppText color="textSecondary">{message}</AppText>
             )}

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useClinicians} from '../../shared/hooks/schedule/useClinicians';
 import {useTimelineFilter} from '../../shared/hooks/schedule/useTimelineFilter';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {spacing, TOUCH_TARGET} from '../../styles';
 import {ActionSheet} from '../common/ActionSheet';
 import {Badge} from '../common/Badge';
@@ -20,6 +21,7 @@ export function ClinicianFilter(): ReactElement | null {
   const {staffId} = useAccount();
   const {clinicians, hasSeveralClinicians} = useClinicians();
   const {filterStaffId, setFilterStaffId} = useTimelineFilter();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!hasSeveralClinicians) {
     return null;
@@ -33,16 +35,16 @@ export function ClinicianFilter(): ReactElement | null {
   const colleagueOptions = clinicians
     .filter(({id}) => id !== staffId)
     .map(({id, display_name}) => ({value: id, label: display_name}));
-  const selectedColleague = colleagueOptions.find(
-    ({value}) => value === selectedValue,
+  const allOptions = [...mainOptions, ...colleagueOptions];
+  // With large text, a badge also replaces the segmented control.
+  const badgeOption = (isLargeText ? allOptions : colleagueOptions).find(
+    ({value}) => value === filterStaffId,
   );
-  const sheetActions = [...mainOptions, ...colleagueOptions].map(
-    ({value, label}) => ({
-      label,
-      isSelected: value === selectedValue,
-      onPress: () => selectValue(value),
-    }),
-  );
+  const sheetActions = allOptions.map(({value, label}) => ({
+    label,
+    isSelected: value === selectedValue,
+    onPress: () => selectValue(value),
+  }));
 
   function selectValue(value: string): Promise<void> {
     return setFilterStaffId(value === EVERYONE ? null : value);
@@ -50,13 +52,12 @@ export function ClinicianFilter(): ReactElement | null {
 
   return (
     <View style={styles.filter}>
-      {selectedColleague ? (
-        <Touchable
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.colleague}>
-          <Badge tone="solid" label={selectedColleague.label} />
+      {badgeOption && (
+        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.badge}>
+          <Badge tone="solid" label={badgeOption.label} />
         </Touchable>
-      ) : (
+      )}
+      {!badgeOption && !isLargeText && (
         <SegmentedControl
           options={mainOptions}
           value={selectedValue}
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginEnd: -spacing.sm,
   },
-  colleague: {flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  badge: {flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'},
 });

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../styles';
 import {Card} from '../common/Card';
 import {EmptyState} from '../common/EmptyState';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {GUTTER_WIDTH} from './timeline/metrics';
 
 /** Floats over an empty timeline without blocking its scrolling. */
@@ -13,11 +14,13 @@ export function EmptyDayCard(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Card>
-        <EmptyState
-          icon={CalendarPlus}
-          title={t('schedule.today.emptyTitle')}
-          message={t('schedule.today.emptyMessage')}
-        />
+        <FontScaleLimit>
+          <EmptyState
+            icon={CalendarPlus}
+            title={t('schedule.today.emptyTitle')}
+            message={t('schedule.today.emptyMessage')}
+          />
+        </FontScaleLimit>
       </Card>
     </View>
   );

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createStyles, radius, shadows, spacing} from '../../styles';
 import {Button} from '../common/Button';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
@@ -26,7 +27,7 @@ export function FloatingButtons({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <>
+    <FontScaleLimit>
       {hasTodayButton && (
         <Button
           variant="secondary"
@@ -42,7 +43,7 @@ export function FloatingButtons({
         style={styles.addButton}>
         <Icon icon={Plus} size="lg" color="onPrimary" />
       </Touchable>
-    </>
+    </FontScaleLimit>
   );
 }
 

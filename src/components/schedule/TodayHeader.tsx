@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  summary: {flexGrow: 1, flexBasis: '33%'},
+  summary: {flexGrow: 1, flexBasis: '35%'},
 });

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {createStyles, radius, shadows, spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -14,10 +15,14 @@ type Props = {icon: LucideIcon; label: string; onPress: () => void};
 export function ActionTile({icon, label, onPress}: Props): ReactElement {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, {flexBasis: BASE_WIDTH * fontScale}]}>
+      style={[
+        styles.tile,
+        isLargeText ? styles.rowTile : {flexBasis: BASE_WIDTH * fontScale},
+      ]}>
       <Icon icon={icon} size="lg" color="primary" />
       <AppText variant="label" color="primary" isCentered>
         {label}
@@ -37,5 +42,11 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
+  },
+  rowTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 }));

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {VisitTextEditor} from '../../services/visits/VisitTextEditor';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {useSaveStatus} from '../../shared/hooks/visit/useSaveStatus';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
@@ -15,6 +16,8 @@ export function SaveIndicator({editor}: Props): ReactElement {
   const {t} = useTranslation();
   const status = useSaveStatus(editor);
   const color = status === 'failed' ? 'danger' : 'textSecondary';
+  const isLargeText = useIsLargeText();
+  const labelKey = status === 'saved' && isLargeText ? 'savedShort' : status;
   return (
     <View style={styles.indicator}>
       {status === 'saved' && <Icon icon={Check} size="sm" color={color} />}
@@ -22,7 +25,7 @@ export function SaveIndicator({editor}: Props): ReactElement {
         <Icon icon={CircleAlert} size="sm" color={color} />
       )}
       <AppText variant="caption" color={color}>
-        {t(`visit.saveStatus.${status}`)}
+        {t(`visit.saveStatus.${labelKey}`)}
       </AppText>
     </View>
   );

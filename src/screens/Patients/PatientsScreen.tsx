@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../components/common/Screen';
-import {PatientSearchList} from '../../components/patients/PatientSearchList';
+import {PatientSearchScreen} from '../../components/patients/PatientSearchScreen';
 import type {AppScreenProps} from '../../routes/types';
 
 export function PatientsScreen({
@@ -9,16 +8,12 @@ export function PatientsScreen({
 }: AppScreenProps<'Patients'>): ReactElement {
   const {t} = useTranslation();
   return (
-    <Screen title={t('patients.title')} isScrollable={false}>
-      <PatientSearchList
-        autoFocus
-        onSelect={({id}) =>
-          navigation.navigate('PatientChart', {patientId: id})
-        }
-        onNewPatient={initialName =>
-          navigation.navigate('NewPatient', {initialName})
-        }
-      />
-    </Screen>
+    <PatientSearchScreen
+      title={t('patients.title')}
+      onSelect={({id}) => navigation.navigate('PatientChart', {patientId: id})}
+      onNewPatient={initialName =>
+        navigation.navigate('NewPatient', {initialName})
+      }
+    />
   );
 }

@@ -7,6 +7,7 @@ import {useClinic} from '../../../shared/hooks/account/useClinic';
 import {useClinicians} from '../../../shared/hooks/schedule/useClinicians';
 import {useFormatDay} from '../../../shared/hooks/schedule/useFormatDay';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
+import {useIsLargeText} from '../../../shared/hooks/useIsLargeText';
 import {spacing} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Card} from '../../common/Card';
@@ -24,6 +25,7 @@ export function AppointmentCard({appointment}: Props): ReactElement {
   const {formatDetails, formatTimeRange} = useFormatter();
   const formatDay = useFormatDay();
   const {getMemberName} = useClinicians();
+  const isLargeText = useIsLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
   const {starts_at, ends_at, staff_id, reason, status} = appointment;
 
@@ -33,7 +35,7 @@ export function AppointmentCard({appointment}: Props): ReactElement {
         <AppText variant="title">{formatTimeRange(starts_at, ends_at)}</AppText>
         <AppointmentStatusBadge status={status} />
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         <AppText variant="caption" color="textSecondary" style={styles.text}>
           {formatDetails([
             formatDay(toClinicDate(starts_at, timezone)),
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  wrappingRow: {flexWrap: 'wrap'},
   titleRow: {flexWrap: 'wrap', marginBottom: -spacing.sm},
   // Aligns the icon, not its touch target, with the card's padding.
   reasonRow: {marginEnd: -spacing.md},

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormatDay} from '../../../shared/hooks/schedule/useFormatDay';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
+import {useIsLargeText} from '../../../shared/hooks/useIsLargeText';
 import {useToday} from '../../../shared/hooks/useToday';
 import {spacing, TOUCH_TARGET} from '../../../styles';
 import {AppText} from '../../common/AppText';
@@ -25,6 +26,9 @@ export function DateTitle({selectedDate, onSelect}: Props): ReactElement {
   const isToday = selectedDate === useToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const date = formatDate(selectedDate, 'dayMonth');
+  const todayTitle = useIsLargeText()
+    ? t('schedule.today.goToToday')
+    : t('schedule.today.title', {date});
   return (
     <>
       <Touchable
@@ -32,9 +36,7 @@ export function DateTitle({selectedDate, onSelect}: Props): ReactElement {
         onPress={() => setIsCalendarOpen(true)}
         style={styles.title}>
         <AppText variant="title">
-          {isToday
-            ? t('schedule.today.title', {date})
-            : formatDay(selectedDate)}
+          {isToday ? todayTitle : formatDay(selectedDate)}
         </AppText>
         <Icon icon={ChevronDown} />
       </Touchable>

@@ -7,9 +7,8 @@ import {useBookingForm} from '../../../shared/hooks/schedule/useBookingForm';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 import {Card} from '../../common/Card';
-import {Screen} from '../../common/Screen';
 import {PatientLoader} from '../../patients/PatientLoader';
-import {PatientSearchList} from '../../patients/PatientSearchList';
+import {PatientSearchScreen} from '../../patients/PatientSearchScreen';
 import {PatientFormScreen} from '../../visit/PatientFormScreen';
 import {ClinicianField} from './ClinicianField';
 import {ReasonField} from './ReasonField';
@@ -37,18 +36,16 @@ export function BookingForm({
 
   if (patientId === undefined) {
     return (
-      <Screen title={title} isScrollable={false}>
-        <PatientSearchList
-          autoFocus
-          onSelect={({id}) => navigation.setParams({patientId: id})}
-          onNewPatient={initialName =>
-            navigation.navigate('NewPatient', {
-              initialName,
-              returnToBooking: true,
-            })
-          }
-        />
-      </Screen>
+      <PatientSearchScreen
+        title={title}
+        onSelect={({id}) => navigation.setParams({patientId: id})}
+        onNewPatient={initialName =>
+          navigation.navigate('NewPatient', {
+            initialName,
+            returnToBooking: true,
+          })
+        }
+      />
     );
   }
 

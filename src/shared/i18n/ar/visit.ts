@@ -20,6 +20,7 @@ export const visit: Translation<typeof english> = {
   },
   saveStatus: {
     saved: 'محفوظة على الهاتف',
+    savedShort: 'محفوظ',
     saving: 'جارٍ الحفظ…',
     failed: 'لم تُحفظ',
   },

@@ -17,6 +17,7 @@ export const visit = {
   },
   saveStatus: {
     saved: 'Saved on this phone',
+    savedShort: 'Saved',
     saving: 'Saving…',
     failed: 'Not saved',
   },
