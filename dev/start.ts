@@ -6,7 +6,10 @@ import {
   type DevelopmentUrls,
 } from './server/startDevelopmentServer';
 
-function formatSummary({apiUrl, metroUrl}: DevelopmentUrls): string {
+function formatSummary(
+  {apiUrl, metroUrl}: DevelopmentUrls,
+  databaseName: string,
+): string {
   const loginLines = Object.values(TEST_LOGINS).map(
     ({email, displayName, role}) =>
       `  ${email.padEnd(20)}${displayName} (${role ?? 'no access'})`,
@@ -14,9 +17,10 @@ function formatSummary({apiUrl, metroUrl}: DevelopmentUrls): string {
   return `
 Chartwren is running. E-mail is printed here. Press Ctrl-C to stop.
 
-  Preview  ${metroUrl}
-  Metro    ${metroUrl}
-  API      ${apiUrl}
+  Preview   ${metroUrl}
+  Metro     ${metroUrl}
+  API       ${apiUrl}
+  Database  ${databaseName}
 
 Test logins, with the password ${TEST_PASSWORD}
 ${loginLines.join('\n')}
@@ -25,7 +29,8 @@ ${loginLines.join('\n')}
 
 async function startDevelopment(): Promise<void> {
   const configuration = readConfiguration(developmentConfigurationSchema);
-  console.log(formatSummary(await startDevelopmentServer(configuration)));
+  const urls = await startDevelopmentServer(configuration);
+  console.log(formatSummary(urls, configuration.DEV_DATABASE_NAME));
 }
 
 // Every server runs in this process, and Metro's workers end with it.

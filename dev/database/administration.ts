@@ -1,27 +1,37 @@
 import {Client, escapeIdentifier} from 'pg';
+import {DatabaseSetupError} from './DatabaseSetupError';
 import {resolveDatabaseUrl} from './databaseUrl';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MISSING_DATABASE_CODE = '3D000';
 
-/** Its message is one line that says what to do. */
-export class DatabaseUnreachableError extends Error {}
-
-async function connectToServer(): Promise<Client> {
+async function connectToDatabase(connectionString: string): Promise<Client> {
+  const client = new Client({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    const client = new Client({
-      connectionString: resolveDatabaseUrl(),
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    });
     await client.connect();
-    return client;
   } catch (error) {
-    const {message, code} = error as NodeJS.ErrnoException;
-    throw new DatabaseUnreachableError(
-      `Cannot connect to PostgreSQL (${
-        message || code
-      }). Start it, or set DATABASE_URL to a server where you can create databases.`,
-    );
+    // pg leaves the socket open after a client-side authentication error.
+    await client.end();
+    throw error;
   }
+  return client;
+}
+
+/** Uses the `postgres` database if the configured one has not been created. */
+function connectToServer(): Promise<Client> {
+  return connectToDatabase(resolveDatabaseUrl())
+    .catch(error => {
+      if (error.code !== MISSING_DATABASE_CODE) {
+        throw error;
+      }
+      return connectToDatabase(resolveDatabaseUrl('postgres'));
+    })
+    .catch(error => {
+      throw new DatabaseSetupError('connect to PostgreSQL', error);
+    });
 }
 
 /** Runs `operation` on a connection from which databases can be created and dropped. */
@@ -49,10 +59,14 @@ export async function createDatabase(
   template = 'template0',
 ): Promise<string> {
   await withAdministrationClient(client =>
-    client.query(
-      `CREATE DATABASE ${escapeIdentifier(name)}
+    client
+      .query(
+        `CREATE DATABASE ${escapeIdentifier(name)}
        TEMPLATE ${escapeIdentifier(template)} ENCODING 'UTF8'`,
-    ),
+      )
+      .catch(error => {
+        throw new DatabaseSetupError(`create the database ${name}`, error);
+      }),
   );
   return resolveDatabaseUrl(name);
 }

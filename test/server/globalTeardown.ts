@@ -1,8 +1,5 @@
-import {
-  DatabaseUnreachableError,
-  dropDatabase,
-  listDatabases,
-} from '../../dev/database/administration';
+import {dropDatabase, listDatabases} from '../../dev/database/administration';
+import {DatabaseSetupError} from '../../dev/database/DatabaseSetupError';
 
 /** Drops this run's template, and any database that a failed test left behind. */
 export default async function dropTestDatabases() {
@@ -14,7 +11,7 @@ export default async function dropTestDatabases() {
     );
   } catch (error) {
     // Each test that needs PostgreSQL has already failed with this message.
-    if (!(error instanceof DatabaseUnreachableError)) {
+    if (!(error instanceof DatabaseSetupError)) {
       throw error;
     }
   }
