@@ -43,11 +43,13 @@ export function buildPatientSearchText(
   return ` ${name} ${patient.birth_date} ${phone} ${recordNumber}`;
 }
 
-/** Reads `numbers` as a birth date, a phone number or a record number. */
-function buildNumberTerm(numbers: string[]): SearchTerm {
+/** Reads the `numbers` of `text` as a birth date, a phone number or a record number. */
+function buildNumberTerm(text: string, numbers: string[]): SearchTerm {
+  // A record number such as 2024-B-17 has letters between its digits.
+  const identifier = text.replace(/^\D+|\D+$| /g, '');
   return [
     ...listDateFragments(numbers),
-    numbers.join('').slice(-PHONE_SUFFIX_LENGTH),
+    identifier.slice(-PHONE_SUFFIX_LENGTH),
   ];
 }
 
@@ -91,5 +93,5 @@ export function parsePatientQuery(query: string): SearchTerm[] {
       return [...wordTerms.filter(term => term !== wordTerm), ...dateTerms];
     }
   }
-  return [...wordTerms, buildNumberTerm(numbers)];
+  return [...wordTerms, buildNumberTerm(text, numbers)];
 }

@@ -35,7 +35,7 @@ describe('search', () => {
       buildPatient({full_name: 'Tomas van Reek', record_number: 'MRN-00482'}),
       buildPatient({full_name: 'Tomas Adler', birth_date: '1991-04-05'}),
       buildPatient({full_name: 'Łukasz Søndergaard', birth_date: '1991-05-04'}),
-      buildPatient({full_name: 'Amanda Bell'}),
+      buildPatient({full_name: 'Amanda Bell', record_number: 'K27-TE5-MK73'}),
       buildPatient({full_name: 'أحمد'}),
       buildPatient({full_name: 'Dora Finch', deleted: true}),
     );
@@ -95,9 +95,19 @@ describe('search', () => {
     },
   );
 
-  it.each(['%', '_'])('does not treat %s as a wildcard', async query => {
-    expect(await searchNames(query)).toEqual([]);
-  });
+  it.each(['K27-TE5-MK73', 'k27te5mk73', 'bell k27-te5'])(
+    'matches the record number query %s, which has letters between digits',
+    async query => {
+      expect(await searchNames(query)).toEqual(['Amanda Bell']);
+    },
+  );
+
+  it.each(['%', '_', '*', '?'])(
+    'does not treat %s as a wildcard',
+    async query => {
+      expect(await searchNames(query)).toEqual([]);
+    },
+  );
 
   it('lists a match at the start of a word first', async () => {
     expect(await searchNames('ma', 2)).toEqual([
