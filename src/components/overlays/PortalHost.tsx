@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useDoubleTapGuard} from '../../shared/hooks/useDoubleTapGuard';
 import {PortalContext, type SetPortalElement} from './Portal';
 
 type Props = PropsWithChildren<{
@@ -16,6 +17,7 @@ type Props = PropsWithChildren<{
 export function PortalHost({onCoveredChange, children}: Props): ReactElement {
   const [elements, setElements] = useState(new Map<string, ReactElement>());
   const isCovered = elements.size > 0;
+  const shouldCaptureTouch = useDoubleTapGuard(elements.size);
 
   const setElement = useCallback<SetPortalElement>((id, element) => {
     setElements(previous => {
@@ -33,18 +35,25 @@ export function PortalHost({onCoveredChange, children}: Props): ReactElement {
 
   return (
     <PortalContext.Provider value={setElement}>
-      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-      {[...elements].map(([id, element], index) => (
+      <View
+        onStartShouldSetResponderCapture={shouldCaptureTouch}
+        style={styles.content}>
         <View
-          key={id}
-          aria-hidden={index < elements.size - 1}
+          aria-hidden={isCovered}
           collapsable={false}
-          style={StyleSheet.absoluteFill}>
-          {element}
+          style={styles.content}>
+          {children}
         </View>
-      ))}
+        {[...elements].map(([id, element], index) => (
+          <View
+            key={id}
+            aria-hidden={index < elements.size - 1}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}>
+            {element}
+          </View>
+        ))}
+      </View>
     </PortalContext.Provider>
   );
 }
