@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {buildMeasurement, buildPrescription, buildVisit} from '../factories';
+import {
+  buildMeasurement,
+  buildPrescription,
+  buildStaffMember,
+  buildVisit,
+} from '../factories';
 import {buildAppointmentAt} from '../factories/schedule';
 import {
   countTaps,
@@ -155,6 +160,26 @@ it('reassigns the appointment to a colleague', async () => {
   await tap('Dr Aziz');
 
   expect(screen.getByText('Wed 10 Feb · Dr Aziz')).toBeOnTheScreen();
+});
+
+it('reassigns the appointment of a revoked member in a one-person clinic', async () => {
+  const {clinic, head, appointment} = await createAppointment();
+  const {staffId, userId} = await server.addMember(clinic.id);
+  await server.insertRows(clinic.id, {
+    staff_members: [
+      buildStaffMember({id: staffId, user_id: userId, status: 'revoked'}),
+    ],
+    appointments: [{...appointment, staff_id: staffId}],
+  });
+  await startPhone(head);
+  await tap('Jonas Weber');
+
+  await tap('Reassign');
+  await tap(head.displayName);
+
+  expect(
+    screen.getByText(`Wed 10 Feb · ${head.displayName}`),
+  ).toBeOnTheScreen();
 });
 
 it.each(['A', 'B'])(

@@ -13,14 +13,17 @@ type Props = {appointment: Appointment};
 export function ReassignButton({appointment}: Props): ReactElement | null {
   const {t} = useTranslation();
   const {appointments} = useAccount().repositories;
-  const {hasSeveralClinicians} = useClinicians();
+  const {hasOtherClinician} = useClinicians();
   const showError = useAppointmentErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const reassign = useAction(
     (staffId: string) => appointments.reassign(appointment.id, staffId),
     showError,
   );
-  if (!hasSeveralClinicians || !canReschedule(appointment.status)) {
+  if (
+    !hasOtherClinician(appointment.staff_id) ||
+    !canReschedule(appointment.status)
+  ) {
     return null;
   }
   const label = t('schedule.appointment.reassign');

@@ -26,7 +26,7 @@ export function useAppointmentItem(
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const {formatDetails, formatList, formatTimeRange} = useFormatter();
-  const {hasSeveralClinicians, getMemberName} = useClinicians();
+  const {hasOtherClinician, getMemberName} = useClinicians();
   const {filterStaffId} = useTimelineFilter();
   const isNow = useClockValue(
     nowMs =>
@@ -37,7 +37,7 @@ export function useAppointmentItem(
     appointment.patient_name ?? t('schedule.patientNotDownloaded');
   const timeRange = formatTimeRange(appointment.starts_at, appointment.ends_at);
   const clinicianName =
-    hasSeveralClinicians && filterStaffId === null
+    hasOtherClinician(appointment.staff_id) && filterStaffId === null
       ? getMemberName(appointment.staff_id)
       : null;
   const allergies = formatList(appointment.allergies ?? []);
