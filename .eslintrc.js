@@ -4,7 +4,7 @@ const DEVELOPMENT_IMPORTS = {
 };
 
 const NATIVE_ADAPTER_IMPORTS = {
-  group: ['**/services/native/**', '../native/**', './native/**'],
+  group: ['./**/native', '../**/native'],
   message: 'Only index.js imports services/native/. Use AppServices.',
 };
 
@@ -30,10 +30,43 @@ const NATIVE_LIBRARY_IMPORTS = {
   message: 'Only services/native/ imports native libraries. Use AppServices.',
 };
 
-const HTTP_IMPORTS = {
-  group: ['axios'],
-  message: 'Screens and components contain no HTTP. Use a hook.',
+const WORKSPACE_IMPORTS = {
+  group: ['../**/src'],
+  message: 'The app and the server share code only through @chartwren/domain.',
 };
+
+const INPUT_OUTPUT_IMPORTS = {
+  group: ['node:*', 'axios', 'express', 'pg', 'react', 'react-native'],
+  message: '@chartwren/domain does no I/O.',
+};
+
+const DATA_ACCESS_MESSAGE =
+  'Screens and components contain no SQL and no HTTP. Use a hook.';
+
+const DATA_ACCESS_IMPORTS = {
+  group: [
+    'axios',
+    '**/services/api/*',
+    '!**/services/api/errors',
+    '**/services/database/*',
+    '!**/services/database/repositories',
+    '!**/services/database/storageErrors',
+  ],
+  message: DATA_ACCESS_MESSAGE,
+};
+
+const DATA_ACCESS_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'].map(
+  name => ({name, message: DATA_ACCESS_MESSAGE}),
+);
+
+const SQL_STATEMENT = /^\s*(SELECT|INSERT|UPDATE|DELETE|WITH|PRAGMA)\s/;
+
+const DATA_ACCESS_SYNTAX = [
+  `Literal[value=${SQL_STATEMENT}]`,
+  `TemplateElement[value.raw=${SQL_STATEMENT}]`,
+  'MemberExpression[property.name="database"]',
+  'ObjectPattern > Property[key.name="database"]',
+].map(selector => ({selector, message: DATA_ACCESS_MESSAGE}));
 
 const PACKAGE_ROOT_IMPORTS = [
   'lucide-react-native',
@@ -49,7 +82,10 @@ function restrictImports(files, patterns) {
   return {
     files,
     excludedFiles: ['*.test.ts', '*.test.tsx'],
+    plugins: ['@typescript-eslint'],
     rules: {
+      // `no-restricted-imports` does not check require().
+      '@typescript-eslint/no-require-imports': 'error',
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {paths: PACKAGE_ROOT_IMPORTS, patterns},
@@ -58,8 +94,10 @@ function restrictImports(files, patterns) {
   };
 }
 
+const PRODUCTION_RESTRICTIONS = [DEVELOPMENT_IMPORTS, WORKSPACE_IMPORTS];
+
 const APP_RESTRICTIONS = [
-  DEVELOPMENT_IMPORTS,
+  ...PRODUCTION_RESTRICTIONS,
   NATIVE_ADAPTER_IMPORTS,
   NATIVE_LIBRARY_IMPORTS,
 ];
@@ -81,25 +119,27 @@ module.exports = {
     // Bluetooth packets are bit fields.
     {files: ['**/bluetooth/**'], rules: {'no-bitwise': 'off'}},
     {files: ['test/**'], env: {jest: true, node: true}},
+    // Where several of these match a file, the last one applies.
+    restrictImports(['src/**'], APP_RESTRICTIONS),
     restrictImports(
-      ['{server,packages}/**/*.ts', 'src/services/native/**'],
-      [DEVELOPMENT_IMPORTS],
+      ['index.js', 'server/**', 'src/services/native/**'],
+      PRODUCTION_RESTRICTIONS,
     ),
     restrictImports(
-      [
-        'src/*.tsx',
-        'src/!(services)/**/*.{ts,tsx}',
-        'src/services/!(native)/**',
-      ],
-      APP_RESTRICTIONS,
+      ['packages/**'],
+      [...PRODUCTION_RESTRICTIONS, INPUT_OUTPUT_IMPORTS],
     ),
     restrictImports(
       ['src/{screens,components}/**'],
-      [...APP_RESTRICTIONS, HTTP_IMPORTS],
+      [...APP_RESTRICTIONS, DATA_ACCESS_IMPORTS],
     ),
     {
       files: ['src/{screens,components}/**'],
-      rules: {'react-native/no-color-literals': 'error'},
+      rules: {
+        'react-native/no-color-literals': 'error',
+        'no-restricted-globals': ['error', ...DATA_ACCESS_GLOBALS],
+        'no-restricted-syntax': ['error', ...DATA_ACCESS_SYNTAX],
+      },
     },
   ],
 };
