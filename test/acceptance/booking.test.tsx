@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildAppointmentAt, buildRange} from '../factories/schedule';
+import {runInDeviceTimezone} from '../phone/deviceTimezone';
 import {
   countTaps,
   doubleTap,
@@ -85,18 +86,36 @@ it('books once on a double tap', async () => {
   ).toHaveLength(1);
 });
 
-it('books in the timezone of the clinic', async () => {
-  const appointments = await startDayWithGap('Asia/Kathmandu');
-  await openBookingForm();
+it('books in the timezone of the clinic, not of the phone', () =>
+  runInDeviceTimezone('America/Los_Angeles', async () => {
+    const appointments = await startDayWithGap('Asia/Kathmandu');
+    await openBookingForm();
 
-  await tap(/^Time:/);
-  await pickValue('09:00');
+    await tap(/^Time:/);
+    await pickValue('09:00');
+    await tap('Book appointment');
+
+    expect(
+      await appointments.listInRange(buildRange('00:00-08:00')),
+    ).toMatchObject([{starts_at: '2027-02-10T03:15:00.000Z'}]);
+    expect(screen.getByText('09:00–09:30')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 10 Feb')).toBeOnTheScreen();
+  }));
+
+it('remembers the clinician of the last booking', async () => {
+  const {clinic, head} = await createSchedule(server, {
+    'Jonas Weber': buildAppointmentAt('09:00-09:30'),
+  });
+  await server.addMember(clinic.id, 'doctor', 'Dr Aziz');
+  await startPhone(head);
+  await openBookingForm();
+  await tap(`Clinician: ${head.displayName}`);
+  await tap('Dr Aziz');
   await tap('Book appointment');
 
-  expect(
-    await appointments.listInRange(buildRange('00:00-08:00')),
-  ).toMatchObject([{starts_at: '2027-02-10T03:15:00.000Z'}]);
-  expect(screen.getByText('09:00–09:30')).toBeOnTheScreen();
+  await openBookingForm();
+
+  expect(screen.getByLabelText('Clinician: Dr Aziz')).toBeOnTheScreen();
 });
 
 it('shows an overlap before saving, and allows it', async () => {

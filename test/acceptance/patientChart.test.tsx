@@ -82,7 +82,8 @@ async function readServerPatient(id: string) {
 
 describe('new patient', () => {
   it('goes from a new patient through booking to a visit in the chart', async () => {
-    await startPhone((await server.createClinic()).head);
+    const {head} = await server.createClinic();
+    const phone = await startPhone(head);
     await fillNewPatient('Ada Lund');
     await tap('Save patient');
     await tap('Book');
@@ -96,6 +97,18 @@ describe('new patient', () => {
     await tap('Chart');
     await tap('Visits');
     expect(screen.getByRole('button', {name: /10 Feb 2027/})).toBeOnTheScreen();
+
+    await phone.syncNow();
+    const {rows} = await server.pool.query(
+      `SELECT full_name, status, ended_at FROM visits
+       JOIN appointments ON appointments.id = appointment_id
+       JOIN patients ON patients.id = visits.patient_id
+       WHERE visits.clinic_id = $1`,
+      [head.clinicId],
+    );
+    expect(rows).toEqual([
+      {full_name: 'Ada Lund', status: 'in_progress', ended_at: null},
+    ]);
   });
 
   it('saves one patient for a double tap', async () => {

@@ -5,8 +5,8 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {buildVisit} from '../factories';
-import {buildAppointmentAt} from '../factories/schedule';
+import {buildAppointment, buildVisit} from '../factories';
+import {buildAppointmentAt, buildRange} from '../factories/schedule';
 import {
   advanceTime,
   findControl,
@@ -96,6 +96,24 @@ describe('the timeline', () => {
     await tap('Lina Haddad');
 
     expect(screen.getByText('Start visit')).toBeOnTheScreen();
+  });
+
+  it('shows the clinic time and the current appointment after clocks go forward', async () => {
+    const timezone = 'America/New_York';
+    const range = buildRange('10:00-10:30', '2027-03-14', timezone);
+    server.clock.setTime('2027-03-14T14:15:00.000Z');
+    const {head} = await createSchedule(
+      server,
+      {'Jonas Weber': buildAppointment(range)},
+      timezone,
+    );
+
+    await startPhone(head);
+
+    expect(screen.getByLabelText('Current time 10:15')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Jonas Weber · 10:00–10:30 · Now/),
+    ).toBeOnTheScreen();
   });
 
   it('moves the now-line without rendering the current appointment again', async () => {

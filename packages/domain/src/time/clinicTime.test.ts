@@ -1,5 +1,6 @@
-import {execFileSync} from 'node:child_process';
 import fc from 'fast-check';
+import {runInDeviceTimezone} from '../../../../test/phone/deviceTimezone';
+import {addDays, listWeekDates} from './calendarDate';
 import {
   countMinutesBetween,
   fromClinicTime,
@@ -83,33 +84,28 @@ describe('getDayBounds', () => {
   });
 });
 
-// Jest gives a test a copy of process.env, so only a new process can have another TZ.
-describe.each(['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tongatapu'])(
-  'on a phone in %s',
-  phoneTimezone => {
-    const script = `
-    const time = require('./index');
-    console.log(JSON.stringify({
-      storedStart: time.fromClinicTime('2027-02-10', '09:00', 'Asia/Kathmandu'),
-      shownDate: time.toClinicDate('2027-02-10T03:15:00.000Z', 'Asia/Kathmandu'),
-      shownTime: time.toClinicTime('2027-02-10T03:15:00.000Z', 'Asia/Kathmandu'),
-      startAfterOffsetChange: time.fromClinicTime('2027-10-31', '02:30', 'Europe/London'),
-      nextDate: time.addDays('2027-03-14', 1),
-      weekStart: time.listWeekDates('2027-01-04', 1)[0],
-    }));`;
-
-    it('gives results that depend only on the clinic timezone', () => {
-      const output = execFileSync(
-        process.execPath,
-        ['--require', 'tsx/cjs', '--eval', script],
-        {
-          cwd: __dirname,
-          env: {...process.env, TZ: phoneTimezone},
-          encoding: 'utf8',
-        },
+it.each(['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tongatapu'])(
+  'depends only on the clinic timezone on a phone in %s',
+  phoneTimezone =>
+    runInDeviceTimezone(phoneTimezone, () => {
+      const storedStart = fromClinicTime(
+        '2027-02-10',
+        '09:00',
+        'Asia/Kathmandu',
       );
 
-      expect(JSON.parse(output)).toEqual({
+      expect({
+        storedStart,
+        shownDate: toClinicDate(storedStart, 'Asia/Kathmandu'),
+        shownTime: toClinicTime(storedStart, 'Asia/Kathmandu'),
+        startAfterOffsetChange: fromClinicTime(
+          '2027-10-31',
+          '02:30',
+          'Europe/London',
+        ),
+        nextDate: addDays('2027-03-14', 1),
+        weekStart: listWeekDates('2027-01-04', 1)[0],
+      }).toEqual({
         storedStart: '2027-02-10T03:15:00.000Z',
         shownDate: '2027-02-10',
         shownTime: '09:00',
@@ -117,6 +113,5 @@ describe.each(['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Tongatapu'])(
         nextDate: '2027-03-15',
         weekStart: '2027-01-04',
       });
-    });
-  },
+    }),
 );
