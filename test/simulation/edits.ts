@@ -5,7 +5,7 @@ import {
   type Appointment,
 } from '@chartwren/domain';
 import {CHUNK_BYTES} from '../../src/services/files/ChunkStore';
-import {buildMeasurement, buildPatient} from '../factories';
+import {buildMeasurement} from '../factories';
 import {createRowAction, createUniqueText, pickTimeRange} from './editSupport';
 import type {SimulationAction} from './simulationState';
 
