@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {FontScaleLimit} from './FontScaleLimit';
 import {LoadingState} from './LoadingState';
 
 type Props<Data> = {
@@ -20,13 +21,16 @@ export function QueryView<Data>({query, children}: Props<Data>): ReactNode {
   if (!query.isError) {
     return <LoadingState />;
   }
+  // In place of a list this does not scroll, and Retry must stay on the screen.
   return (
-    <EmptyState
-      icon={CircleAlert}
-      tone="danger"
-      title={t('common.errors.loadFailedTitle')}
-      message={t('common.errors.loadFailedMessage')}>
-      <Button label={t('common.retry')} onPress={query.refetch} />
-    </EmptyState>
+    <FontScaleLimit>
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title={t('common.errors.loadFailedTitle')}
+        message={t('common.errors.loadFailedMessage')}>
+        <Button label={t('common.retry')} onPress={query.refetch} />
+      </EmptyState>
+    </FontScaleLimit>
   );
 }

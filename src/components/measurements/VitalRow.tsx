@@ -12,6 +12,7 @@ import type {AppNavigation} from '../../routes/types';
 import {usePreferences} from '../../shared/hooks/account/usePreferences';
 import {useMeasurementFormatter} from '../../shared/hooks/measurements/useMeasurementFormatter';
 import {useFormatter} from '../../shared/hooks/useFormatter';
+import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
@@ -33,6 +34,7 @@ export function VitalRow({measurements, birthDate}: Props): ReactElement {
   const {glucoseUnit} = usePreferences();
   const {formatDetails} = useFormatter();
   const {formatType, formatMeasuredDate} = useMeasurementFormatter();
+  const isLargeText = useIsLargeText();
   const [newest] = measurements;
   const {patient_id: patientId, type, pulse} = newest;
 
@@ -46,7 +48,7 @@ export function VitalRow({measurements, birthDate}: Props): ReactElement {
         ])}
       </AppText>
       <View style={styles.row}>
-        <View style={styles.value}>
+        <View style={[styles.value, isLargeText && styles.wideValue]}>
           <MeasurementValue measurement={newest} variant="title" />
           <RangeBadges measurement={newest} birthDate={birthDate} />
           {pulse !== null && (
@@ -70,7 +72,12 @@ export function VitalRow({measurements, birthDate}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   value: {
     flex: 1,
     flexDirection: 'row',
@@ -78,4 +85,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  // Wraps the trend below the value.
+  wideValue: {flexBasis: '80%'},
 });

@@ -21,11 +21,15 @@ import {useFormatter} from '../../shared/hooks/useFormatter';
 import {useToday} from '../../shared/hooks/useToday';
 import {spacing} from '../../styles';
 import {Field} from '../common/Field';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {IconButton} from '../common/IconButton';
 import {PickerSheet} from '../common/PickerSheet';
 import {TextField} from '../common/TextField';
 
 const DIGIT_COUNTS = {day: 2, month: 2, year: 4};
+
+/** Keeps the year inside its field at 320 dp. */
+const MAX_DIGIT_FONT_SCALE = 1.7;
 
 const ERROR_CODES = [
   'incomplete_date',
@@ -68,6 +72,7 @@ export function BirthDateField({
           value={field.value[part]}
           isInvalid={fieldState.invalid}
           inputMode="numeric"
+          maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
           maxLength={DIGIT_COUNTS[part]}
           // Selecting in an empty field can land after its first keystroke.
           selectTextOnFocus={field.value[part].length === DIGIT_COUNTS[part]}
@@ -92,9 +97,11 @@ export function BirthDateField({
       }
       error={errorCode && t(`patients.form.birthDateErrors.${errorCode}`)}>
       <View style={styles.parts}>
-        {renderPart('day', field.ref, monthInput)}
-        {renderPart('month', monthInput, yearInput)}
-        {renderPart('year', yearInput)}
+        <FontScaleLimit>
+          {renderPart('day', field.ref, monthInput)}
+          {renderPart('month', monthInput, yearInput)}
+          {renderPart('year', yearInput)}
+        </FontScaleLimit>
         <IconButton
           icon={Calendar}
           color="primary"

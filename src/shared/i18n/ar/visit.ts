@@ -20,7 +20,7 @@ export const visit: Translation<typeof english> = {
   },
   saveStatus: {
     saved: 'محفوظة على الهاتف',
-    savedShort: 'محفوظ',
+    savedShort: 'محفوظة',
     saving: 'جارٍ الحفظ…',
     failed: 'لم تُحفظ',
   },
