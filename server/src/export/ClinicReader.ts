@@ -1,9 +1,8 @@
 import type {Appointment, RowByTable, SyncedTable} from '@chartwren/domain';
-import type {PoolClient} from 'pg';
-import QueryStream from 'pg-query-stream';
+import type {PoolClient, QueryResultRow} from 'pg';
 import {listColumns} from '../sync/columns';
 
-const BATCH_ROW_COUNT = 200;
+export const BATCH_ROW_COUNT = 200;
 
 export type ExportedAppointment = Appointment & {is_patient_deleted: boolean};
 
@@ -41,7 +40,7 @@ export class ClinicReader {
     );
   }
 
-  private streamTable<Row>(
+  private streamTable<Row extends QueryResultRow>(
     table: SyncedTable,
     columns: string[],
   ): AsyncIterable<Row> {
@@ -53,10 +52,21 @@ export class ClinicReader {
     );
   }
 
-  /** A generator, so that the query starts only when its first row is read. */
-  private async *streamQuery<Row>(sql: string): AsyncIterable<Row> {
-    yield* this.client.query(
-      new QueryStream(sql, [this.clinicId], {batchSize: BATCH_ROW_COUNT}),
-    );
+  /** Starts the query only when its first row is read. */
+  private async *streamQuery<Row extends QueryResultRow>(
+    sql: string,
+  ): AsyncIterable<Row> {
+    const {client, clinicId} = this;
+    await client.query(`DECLARE export_rows NO SCROLL CURSOR FOR ${sql}`, [
+      clinicId,
+    ]);
+    let rows: Row[];
+    do {
+      ({rows} = await client.query<Row>(
+        `FETCH ${BATCH_ROW_COUNT} export_rows`,
+      ));
+      yield* rows;
+    } while (rows.length === BATCH_ROW_COUNT);
+    await client.query('CLOSE export_rows');
   }
 }

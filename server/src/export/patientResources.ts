@@ -1,7 +1,6 @@
 import {getAllergyState, type Patient, type Sex} from '@chartwren/domain';
 import type {
   AllergyIntolerance,
-  CodeableConcept,
   Condition,
   Patient as FhirPatient,
 } from '@medplum/fhirtypes';

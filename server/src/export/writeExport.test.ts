@@ -1,10 +1,11 @@
 import {createHash, randomBytes} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import {buildUpdate} from '../../../test/factories';
+import {buildPatient, buildUpdate} from '../../../test/factories';
 import {readExport, readJsonLines} from '../../../test/fhir/readExport';
 import {setUpExport} from '../../../test/fhir/setUpExport';
 import {executeCommand} from '../../../test/server/executeCommand';
+import {BATCH_ROW_COUNT} from './ClinicReader';
 
 const FILE_BYTES = randomBytes(100_000);
 
@@ -25,6 +26,28 @@ async function exportAttachment(options = {}) {
 }
 
 describe('rows', () => {
+  it('reads past the first batch', async () => {
+    const patients = Array.from({length: BATCH_ROW_COUNT + 1}, () =>
+      buildPatient(),
+    );
+    await server.insertRows(clinic.head.clinicId, {patients});
+
+    const {listResources} = await clinic.runExport();
+
+    expect(listResources('Patient')).toHaveLength(patients.length);
+  });
+
+  it('fails when the database connection is lost', async () => {
+    const onProgress = async () => {
+      await server.pool.query(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND state = 'idle in transaction'`,
+      );
+    };
+
+    await expect(clinic.runExport({onProgress})).rejects.toThrow();
+  });
+
   it("leaves out another clinic's rows", async () => {
     await (await createClinic()).insertChart();
 
