@@ -13,15 +13,18 @@ function buildUpsertSql(table: SyncedTable): string {
       ? [...COLUMNS.patients, 'search_text']
       : COLUMNS[table];
   const values = columns.map(column => `value ->> '$.${column}'`);
-  const assignments = columns
-    .filter(column => column !== 'id')
-    .map(column => `${column} = excluded.${column}`);
+  const updatedColumns = columns.filter(column => column !== 'id');
+  const storedValues = `(${updatedColumns.join(', ')})`;
+  const newValues = `(${updatedColumns
+    .map(column => `excluded.${column}`)
+    .join(', ')})`;
   // Without `WHERE true`, SQLite parses `ON CONFLICT` as a join constraint.
   return `
     INSERT INTO ${table} (${columns.join(', ')})
     SELECT ${values.join(', ')} FROM jsonb_each(?) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}
-    WHERE synced_at IS NULL OR excluded.synced_at >= synced_at`;
+    ON CONFLICT (id) DO UPDATE SET ${storedValues} = ${newValues}
+    WHERE (synced_at IS NULL OR excluded.synced_at >= synced_at)
+      AND ${storedValues} IS NOT ${newValues}`;
 }
 
 function addSearchText(patient: Patient): Patient & {search_text: string} {
@@ -29,8 +32,8 @@ function addSearchText(patient: Patient): Patient & {search_text: string} {
 }
 
 /**
- * Stores `rows` with one statement, and queues nothing. Skips a row whose
- * `synced_at` is older than the stored row's.
+ * Stores `rows` with one statement, and queues nothing. Skips a row that equals
+ * the stored row, or whose `synced_at` is older.
  */
 export async function upsertRows<Table extends SyncedTable>(
   transaction: Transaction,

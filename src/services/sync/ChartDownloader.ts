@@ -71,18 +71,25 @@ export class ChartDownloader {
 
   private enqueueMissingCharts(scope: DownloadScope): Promise<void> {
     const centerDates = [...new Set([scope.today, scope.selectedDate])];
-    const rangesByPriority = [
-      ...centerDates.map(date => ({from: date, to: date})),
-      ...centerDates.map(getWindow),
+    const scansByPriority = [
+      ...centerDates.map(date => ({
+        range: {from: date, to: date},
+        order: 'starts_at',
+      })),
+      // A batch of adjacent ids changes few pages of the patient_id indexes.
+      ...centerDates.map(date => ({
+        range: getWindow(date),
+        order: 'patient_id',
+      })),
     ];
     // The transaction keeps a booking from falling between the queries.
     return this.context.database.transaction(async transaction => {
-      for (const range of rangesByPriority) {
+      for (const {range, order} of scansByPriority) {
         const rows = await transaction.query<{patient_id: string}>(
           `SELECT patient_id FROM appointments
            WHERE ${OVERLAP_CONDITION}
              AND patient_id NOT IN (SELECT patient_id FROM downloaded_charts)
-           ORDER BY starts_at`,
+           ORDER BY ${order}`,
           getOverlapParameters(range, scope.timezone),
         );
         rows.forEach(row => this.queuedPatientIds.add(row.patient_id));

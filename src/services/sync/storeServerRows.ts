@@ -29,10 +29,11 @@ async function readPendingEdits(
   transaction: Transaction,
   rows: ServerRow[],
 ): Promise<Map<string, PendingChange[]>> {
+  // The plus makes SQLite scan the queue, which is usually empty, instead of `rows`.
   const changes = await selectChanges(
     transaction,
     `op IN ('update', 'delete') AND NOT is_rejected
-     AND row_id IN (SELECT value FROM json_each(?))`,
+     AND +row_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(rows.map(row => row.id))],
   );
   const editsByRowId = new Map<string, PendingChange[]>();
