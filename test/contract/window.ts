@@ -59,6 +59,20 @@ export function defineWindowTests(server: ContractServer) {
     });
   });
 
+  it('adds the patients of a window when the page ends before them', async () => {
+    const client = await bookInKathmandu(
+      '2027-02-10T03:15:00.000Z',
+      '2027-02-10T03:45:00.000Z',
+    );
+
+    const reply = await client.pullRows({...WINDOW, limit: 1});
+
+    expect(reply).toMatchObject({
+      has_more: true,
+      patients: [{id: reply.appointments[0].patient_id}],
+    });
+  });
+
   it('returns once an appointment that is both changed and in the window', async () => {
     const client = await bookInKathmandu(
       '2027-02-10T03:15:00.000Z',

@@ -89,13 +89,22 @@ export function pullRows(
   const windowRows = listWindowRows(clinic, query).filter(
     ({row}) => !page.some(item => item.row.id === row.id),
   );
+  const rows = [...page, ...windowRows];
+  const bookedPatientIds = new Set(
+    groupByTable(['appointments'], rows).appointments.map(
+      row => row.patient_id,
+    ),
+  );
+  const laterPatients = changedRows
+    .slice(page.length)
+    .filter(({row}) => query.from && bookedPatientIds.has(row.id));
   return {
     cursor: hasMore ? page[page.length - 1].row.synced_at : clinic.lastSyncedAt,
     has_more: hasMore,
     baseline_cursor: baselineCursor,
     sync_generation: clinic.syncGeneration,
     server_time: now,
-    ...groupByTable(SYNCED_TABLES, [...page, ...windowRows]),
+    ...groupByTable(SYNCED_TABLES, [...rows, ...laterPatients]),
   };
 }
 

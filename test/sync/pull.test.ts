@@ -84,7 +84,7 @@ describe('first sync', () => {
     expect(await isDayDownloaded(phone.database, date)).toBe(expected);
   });
 
-  it('does not count today as downloaded before its patients arrive', async () => {
+  it('stores today and its patients with the first page', async () => {
     await seedChart();
     const phone = await createPhone();
     interceptRequests(phone, '/sync', dropLaterPages);
@@ -92,7 +92,8 @@ describe('first sync', () => {
     await phone.start();
 
     expect(await phone.listRows('appointments')).toHaveLength(1);
-    expect(await isDayDownloaded(phone.database, '2027-02-10')).toBe(false);
+    expect(await phone.listRows('patients')).toHaveLength(1);
+    expect(await isDayDownloaded(phone.database, '2027-02-10')).toBe(true);
   });
 
   it('misses nothing of a chart that the phone created before it', async () => {

@@ -79,6 +79,11 @@ const PULL_SQL = `
       AND synced_at <= (SELECT coalesce(page_end, '-infinity') FROM page)
     )`;
 
+const LATER_PATIENTS_SQL = `
+  SELECT 'patients' AS table_name, ${buildRowJsonSql('patients')}::text AS json
+  FROM patients
+  WHERE clinic_id = $1 AND id = ANY($2) AND synced_at > $3`;
+
 async function selectRows(
   database: Queryable,
   {clinicId, timezone}: Membership,
@@ -98,6 +103,24 @@ async function selectRows(
     ],
   });
   return rows;
+}
+
+/** Returns the patients of the appointments in `rows` that follow `pageEnd`. */
+async function selectLaterPatients(
+  database: Queryable,
+  clinicId: string,
+  rows: SerializedRow[],
+  pageEnd: Timestamp,
+): Promise<SerializedRow[]> {
+  const patientIds = rows
+    .filter(row => row.table_name === 'appointments')
+    .map(row => JSON.parse(row.json).patient_id);
+  const result = await database.query<SerializedRow>(LATER_PATIENTS_SQL, [
+    clinicId,
+    patientIds,
+    pageEnd,
+  ]);
+  return result.rows;
 }
 
 /** Returns the JSON text of a `SyncReply`. */
@@ -125,5 +148,13 @@ export async function pullRows(
     sync_generation: membership.syncGeneration,
     server_time: toTimestamp(clock.now()),
   };
-  return serializeRowsReply(position, SYNCED_TABLES, rows);
+  // With its patients, a phone can show the window before the remaining pages arrive.
+  const laterPatients =
+    hasMore && query.from
+      ? await selectLaterPatients(pool, membership.clinicId, rows, pageEnd)
+      : [];
+  return serializeRowsReply(position, SYNCED_TABLES, [
+    ...rows,
+    ...laterPatients,
+  ]);
 }

@@ -18,9 +18,10 @@ export function serializeRowsReply(
   const fieldMembers = Object.entries(fields).map(
     ([name, value]) => `"${name}":${JSON.stringify(value)}`,
   );
-  const tableMembers = tables.map(table => {
-    const tableRows = rows.filter(row => row.table_name === table);
-    return `"${table}":[${tableRows.map(row => row.json).join(',')}]`;
-  });
+  const jsonByTable = new Map(tables.map(table => [table, [] as string[]]));
+  rows.forEach(row => jsonByTable.get(row.table_name)?.push(row.json));
+  const tableMembers = [...jsonByTable].map(
+    ([table, jsonRows]) => `"${table}":[${jsonRows.join(',')}]`,
+  );
   return `{${[...fieldMembers, ...tableMembers].join(',')}}`;
 }

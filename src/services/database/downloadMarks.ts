@@ -14,14 +14,12 @@ export async function filterMissingDates(
   return rows.map(row => row.value);
 }
 
-/** Before the first pull ends, a marked day can still lack its patients. */
 export async function isDayDownloaded(
   reader: SqlReader,
   date: CalendarDate,
 ): Promise<boolean> {
   const rows = await reader.query(
-    `SELECT 1 FROM downloaded_days, sync_checkpoint
-     WHERE date = ? AND last_pulled_at IS NOT NULL`,
+    'SELECT 1 FROM downloaded_days WHERE date = ?',
     [date],
   );
   return rows.length > 0;

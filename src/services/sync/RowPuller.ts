@@ -17,6 +17,9 @@ import {downloadBatches} from './downloadBatches';
 import {listServerRows, storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
 
+/** A new phone asks for today with a short page, so that it can show Today early. */
+const FIRST_PAGE_ROW_COUNT = 200;
+
 type PullPosition = Pick<
   SyncCheckpoint,
   'cursor' | 'baseline_cursor' | 'sync_generation'
@@ -56,12 +59,20 @@ export class RowPuller {
 
   async pullRows(start: PullPosition, scope: DownloadScope): Promise<void> {
     const ranges = await this.listMissingRanges(scope);
+    if (start.cursor === null) {
+      ranges.unshift({from: scope.today, to: scope.today});
+    }
     let completedCount = 0;
     await downloadBatches<Page>(
-      async previous =>
-        previous === null || previous.reply.has_more || ranges.length > 0
+      async previous => {
+        // A range would bring patients that the remaining pages bring again.
+        if (previous?.reply.has_more) {
+          return this.fetchPage(previous.reply, undefined);
+        }
+        return previous === null || ranges.length > 0
           ? this.fetchPage(previous?.reply ?? start, ranges.shift())
-          : null,
+          : null;
+      },
       async page => {
         await this.storePage(page);
         if (page.reply.has_more) {
@@ -96,13 +107,17 @@ export class RowPuller {
     range: DateRange | undefined,
   ): Promise<Page> {
     const {api, clock} = this.context;
+    const limit =
+      position.cursor === null
+        ? Math.min(this.pageSize.value, FIRST_PAGE_ROW_COUNT)
+        : this.pageSize.value;
     const sentAtMs = clock.now();
     const reply = await this.pageSize.measureRequest(() =>
       api.fetchPage({
         since: position.cursor ?? undefined,
         baseline_cursor: position.baseline_cursor ?? undefined,
         sync_generation: position.sync_generation ?? undefined,
-        limit: this.pageSize.value,
+        limit,
         ...range,
       }),
     );

@@ -11,7 +11,7 @@ export function useDayDownload(date: CalendarDate): DownloadStatus {
   const {database, sync} = useAccount();
   const {data: isDownloaded} = useLocalQuery({
     queryKey: ['sync', 'day', date],
-    tables: ['downloaded_days', 'sync_checkpoint'],
+    tables: ['downloaded_days'],
     queryFn: () => isDayDownloaded(database, date),
   });
   // A screen on top can select another date, so select again on return.
