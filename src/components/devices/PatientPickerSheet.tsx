@@ -1,14 +1,14 @@
-import type {Patient} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import type {PatientListItem} from '../../services/database/repositories/searchPatients';
 import {createStyles, spacing} from '../../styles';
 import {BottomSheet} from '../common/BottomSheet';
 import {PatientSearchList} from '../patients/PatientSearchList';
 
 type Props = {
-  inProgressPatients: Patient[];
-  onSelect: (patient: Patient) => void;
+  inProgressPatients: PatientListItem[];
+  onSelect: (patient: PatientListItem) => void;
   onClose: () => void;
 };
 

@@ -1,6 +1,6 @@
-import type {Patient} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {PatientListItem} from '../../services/database/repositories/searchPatients';
 import {useReadingActions} from '../../shared/hooks/devices/useReadingActions';
 import {
   getReadingTarget,
@@ -24,7 +24,7 @@ type Props = {
 function listSuggestedPatients({
   patient,
   inProgressPatients,
-}: ReadingTargets): Patient[] {
+}: ReadingTargets): PatientListItem[] {
   const isListed = inProgressPatients.some(({id}) => id === patient?.id);
   return patient && !isListed
     ? [...inProgressPatients, patient]
@@ -38,7 +38,7 @@ export function ReadingPatientPrompt({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {assignReading, dismissReadings} = useReadingActions();
-  const assign = useAction((patient: Patient) =>
+  const assign = useAction((patient: PatientListItem) =>
     assignReading(readingId, getReadingTarget(targets, patient.id)),
   );
   const dismiss = useAction(() => dismissReadings([readingId]));

@@ -1,13 +1,13 @@
-import type {Patient} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {PatientListItem} from '../../services/database/repositories/searchPatients';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {ListRow} from '../common/ListRow';
 import {PatientAvatar} from './PatientAvatar';
 
 type Props = {
-  patient: Patient;
-  onSelect: (patient: Patient) => void;
+  patient: PatientListItem;
+  onSelect: (patient: PatientListItem) => void;
 };
 
 export function PatientRow({patient, onSelect}: Props): ReactElement {

@@ -1,10 +1,10 @@
-import type {Patient} from '@chartwren/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
+import type {PatientListItem} from '../../services/database/repositories/searchPatients';
 import {usePatientSearch} from '../../shared/hooks/patients/usePatientSearch';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {spacing} from '../../styles';
@@ -19,15 +19,15 @@ import {SearchField} from '../common/SearchField';
 import {PatientRow} from './PatientRow';
 
 type Props = {
-  onSelect: (patient: Patient) => void;
+  onSelect: (patient: PatientListItem) => void;
   /** Patients listed first while the search field is blank. */
-  suggestions?: {title: string; patients: Patient[]};
+  suggestions?: {title: string; patients: PatientListItem[]};
   /** Adds a New patient button. `initialName` is the searched name, if any. */
   onNewPatient?: (initialName: string) => void;
   autoFocus?: boolean;
 };
 
-type Section = {key: string; title?: string; data: Patient[]};
+type Section = {key: string; title?: string; data: PatientListItem[]};
 
 export function PatientSearchList({
   onSelect,
@@ -41,7 +41,7 @@ export function PatientSearchList({
   const hasEveryPatient = useAppSelector(
     state => state.sync.lastSyncedAt !== null,
   );
-  const list = useRef<SectionList<Patient, Section>>(null);
+  const list = useRef<SectionList<PatientListItem, Section>>(null);
   const isSearching = searchText.trim() !== '';
   const searchedName = /\p{Nd}/u.test(searchText) ? '' : searchText.trim();
 
@@ -50,7 +50,7 @@ export function PatientSearchList({
     list.current?.getScrollResponder()?.scrollTo({y: 0, animated: false});
   }
 
-  function buildSections(patients: Patient[]): Section[] {
+  function buildSections(patients: PatientListItem[]): Section[] {
     if (isSearching || !suggestions?.patients.length) {
       return [{key: 'results', data: patients}];
     }

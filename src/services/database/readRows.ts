@@ -3,6 +3,9 @@ import type {SqlRow, SqlValue} from '../interfaces';
 import {BOOLEAN_COLUMNS, COLUMNS, LIST_COLUMNS} from './columns';
 import type {SqlReader} from './Database';
 
+/** Without the plus, SQLite compiles the statement again for the bound value. */
+export const LIMIT_CLAUSE = 'LIMIT +?';
+
 function decodeRowInPlace(sqlRow: SqlRow): unknown {
   const row: Record<string, unknown> = sqlRow;
   for (const column of BOOLEAN_COLUMNS) {
@@ -39,10 +42,13 @@ export function selectRows<Table extends SyncedTable>(
   clauses = '',
   parameters?: SqlValue[],
 ): Promise<RowByTable[Table][]> {
-  const columns = COLUMNS[table].map(column => `${table}.${column}`).join(', ');
+  // `*` compiles faster than a column list, but `patients` also has `search_text`.
+  const columns = (table === 'patients' ? COLUMNS.patients : ['*']).map(
+    column => `${table}.${column}`,
+  );
   return queryRows(
     reader,
-    `SELECT ${columns} FROM ${table} ${clauses}`,
+    `SELECT ${columns.join(', ')} FROM ${table} ${clauses}`,
     parameters,
   );
 }

@@ -5,7 +5,7 @@ import {
   type MeasurementValues,
 } from '@chartwren/domain';
 import type {Transaction} from '../Database';
-import {findRow, getRow, selectRows} from '../readRows';
+import {findRow, getRow, LIMIT_CLAUSE, selectRows} from '../readRows';
 import {Repository} from './Repository';
 
 export type NewMeasurement = MeasurementValues &
@@ -45,7 +45,7 @@ export class MeasurementRepository extends Repository {
     return selectRows(
       this.database,
       'measurements',
-      `WHERE patient_id = ? AND type = ? ${NEWEST_FIRST} LIMIT ?`,
+      `WHERE patient_id = ? AND type = ? ${NEWEST_FIRST} ${LIMIT_CLAUSE}`,
       [patientId, type, limit],
     );
   }
@@ -60,7 +60,7 @@ export class MeasurementRepository extends Repository {
         this.database,
         'measurements',
         `WHERE patient_id = ? AND type = ? AND entered_in_error = 0
-         ${NEWEST_FIRST} LIMIT ?`,
+         ${NEWEST_FIRST} ${LIMIT_CLAUSE}`,
         [patientId, type, limit],
       );
     const [bp, weight, glucose] = await Promise.all([

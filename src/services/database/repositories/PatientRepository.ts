@@ -1,23 +1,15 @@
 import {
   areNamesSimilar,
-  parsePatientQuery,
   type Patient,
   type PatientDetails,
-  type SearchTerm,
 } from '@chartwren/domain';
 import type {SqlReader} from '../Database';
 import {isChartDownloaded} from '../downloadMarks';
 import {findRow, selectRows} from '../readRows';
 import {Repository} from './Repository';
+import {searchPatients, type PatientListItem} from './searchPatients';
 
 export type DeletionBlocker = 'has_visits' | 'chart_not_downloaded';
-
-/** Returns a condition with one pattern placeholder for each substring of `terms`. */
-function buildMatchCondition(terms: SearchTerm[]): string {
-  return terms
-    .map(term => `(${term.map(() => 'search_text GLOB ?').join(' OR ')})`)
-    .join(' AND ');
-}
 
 async function findDeletionBlocker(
   reader: SqlReader,
@@ -44,29 +36,8 @@ export class PatientRepository extends Repository {
    * Returns up to `limit` patients that match `query`, by name, with matches at
    * the start of a word first. A blank `query` matches every patient.
    */
-  async search(query: string, limit: number): Promise<Patient[]> {
-    if (query.trim() === '') {
-      return selectRows(
-        this.database,
-        'patients',
-        'WHERE deleted = 0 ORDER BY search_text LIMIT ?',
-        [limit],
-      );
-    }
-    const terms = parsePatientQuery(query);
-    if (terms.length === 0) {
-      return [];
-    }
-    const condition = buildMatchCondition(terms);
-    const anywherePatterns = terms.flat().map(text => `*${text}*`);
-    const wordStartPatterns = terms.flat().map(text => `* ${text}*`);
-    return selectRows(
-      this.database,
-      'patients',
-      `WHERE deleted = 0 AND ${condition}
-       ORDER BY (${condition}) DESC, search_text LIMIT ?`,
-      [...anywherePatterns, ...wordStartPatterns, limit],
-    );
+  search(query: string, limit: number): Promise<PatientListItem[]> {
+    return searchPatients(this.database, query, limit);
   }
 
   /** Returns the patients with the same birth date and a similar name. */

@@ -1,8 +1,10 @@
-import type {Patient} from '@chartwren/domain';
+import type {PatientListItem} from '../../../services/database/repositories/searchPatients';
 import {useAccount} from '../account/useAccount';
 import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
 
-export function usePatientSearch(searchText: string): PagedQuery<Patient> {
+export function usePatientSearch(
+  searchText: string,
+): PagedQuery<PatientListItem> {
   const {repositories} = useAccount();
   return usePagedQuery({
     queryKey: ['patientSearch', searchText],
