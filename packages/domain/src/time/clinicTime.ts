@@ -23,8 +23,21 @@ export function countMinutesBetween(from: Timestamp, to: Timestamp): number {
   return (Date.parse(to) - Date.parse(from)) / MINUTE_MS;
 }
 
+const MAX_CACHED_OFFSET_COUNT = 5_000;
+
+const cachedOffsets = new Map<string, number>();
+
+/** Memoized, because on Hermes each `tzOffset` calls the platform's date formatter. */
 function getOffsetMs(epochMs: number, timezone: string): number {
-  return Math.round(tzOffset(timezone, new Date(epochMs)) * MINUTE_MS);
+  if (cachedOffsets.size >= MAX_CACHED_OFFSET_COUNT) {
+    cachedOffsets.clear();
+  }
+  const key = `${timezone} ${epochMs}`;
+  const offsetMs =
+    cachedOffsets.get(key) ??
+    Math.round(tzOffset(timezone, new Date(epochMs)) * MINUTE_MS);
+  cachedOffsets.set(key, offsetMs);
+  return offsetMs;
 }
 
 /** Returns an ISO string whose fields show the wall clock in `timezone`. */
