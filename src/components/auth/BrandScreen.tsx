@@ -6,6 +6,7 @@ import {createStyles, MAX_OVERLAY_WIDTH, spacing} from '../../styles';
 import {AppLogo} from '../common/AppLogo';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {FormScrollView} from '../common/FormScrollView';
 import {KeyboardInsetView} from '../common/KeyboardInsetView';
 
@@ -37,16 +38,18 @@ export function BrandScreen({
       <FormScrollView contentStyle={styles.scrollContent}>
         <View style={[styles.header, {minHeight}]}>
           <AppLogo />
-          <AppText
-            role="heading"
-            variant="headline"
-            color="onBrand"
-            style={styles.name}>
-            {t('common.appName')}
-          </AppText>
-          <AppText color="onBrand" isCentered>
-            {t('auth.tagline')}
-          </AppText>
+          <FontScaleLimit>
+            <AppText
+              role="heading"
+              variant="headline"
+              color="onBrand"
+              style={styles.name}>
+              {t('common.appName')}
+            </AppText>
+            <AppText color="onBrand" isCentered>
+              {t('auth.tagline')}
+            </AppText>
+          </FontScaleLimit>
         </View>
         <View style={styles.content}>
           <Card style={styles.card}>{children}</Card>

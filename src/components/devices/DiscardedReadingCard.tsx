@@ -39,7 +39,11 @@ export function DiscardedReadingCard({
         {formatCaption(result.device.name, result.measuredAt)}
       </AppText>
       {meterLabel && (
-        <AppText variant="display" color="danger" isCentered>
+        <AppText
+          variant="display"
+          allowFontScaling={false}
+          color="danger"
+          isCentered>
           {meterLabel}
         </AppText>
       )}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ConfirmOptions} from '../../shared/hooks/useConfirm';
 import {createStyles, radius, spacing} from '../../styles';
 import {AppText} from '../common/AppText';
@@ -25,10 +26,11 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <Portal>
       <ModalLayer placement="center" onRequestClose={() => onAnswer(false)}>
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, {marginBottom}]}>
           <ScrollView contentContainerStyle={styles.text}>
             <AppText
               role="heading"
@@ -64,7 +66,7 @@ const useStyles = createStyles(colors => ({
   dialog: {
     flexShrink: 1,
     gap: spacing.xl,
-    margin: spacing.lg,
+    marginHorizontal: spacing.lg,
     padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,

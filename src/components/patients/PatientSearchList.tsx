@@ -1,4 +1,3 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 import {useRef, useState, type ReactElement} from 'react';
@@ -9,9 +8,7 @@ import {usePatientSearch} from '../../shared/hooks/patients/usePatientSearch';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
-import {Button} from '../common/Button';
 import {CardListItem} from '../common/CardListItem';
-import {Divider} from '../common/Divider';
 import {EmptyState} from '../common/EmptyState';
 import {Notice} from '../common/Notice';
 import {QueryView} from '../common/QueryView';
@@ -22,8 +19,7 @@ type Props = {
   onSelect: (patient: PatientListItem) => void;
   /** Patients listed first while the search field is blank. */
   suggestions?: {title: string; patients: PatientListItem[]};
-  /** Adds a New patient button. `initialName` is the searched name, if any. */
-  onNewPatient?: (initialName: string) => void;
+  onChangeSearchText?: (searchText: string) => void;
   autoFocus?: boolean;
 };
 
@@ -32,7 +28,7 @@ type Section = {key: string; title?: string; data: PatientListItem[]};
 export function PatientSearchList({
   onSelect,
   suggestions,
-  onNewPatient,
+  onChangeSearchText,
   autoFocus,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -43,10 +39,10 @@ export function PatientSearchList({
   );
   const list = useRef<SectionList<PatientListItem, Section>>(null);
   const isSearching = searchText.trim() !== '';
-  const searchedName = /\p{Nd}/u.test(searchText) ? '' : searchText.trim();
 
   function changeSearchText(text: string): void {
     setSearchText(text);
+    onChangeSearchText?.(text);
     list.current?.getScrollResponder()?.scrollTo({y: 0, animated: false});
   }
 
@@ -131,15 +127,6 @@ export function PatientSearchList({
           )}
         </QueryView>
       </View>
-      {onNewPatient && <Divider />}
-      {onNewPatient && (
-        <Button
-          icon={UserPlus}
-          label={t('patients.newPatient')}
-          onPress={() => onNewPatient(searchedName)}
-          style={styles.newPatient}
-        />
-      )}
     </View>
   );
 }
@@ -153,5 +140,4 @@ const styles = StyleSheet.create({
   },
   list: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
   sectionTitle: {paddingVertical: spacing.sm},
-  newPatient: {marginHorizontal: spacing.lg, marginVertical: spacing.md},
 });

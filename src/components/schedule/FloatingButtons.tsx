@@ -54,6 +54,8 @@ const useStyles = createStyles(colors => ({
     bottom: spacing.lg + spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.accent,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

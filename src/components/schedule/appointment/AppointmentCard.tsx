@@ -7,7 +7,6 @@ import {useClinic} from '../../../shared/hooks/account/useClinic';
 import {useClinicians} from '../../../shared/hooks/schedule/useClinicians';
 import {useFormatDay} from '../../../shared/hooks/schedule/useFormatDay';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {useIsLargeText} from '../../../shared/hooks/useIsLargeText';
 import {spacing} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Card} from '../../common/Card';
@@ -25,7 +24,6 @@ export function AppointmentCard({appointment}: Props): ReactElement {
   const {formatDetails, formatTimeRange} = useFormatter();
   const formatDay = useFormatDay();
   const {getMemberName} = useClinicians();
-  const isLargeText = useIsLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
   const {starts_at, ends_at, staff_id, reason, status} = appointment;
 
@@ -35,7 +33,7 @@ export function AppointmentCard({appointment}: Props): ReactElement {
         <AppText variant="title">{formatTimeRange(starts_at, ends_at)}</AppText>
         <AppointmentStatusBadge status={status} />
       </View>
-      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      <View style={[styles.row, styles.editableRow]}>
         <AppText variant="caption" color="textSecondary" style={styles.text}>
           {formatDetails([
             formatDay(toClinicDate(starts_at, timezone)),
@@ -45,7 +43,7 @@ export function AppointmentCard({appointment}: Props): ReactElement {
         <ReassignButton appointment={appointment} />
       </View>
       <Divider />
-      <View style={[styles.row, styles.reasonRow]}>
+      <View style={[styles.row, styles.editableRow]}>
         <AppText color={reason ? 'text' : 'textSecondary'} style={styles.text}>
           {reason || t('schedule.appointment.noReason')}
         </AppText>
@@ -76,9 +74,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  wrappingRow: {flexWrap: 'wrap'},
   titleRow: {flexWrap: 'wrap', marginBottom: -spacing.sm},
   // Aligns the icon, not its touch target, with the card's padding.
-  reasonRow: {marginEnd: -spacing.md},
+  editableRow: {marginEnd: -spacing.md},
   text: {paddingVertical: spacing.sm},
 });

@@ -1,11 +1,12 @@
 import {canReschedule, type Appointment} from '@chartwren/domain';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../../shared/hooks/account/useAccount';
 import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppointmentErrorToast';
 import {useClinicians} from '../../../shared/hooks/schedule/useClinicians';
 import {useAction} from '../../../shared/hooks/useAction';
-import {Button} from '../../common/Button';
+import {IconButton} from '../../common/IconButton';
 import {ClinicianSheet} from '../ClinicianSheet';
 
 type Props = {appointment: Appointment};
@@ -29,8 +30,10 @@ export function ReassignButton({appointment}: Props): ReactElement | null {
   const label = t('schedule.appointment.reassign');
   return (
     <>
-      <Button
-        variant="link"
+      <IconButton
+        icon={UserRoundPen}
+        size="md"
+        color="primary"
         label={label}
         onPress={() => setIsSheetOpen(true)}
       />

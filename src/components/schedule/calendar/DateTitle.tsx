@@ -13,6 +13,9 @@ import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
 import {CalendarSheet} from './CalendarSheet';
 
+/** A longer title needs a smaller font to fit beside the header's buttons. */
+const MAX_SHORT_TITLE_LENGTH = 14;
+
 type Props = {
   selectedDate: CalendarDate;
   onSelect: (date: CalendarDate) => void;
@@ -29,14 +32,16 @@ export function DateTitle({selectedDate, onSelect}: Props): ReactElement {
   const todayTitle = useIsLargeText()
     ? t('schedule.today.goToToday')
     : t('schedule.today.title', {date});
+  const title = isToday ? todayTitle : formatDay(selectedDate);
   return (
     <>
       <Touchable
         accessibilityHint={t('schedule.today.openCalendar')}
         onPress={() => setIsCalendarOpen(true)}
         style={styles.title}>
-        <AppText variant="title">
-          {isToday ? todayTitle : formatDay(selectedDate)}
+        <AppText
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title'}>
+          {title}
         </AppText>
         <Icon icon={ChevronDown} />
       </Touchable>
