@@ -7,7 +7,7 @@ import type {VisitPreview} from '../../services/database/repositories/visitQueri
 import {useChartDownload} from '../../shared/hooks/sync/useChartDownload';
 import {useAction} from '../../shared/hooks/useAction';
 import {usePatientVisits} from '../../shared/hooks/visit/usePatientVisits';
-import {useVisitActions} from '../../shared/hooks/visit/useVisitActions';
+import {useStartVisitActions} from '../../shared/hooks/visit/useStartVisitActions';
 import {spacing} from '../../styles';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
@@ -33,7 +33,7 @@ export function ChartVisitsTab({patientId}: Props): ReactElement {
   const {t} = useTranslation();
   const query = usePatientVisits(patientId);
   const isDownloaded = useChartDownload(patientId) === 'downloaded';
-  const {startUnscheduledVisit} = useVisitActions();
+  const {startUnscheduledVisit} = useStartVisitActions();
   const startVisit = useAction(() => startUnscheduledVisit(patientId));
 
   return (

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import type {AppNavigation} from '../../routes/types';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useFormatter} from '../../shared/hooks/useFormatter';
+import {useReplacedTextActions} from '../../shared/hooks/visit/useReplacedTextActions';
 import {useReplacedTexts} from '../../shared/hooks/visit/useReplacedTexts';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
@@ -14,7 +14,7 @@ import {ReplacedTextNotice} from './ReplacedTextNotice';
 export function ReplacedTextList(): ReactNode {
   const navigation = useNavigation<AppNavigation>();
   const {formatDateTime} = useFormatter();
-  const {typedTexts} = useAccount().repositories;
+  const {appendReplacedText} = useReplacedTextActions();
 
   return useReplacedTexts().data?.map(replacedText => (
     <Card key={replacedText.id}>
@@ -30,7 +30,7 @@ export function ReplacedTextList(): ReactNode {
       />
       <ReplacedTextNotice
         replacedText={replacedText}
-        onAppend={() => typedTexts.appendReplaced(replacedText.id)}
+        onAppend={() => appendReplacedText(replacedText.id)}
       />
     </Card>
   ));

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReplacedText} from '../../services/database/repositories/TypedTextRepository';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useAction} from '../../shared/hooks/useAction';
 import {useFormatter} from '../../shared/hooks/useFormatter';
+import {useReplacedTextActions} from '../../shared/hooks/visit/useReplacedTextActions';
 import {Button} from '../common/Button';
 import {Notice} from '../common/Notice';
 
@@ -18,9 +18,9 @@ export function ReplacedTextNotice({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {isolateText} = useFormatter();
-  const {typedTexts} = useAccount().repositories;
+  const {dismissReplacedText} = useReplacedTextActions();
   const append = useAction(onAppend);
-  const dismiss = useAction(() => typedTexts.dismissReplaced(replacedText.id));
+  const dismiss = useAction(() => dismissReplacedText(replacedText.id));
 
   return (
     <Notice

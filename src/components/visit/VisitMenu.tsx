@@ -6,10 +6,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useAction} from '../../shared/hooks/useAction';
-import {useConfirm} from '../../shared/hooks/useConfirm';
-import {useFormatter} from '../../shared/hooks/useFormatter';
+import {useEndVisitActions} from '../../shared/hooks/visit/useEndVisitActions';
 import type {SheetAction} from '../common/ActionSheet';
 import {MenuButton} from '../common/MenuButton';
 
@@ -18,23 +16,10 @@ type Props = {visit: VisitMetadata; patient: Patient};
 export function VisitMenu({visit, patient}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const confirm = useConfirm();
-  const {isolateText} = useFormatter();
-  const {visits} = useAccount().repositories;
-
-  const markEnteredInError = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('visit.enteredInError.title', {
-        name: isolateText(patient.full_name),
-      }),
-      message: t('visit.enteredInError.message'),
-      confirmLabel: t('visit.enteredInError.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await visits.markEnteredInError(visit.id);
-    }
-  });
+  const visitActions = useEndVisitActions(patient.full_name);
+  const markEnteredInError = useAction(() =>
+    visitActions.markEnteredInError(visit.id),
+  );
 
   const actions: SheetAction[] = [
     {

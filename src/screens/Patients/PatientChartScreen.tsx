@@ -20,7 +20,7 @@ import {ChartVisitsTab} from '../../components/visit/ChartVisitsTab';
 import type {AppScreenProps, ChartTab} from '../../routes/types';
 import {useChartDownload} from '../../shared/hooks/sync/useChartDownload';
 import {useAction} from '../../shared/hooks/useAction';
-import {useVisitActions} from '../../shared/hooks/visit/useVisitActions';
+import {useStartVisitActions} from '../../shared/hooks/visit/useStartVisitActions';
 
 const TABS: ChartTab[] = ['summary', 'visits', 'prescriptions', 'files'];
 
@@ -44,7 +44,7 @@ export function PatientChartScreen({
   const {t} = useTranslation();
   const {patientId, tab = 'summary'} = route.params;
   const downloadStatus = useChartDownload(patientId);
-  const {startWalkInVisit} = useVisitActions();
+  const {startWalkInVisit} = useStartVisitActions();
   const seeNow = useAction(() => startWalkInVisit(patientId));
   const title = t('patients.chart.title');
 

@@ -1,7 +1,7 @@
 import type {Appointment, AppointmentDetails} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../../shared/hooks/account/useAccount';
+import {useAppointmentActions} from '../../../shared/hooks/schedule/useAppointmentActions';
 import {useAppointmentForm} from '../../../shared/hooks/schedule/useAppointmentForm';
 import {BottomSheet} from '../../common/BottomSheet';
 import {Button} from '../../common/Button';
@@ -20,7 +20,9 @@ export function EditAppointmentSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {appointments} = useAccount().repositories;
+  const {rescheduleAppointment, updateReason} = useAppointmentActions(
+    appointment.id,
+  );
   const {control, isDirty, isSaving, submit} = useAppointmentForm(appointment);
   const isTime = field === 'time';
 
@@ -28,8 +30,8 @@ export function EditAppointmentSheet({
     // An untouched form must not undo an edit that was synced while it was open.
     if (isDirty) {
       await (isTime
-        ? appointments.reschedule(appointment.id, details)
-        : appointments.updateReason(appointment.id, details.reason));
+        ? rescheduleAppointment(details)
+        : updateReason(details.reason));
     }
     onClose();
   }

@@ -3,10 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../../routes/types';
-import {useAccount} from '../../../shared/hooks/account/useAccount';
 import {useAction} from '../../../shared/hooks/useAction';
-import {useConfirm} from '../../../shared/hooks/useConfirm';
-import {useFormatter} from '../../../shared/hooks/useFormatter';
+import {useEndVisitActions} from '../../../shared/hooks/visit/useEndVisitActions';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 
@@ -24,20 +22,8 @@ export function InProgressActions({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const {visits} = useAccount().repositories;
-  const name = useFormatter().isolateText(patientName);
-  const confirm = useConfirm();
-
-  const complete = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('visit.complete.title', {name}),
-      message: t('visit.complete.message'),
-      confirmLabel: t('visit.complete.confirm'),
-    });
-    if (isConfirmed) {
-      await visits.completeAppointment(appointment.id);
-    }
-  });
+  const {completeAppointment} = useEndVisitActions(patientName);
+  const complete = useAction(() => completeAppointment(appointment.id));
 
   return (
     <ButtonRow>

@@ -2,7 +2,7 @@ import {canReschedule, type Appointment} from '@chartwren/domain';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../../shared/hooks/account/useAccount';
+import {useAppointmentActions} from '../../../shared/hooks/schedule/useAppointmentActions';
 import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppointmentErrorToast';
 import {useClinicians} from '../../../shared/hooks/schedule/useClinicians';
 import {useAction} from '../../../shared/hooks/useAction';
@@ -13,14 +13,11 @@ type Props = {appointment: Appointment};
 
 export function ReassignButton({appointment}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const {appointments} = useAccount().repositories;
+  const {reassignAppointment} = useAppointmentActions(appointment.id);
   const {hasOtherClinician} = useClinicians();
   const showError = useAppointmentErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const reassign = useAction(
-    (staffId: string) => appointments.reassign(appointment.id, staffId),
-    showError,
-  );
+  const reassign = useAction(reassignAppointment, showError);
   if (
     !hasOtherClinician(appointment.staff_id) ||
     !canReschedule(appointment.status)

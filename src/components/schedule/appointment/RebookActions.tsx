@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../../routes/types';
 import {useAction} from '../../../shared/hooks/useAction';
-import {useVisitActions} from '../../../shared/hooks/visit/useVisitActions';
+import {useStartVisitActions} from '../../../shared/hooks/visit/useStartVisitActions';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 
@@ -15,7 +15,7 @@ type Props = {appointment: Appointment};
 export function RebookActions({appointment}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const {startWalkInVisit} = useVisitActions();
+  const {startWalkInVisit} = useStartVisitActions();
   const {patient_id: patientId, staff_id: staffId, reason} = appointment;
   const seeNow = useAction(() => startWalkInVisit(patientId, reason));
   return (

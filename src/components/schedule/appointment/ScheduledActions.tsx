@@ -1,11 +1,9 @@
 import type {Appointment} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../../shared/hooks/account/useAccount';
+import {useAppointmentActions} from '../../../shared/hooks/schedule/useAppointmentActions';
 import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppointmentErrorToast';
 import {useAction} from '../../../shared/hooks/useAction';
-import {useConfirm} from '../../../shared/hooks/useConfirm';
-import {useFormatter} from '../../../shared/hooks/useFormatter';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 
@@ -21,23 +19,9 @@ export function ScheduledActions({
   onEditTime,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {appointments} = useAccount().repositories;
-  const name = useFormatter().isolateText(patientName);
-  const confirm = useConfirm();
+  const actions = useAppointmentActions(appointment.id);
   const showError = useAppointmentErrorToast();
-
-  const changeStatus = useAction(async (status: 'cancelled' | 'no_show') => {
-    const isConfirmed = await confirm({
-      title: t(`schedule.confirmStatus.${status}.title`, {name}),
-      message: t(`schedule.confirmStatus.${status}.message`),
-      confirmLabel: t(`schedule.confirmStatus.${status}.confirm`),
-      cancelLabel: t('schedule.confirmStatus.keepScheduled'),
-      isDestructive: status === 'cancelled',
-    });
-    if (isConfirmed) {
-      await appointments.changeStatus(appointment.id, status);
-    }
-  }, showError);
+  const changeStatus = useAction(actions.changeStatus, showError);
 
   return (
     <ButtonRow>
@@ -49,12 +33,12 @@ export function ScheduledActions({
       <Button
         variant="secondary"
         label={t('schedule.appointment.markNoShow')}
-        onPress={() => changeStatus.run('no_show')}
+        onPress={() => changeStatus.run('no_show', patientName)}
       />
       <Button
         variant="danger"
         label={t('common.cancel')}
-        onPress={() => changeStatus.run('cancelled')}
+        onPress={() => changeStatus.run('cancelled', patientName)}
       />
     </ButtonRow>
   );

@@ -3,14 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppointmentErrorToast} from '../../../shared/hooks/schedule/useAppointmentErrorToast';
 import {useAction} from '../../../shared/hooks/useAction';
-import {useVisitActions} from '../../../shared/hooks/visit/useVisitActions';
+import {useStartVisitActions} from '../../../shared/hooks/visit/useStartVisitActions';
 import {Button} from '../../common/Button';
 
 type Props = {appointmentId: string};
 
 export function StartVisitButton({appointmentId}: Props): ReactElement {
   const {t} = useTranslation();
-  const {startAppointmentVisit} = useVisitActions();
+  const {startAppointmentVisit} = useStartVisitActions();
   const showError = useAppointmentErrorToast();
   const startVisit = useAction(
     () => startAppointmentVisit(appointmentId),

@@ -4,13 +4,13 @@ import type {AppNavigation} from '../../../routes/types';
 import {useAccount} from '../account/useAccount';
 
 /** Each function starts a visit, or finds the one just started, and opens it. */
-export interface VisitActions {
+export interface StartVisitActions {
   startAppointmentVisit(appointmentId: string): Promise<void>;
   startWalkInVisit(patientId: string, reason?: string): Promise<void>;
   startUnscheduledVisit(patientId: string): Promise<void>;
 }
 
-export function useVisitActions(): VisitActions {
+export function useStartVisitActions(): StartVisitActions {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const {visits} = useAccount().repositories;
