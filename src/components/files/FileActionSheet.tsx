@@ -6,9 +6,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
 import type {AttachmentItem} from '../../services/database/repositories/AttachmentRepository';
-import {useAccount} from '../../shared/hooks/account/useAccount';
-import {useAction} from '../../shared/hooks/useAction';
-import {useConfirm} from '../../shared/hooks/useConfirm';
+import {useMarkFileInError} from '../../shared/hooks/files/useMarkFileInError';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {ActionSheet, type SheetAction} from '../common/ActionSheet';
 
@@ -24,22 +22,9 @@ export function FileActionSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {attachments} = useAccount().repositories;
   const name = useFormatter().isolateText(attachment.file_name);
   const navigation = useNavigation<AppNavigation>();
-  const confirm = useConfirm();
-
-  const markEnteredInError = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('files.enteredInError.title', {name}),
-      message: t('files.enteredInError.message'),
-      confirmLabel: t('files.enteredInError.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await attachments.markEnteredInError(attachment.id);
-    }
-  });
+  const markEnteredInError = useMarkFileInError(attachment);
 
   const actions: SheetAction[] = [];
   if (canOpenVisit) {

@@ -6,10 +6,9 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
-import {useAccount} from '../../shared/hooks/account/useAccount';
+import {usePrescriptionActions} from '../../shared/hooks/prescriptions/usePrescriptionActions';
 import {usePrescriptionFormatter} from '../../shared/hooks/prescriptions/usePrescriptionFormatter';
 import {useAction} from '../../shared/hooks/useAction';
-import {useConfirm} from '../../shared/hooks/useConfirm';
 import {ActionSheet, type SheetAction} from '../common/ActionSheet';
 
 type Props = {
@@ -27,38 +26,10 @@ export function PrescriptionActionSheet({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const confirm = useConfirm();
-  const {prescriptions} = useAccount().repositories;
   const name = usePrescriptionFormatter().formatName(prescription);
-
-  function confirmChange(change: 'stop' | 'enteredInError'): Promise<boolean> {
-    const revertsRenewal =
-      change === 'enteredInError' &&
-      prescription.status === 'active' &&
-      prescription.prior_prescription_id !== null;
-    const paragraphs = [
-      t(`prescriptions.${change}.message`),
-      revertsRenewal && t('prescriptions.enteredInError.renewal'),
-    ];
-    return confirm({
-      title: t(`prescriptions.${change}.title`, {prescription: name}),
-      message: paragraphs.filter(Boolean).join('\n\n'),
-      confirmLabel: t(`prescriptions.${change}.confirm`),
-      isDestructive: true,
-    });
-  }
-
-  const stop = useAction(async () => {
-    if (await confirmChange('stop')) {
-      await prescriptions.stop(prescription.id);
-    }
-  });
-
-  const markEnteredInError = useAction(async () => {
-    if (await confirmChange('enteredInError')) {
-      await prescriptions.markEnteredInError(prescription.id);
-    }
-  });
+  const prescriptionActions = usePrescriptionActions(prescription);
+  const stop = useAction(prescriptionActions.stopPrescription);
+  const markEnteredInError = useAction(prescriptionActions.markEnteredInError);
 
   const actions: (SheetAction | false)[] = [
     canOpenVisit && {
