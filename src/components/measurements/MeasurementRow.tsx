@@ -4,11 +4,9 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../shared/hooks/account/useAccount';
+import {useMarkMeasurementInError} from '../../shared/hooks/measurements/useMarkMeasurementInError';
 import {useMeasurementFormatter} from '../../shared/hooks/measurements/useMeasurementFormatter';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
-import {useAction} from '../../shared/hooks/useAction';
-import {useConfirm} from '../../shared/hooks/useConfirm';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {ActionSheet} from '../common/ActionSheet';
 import {Icon} from '../common/Icon';
@@ -22,27 +20,14 @@ export function MeasurementRow({
   measurement: Measurement;
 }): ReactElement {
   const {t} = useTranslation();
-  const {repositories} = useAccount();
-  const confirm = useConfirm();
   const {formatDetails} = useFormatter();
   const {formatMeasurement, formatMeasuredTime} = useMeasurementFormatter();
   const {data: patient} = usePatient(measurement.patient_id);
+  const markEnteredInError = useMarkMeasurementInError(measurement);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = formatMeasurement(measurement);
   const isValid = !measurement.entered_in_error;
   const isFromDevice = measurement.source === 'device';
-
-  const markEnteredInError = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('measurements.enteredInError.title', {measurement: title}),
-      message: t('measurements.enteredInError.message'),
-      confirmLabel: t('measurements.enteredInError.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await repositories.measurements.markEnteredInError(measurement.id);
-    }
-  });
 
   return (
     <>

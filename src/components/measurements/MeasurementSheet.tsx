@@ -1,23 +1,16 @@
 import {
   GLUCOSE_UNITS,
   MEASUREMENT_FIELDS,
-  measurementFormSchema,
   measurementTypeSchema,
-  type MeasurementFormValues,
   type MeasurementType,
-  type MeasurementValues,
 } from '@chartwren/domain';
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect, type ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useAccount} from '../../shared/hooks/account/useAccount';
-import {usePreferences} from '../../shared/hooks/account/usePreferences';
+import {useMeasurementForm} from '../../shared/hooks/measurements/useMeasurementForm';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
-import {useAction} from '../../shared/hooks/useAction';
 import {useFormatter} from '../../shared/hooks/useFormatter';
-import {useToast} from '../../shared/hooks/useToast';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
@@ -28,13 +21,6 @@ import {MeasurementInput} from './MeasurementInput';
 
 const TYPES = measurementTypeSchema.options;
 const UNIT_OPTIONS = GLUCOSE_UNITS.map(unit => ({value: unit, label: unit}));
-const BLANK_FIELDS = {
-  systolic: '',
-  diastolic: '',
-  pulse: '',
-  weight_kg: '',
-  glucose_mmol: '',
-};
 const MIN_INPUT_WIDTH = 130;
 
 type Props = {
@@ -44,14 +30,6 @@ type Props = {
   onClose: () => void;
 };
 
-function findTypeWithInput(
-  form: MeasurementFormValues,
-): MeasurementType | undefined {
-  return TYPES.find(type =>
-    MEASUREMENT_FIELDS[type].some(field => form[field].trim() !== ''),
-  );
-}
-
 /** Manual entry of a measurement. */
 export function MeasurementSheet({
   patientId,
@@ -60,68 +38,25 @@ export function MeasurementSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {repositories} = useAccount();
-  const {glucoseUnit} = usePreferences();
   const {formatDate, formatDetails} = useFormatter();
   const {fontScale} = useWindowDimensions();
-  const showToast = useToast();
   const {data: patient} = usePatient(patientId);
-  const {control, formState, handleSubmit, reset, setFocus, trigger, watch} =
-    useForm({
-      resolver: zodResolver(measurementFormSchema),
-      defaultValues: {
-        ...BLANK_FIELDS,
-        type: initialType,
-        glucose_unit: glucoseUnit,
-      },
-    });
+  const {control, hasInput, isSaving, setFocus, submitForm} =
+    useMeasurementForm({patientId, visitId, initialType, onAllSaved: onClose});
   const {field: typeField} = useController({control, name: 'type'});
   const {field: unitField} = useController({control, name: 'glucose_unit'});
-  const form = watch();
-  const fields = MEASUREMENT_FIELDS[form.type];
-
-  // The diastolic value and the glucose unit each decide another field's error.
-  useEffect(() => {
-    if (formState.isSubmitted) {
-      trigger();
-    }
-  }, [form.diastolic, form.glucose_unit, formState.isSubmitted, trigger]);
-
-  /** Stays open on another type if that type has unsaved input. */
-  function showRemainingInputOrClose(): void {
-    const remaining = {
-      ...form,
-      ...Object.fromEntries(fields.map(field => [field, ''])),
-    };
-    const nextType = findTypeWithInput(remaining);
-    if (nextType) {
-      reset({...remaining, type: nextType});
-    } else {
-      onClose();
-    }
-  }
-
-  const save = useAction(async (values: MeasurementValues) => {
-    await repositories.measurements.createManual({
-      ...values,
-      patient_id: patientId,
-      visit_id: visitId ?? null,
-    });
-    showToast(t('measurements.form.saved'));
-    showRemainingInputOrClose();
-  });
-  const submit = handleSubmit(save.run);
+  const fields = MEASUREMENT_FIELDS[typeField.value];
 
   return (
     <BottomSheet
       title={t('measurements.add')}
-      isDirty={findTypeWithInput(form) !== undefined}
+      isDirty={hasInput}
       onClose={onClose}
       footer={
         <Button
           label={t('measurements.form.save')}
-          isLoading={save.isRunning}
-          onPress={submit}
+          isLoading={isSaving}
+          onPress={submitForm}
         />
       }>
       {patient && (
@@ -150,14 +85,14 @@ export function MeasurementSheet({
                 autoFocus={index === 0}
                 enterKeyHint={nextField ? 'next' : 'done'}
                 onSubmitEditing={() =>
-                  nextField ? setFocus(nextField) : submit()
+                  nextField ? setFocus(nextField) : submitForm()
                 }
               />
             </View>
           );
         })}
       </View>
-      {form.type === 'glucose' && (
+      {typeField.value === 'glucose' && (
         <ChipGroup
           label={t('measurements.form.unit')}
           options={UNIT_OPTIONS}
