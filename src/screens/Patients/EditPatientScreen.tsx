@@ -1,24 +1,21 @@
-import type {Patient, PatientDetails} from '@chartwren/domain';
+import type {Patient} from '@chartwren/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PatientDetailsFormScreen} from '../../components/patients/PatientDetailsFormScreen';
 import {PatientLoader} from '../../components/patients/PatientLoader';
 import type {AppScreenProps} from '../../routes/types';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {usePatientForm} from '../../shared/hooks/patients/usePatientForm';
-import {useAction} from '../../shared/hooks/useAction';
+import {useUpdatePatient} from '../../shared/hooks/patients/useUpdatePatient';
 
 type FormProps = {patient: Patient; onSaved: () => void};
 
 function EditPatientForm({patient, onSaved}: FormProps): ReactElement {
   const {t} = useTranslation();
-  const {repositories} = useAccount();
   // A sync can change `patient`. Edits are relative to the row first shown.
   const [initialPatient] = useState(patient);
   const form = usePatientForm(initialPatient);
 
-  const save = useAction(async (details: PatientDetails) => {
-    await repositories.patients.update(initialPatient, details);
+  const save = useUpdatePatient(initialPatient, () => {
     form.markSaved();
     onSaved();
   });

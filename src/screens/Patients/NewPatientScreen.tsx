@@ -1,22 +1,21 @@
-import type {Patient, PatientDetails} from '@chartwren/domain';
-import {useState, type ReactElement} from 'react';
+import type {Patient} from '@chartwren/domain';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DuplicatePatientsSheet} from '../../components/patients/DuplicatePatientsSheet';
 import {PatientDetailsFormScreen} from '../../components/patients/PatientDetailsFormScreen';
 import type {AppScreenProps} from '../../routes/types';
-import {useAccount} from '../../shared/hooks/account/useAccount';
+import {useCreatePatient} from '../../shared/hooks/patients/useCreatePatient';
 import {usePatientForm} from '../../shared/hooks/patients/usePatientForm';
-import {useAction} from '../../shared/hooks/useAction';
 
 export function NewPatientScreen({
   navigation,
   route,
 }: AppScreenProps<'NewPatient'>): ReactElement {
   const {t} = useTranslation();
-  const {repositories} = useAccount();
   const {initialName, returnToBooking} = route.params ?? {};
   const form = usePatientForm({full_name: initialName});
-  const [duplicates, setDuplicates] = useState<Patient[]>([]);
+  const {save, saveIgnoringDuplicates, duplicates, clearDuplicates} =
+    useCreatePatient(continueWithPatient);
 
   function continueWithPatient({id: patientId}: Patient): void {
     form.markSaved();
@@ -26,22 +25,6 @@ export function NewPatientScreen({
       navigation.replace('PatientChart', {patientId});
     }
   }
-
-  async function createPatient(details: PatientDetails): Promise<void> {
-    continueWithPatient(await repositories.patients.create(details));
-  }
-
-  const saveAnyway = useAction(createPatient);
-  const save = useAction(async (details: PatientDetails) => {
-    const similarPatients = await repositories.patients.listPossibleDuplicates(
-      details,
-    );
-    if (similarPatients.length > 0) {
-      setDuplicates(similarPatients);
-    } else {
-      await createPatient(details);
-    }
-  });
 
   return (
     <PatientDetailsFormScreen
@@ -56,8 +39,8 @@ export function NewPatientScreen({
             navigation.navigate('PatientChart', {patientId: id})
           }
           onBook={returnToBooking ? continueWithPatient : undefined}
-          onSaveAnyway={form.handleSubmit(saveAnyway.run)}
-          onClose={() => setDuplicates([])}
+          onSaveAnyway={form.handleSubmit(saveIgnoringDuplicates.run)}
+          onClose={clearDuplicates}
         />
       )}
     </PatientDetailsFormScreen>
