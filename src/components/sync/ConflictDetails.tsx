@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppNavigation} from '../../routes/types';
 import type {ConflictItem} from '../../services/database/repositories/ConflictRepository';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
+import {useSyncActions} from '../../shared/hooks/sync/useSyncActions';
 import {useAction} from '../../shared/hooks/useAction';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
@@ -17,9 +17,9 @@ type Props = {item: ConflictItem};
 export function ConflictDetails({item}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const {conflicts} = useAccount().repositories;
+  const {dismissConflict} = useSyncActions();
   const title = useItemTitle(item);
-  const dismiss = useAction(() => conflicts.dismissConflict(item.id));
+  const dismiss = useAction(() => dismissConflict(item.id));
 
   return (
     <>

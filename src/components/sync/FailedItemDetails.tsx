@@ -3,10 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UploadItem} from '../../services/database/repositories/AttachmentRepository';
 import type {PendingItem} from '../../services/database/repositories/PendingChangeRepository';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useItemTitle} from '../../shared/hooks/sync/useItemTitle';
+import {useSyncActions} from '../../shared/hooks/sync/useSyncActions';
 import {useAction} from '../../shared/hooks/useAction';
-import {useConfirm} from '../../shared/hooks/useConfirm';
 import {ButtonRow} from '../common/ButtonRow';
 import {Notice} from '../common/Notice';
 import {FieldValueList} from './FieldValueList';
@@ -26,8 +25,7 @@ function getEnteredValues({op, payload}: PendingItem): FieldValues {
 
 export function FailedItemDetails({item}: Props): ReactElement {
   const {t} = useTranslation();
-  const {repositories, sync} = useAccount();
-  const confirm = useConfirm();
+  const {retryFailedItems, discardItem} = useSyncActions();
   const title = useItemTitle(item);
   const isRejected = item.status === 'rejected';
   // A newer server can send a reason that this build cannot translate.
@@ -36,23 +34,8 @@ export function FailedItemDetails({item}: Props): ReactElement {
     'sync.reasons.request_refused',
   ]);
 
-  const retry = useAction(async () => {
-    await repositories.pendingChanges.retryFailedChanges();
-    await sync.syncNow();
-  });
-  const discard = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('sync.discardPrompt.title'),
-      message: t('sync.discardPrompt.message', {item: title}),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await (item.op === 'upload'
-        ? repositories.attachments.discardUpload(item.id)
-        : repositories.pendingChanges.discardChange(item.id));
-    }
-  });
+  const retry = useAction(retryFailedItems);
+  const discard = useAction(() => discardItem(item, title));
 
   return (
     <>

@@ -10,14 +10,14 @@ import {Screen} from '../../components/common/Screen';
 import {SyncItemRow} from '../../components/sync/SyncItemRow';
 import {SyncSummaryCard} from '../../components/sync/SyncSummaryCard';
 import {ReplacedTextList} from '../../components/visit/ReplacedTextList';
-import {useAccount} from '../../shared/hooks/account/useAccount';
+import {useSyncActions} from '../../shared/hooks/sync/useSyncActions';
 import {useSyncSections} from '../../shared/hooks/sync/useSyncSections';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {spacing} from '../../styles';
 
 export function SyncStatusScreen(): ReactElement {
   const {t} = useTranslation();
-  const {sync} = useAccount();
+  const {syncNow} = useSyncActions();
   const isSyncing = useAppSelector(state => state.sync.isSyncing);
   const sectionsQuery = useSyncSections();
 
@@ -30,7 +30,7 @@ export function SyncStatusScreen(): ReactElement {
           label={t(isSyncing ? 'sync.syncing' : 'sync.syncNow')}
           icon={RefreshCw}
           isLoading={isSyncing}
-          onPress={() => sync.syncNow()}
+          onPress={syncNow}
         />
       }>
       <QueryView query={sectionsQuery}>
