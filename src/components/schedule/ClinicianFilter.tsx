@@ -2,7 +2,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useAccount} from '../../shared/hooks/account/useAccount';
+import {useCurrentMember} from '../../shared/hooks/account/useCurrentMember';
 import {useClinicians} from '../../shared/hooks/schedule/useClinicians';
 import {useTimelineFilter} from '../../shared/hooks/schedule/useTimelineFilter';
 import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
@@ -18,7 +18,7 @@ const EVERYONE = 'everyone';
 /** Renders nothing in a one-person clinic. */
 export function ClinicianFilter(): ReactElement | null {
   const {t} = useTranslation();
-  const {staffId} = useAccount();
+  const staffId = useCurrentMember().id;
   const {clinicians, hasSeveralClinicians} = useClinicians();
   const {filterStaffId, setFilterStaffId} = useTimelineFilter();
   const isLargeText = useIsLargeText();

@@ -8,8 +8,8 @@ import {
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '../../shared/hooks/account/useAccount';
 import {useClinic} from '../../shared/hooks/account/useClinic';
+import {useCurrentMember} from '../../shared/hooks/account/useCurrentMember';
 import {useAppointment} from '../../shared/hooks/schedule/useAppointment';
 import {useAppointmentForm} from '../../shared/hooks/schedule/useAppointmentForm';
 import {useBookAppointment} from '../../shared/hooks/schedule/useBookAppointment';
@@ -31,7 +31,7 @@ type Props = {
 
 /** Books the patient of `visit` again, with the same clinician and time of day. */
 export function FollowUpSheet({visit, onClose}: Props): ReactElement | null {
-  const {staffId} = useAccount();
+  const staffId = useCurrentMember().id;
   const {findClinician} = useClinicians();
   const appointmentQuery = useAppointment(visit.appointment_id);
   if (appointmentQuery.isPending) {

@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {hasErrorCode} from '../../services/api/errors';
 import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
-import {useStaffCommands} from '../../shared/hooks/staff/useStaffCommands';
+import {useStaffActions} from '../../shared/hooks/staff/useStaffActions';
 import {CredentialField} from '../auth/CredentialField';
 import {RequestErrorNotice} from '../auth/RequestErrorNotice';
 import {AppText} from '../common/AppText';
@@ -49,7 +49,7 @@ type Props = {initialEmail: string; onClose: () => void};
 
 export function InviteSheet({initialEmail, onClose}: Props): ReactElement {
   const {t} = useTranslation();
-  const {inviteMember} = useStaffCommands();
+  const {inviteMember} = useStaffActions();
   const {control, formState, handleSubmit, setValue, watch} =
     useForm<FormValues>({
       resolver: zodResolver(formSchema),

@@ -28,7 +28,7 @@ export function ResetPasswordScreen({
   const markSaved = useDiscardPrompt(formState.isDirty);
   const resetPassword = useFormRequest(
     async (request: ResetPasswordRequest) => {
-      await auth.api.resetPassword(request);
+      await auth.resetPassword(request);
       markSaved();
       showToast(t('auth.resetPassword.done'));
       navigation.popTo('SignIn');

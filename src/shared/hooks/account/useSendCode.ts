@@ -10,7 +10,7 @@ export function useSendCode(
   const {auth} = useRuntime();
   const language = useLanguage();
   return useFormRequest(async (email: string) => {
-    await auth.api.requestVerificationCode({email, language});
+    await auth.requestVerificationCode({email, language});
     onCodeSent(email);
   });
 }

@@ -14,14 +14,14 @@ import {useLanguage} from '../useLanguage';
 import {useToast} from '../useToast';
 import {STAFF_QUERY_KEY} from './useStaffRefresh';
 
-/** Each command announces its success, and rejects with the API's error. */
-export interface StaffCommands {
+/** Each function announces its success, and rejects with the API's error. */
+export interface StaffActions {
   inviteMember(request: InviteRequest): Promise<void>;
   setRole(member: StaffMember, role: StaffRole): Promise<void>;
   revokeMember(member: StaffMember): Promise<void>;
 }
 
-export function useStaffCommands(): StaffCommands {
+export function useStaffActions(): StaffActions {
   const {t} = useTranslation();
   const {api, repositories, staffId} = useAccount();
   const {isolateText} = useFormatter();
