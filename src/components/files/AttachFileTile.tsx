@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {FileSource} from '../../services/interfaces';
 import {useAttachFile} from '../../shared/hooks/files/useAttachFile';
 import {ActionSheet} from '../common/ActionSheet';
-import {ActionTile} from '../visit/ActionTile';
+import {ActionTile} from '../common/ActionTile';
 
 const SOURCES: {source: FileSource; icon: LucideIcon}[] = [
   {source: 'camera', icon: Camera},

@@ -9,7 +9,7 @@ import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {QueryView} from '../common/QueryView';
-import {EmptyChartText} from '../visit/EmptyChartText';
+import {EmptyChartText} from '../sync/EmptyChartText';
 import {MeasurementValue} from './MeasurementValue';
 import {RangeBadges} from './RangeBadges';
 

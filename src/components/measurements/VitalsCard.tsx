@@ -5,7 +5,7 @@ import {useLatestMeasurements} from '../../shared/hooks/measurements/useLatestMe
 import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {QueryView} from '../common/QueryView';
-import {EmptyChartText} from '../visit/EmptyChartText';
+import {EmptyChartText} from '../sync/EmptyChartText';
 import {AddMeasurementButton} from './AddMeasurementButton';
 import {VitalRow} from './VitalRow';
 

@@ -7,7 +7,7 @@ import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {DividedList} from '../common/DividedList';
 import {QueryView} from '../common/QueryView';
-import {EmptyChartText} from '../visit/EmptyChartText';
+import {EmptyChartText} from '../sync/EmptyChartText';
 import {PrescriptionRow} from './PrescriptionRow';
 
 type Props = {patientId: string};

@@ -7,7 +7,7 @@ import {usePatientVisits} from '../../shared/hooks/visit/usePatientVisits';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {QueryView} from '../common/QueryView';
-import {EmptyChartText} from './EmptyChartText';
+import {EmptyChartText} from '../sync/EmptyChartText';
 import {VisitPreviewCard} from './VisitPreviewCard';
 
 type Props = {

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {AppNavigation} from '../../routes/types';
 import {spacing} from '../../styles';
+import {ActionTile} from '../common/ActionTile';
 import {AttachFileTile} from '../files/AttachFileTile';
-import {ActionTile} from './ActionTile';
 
 type Props = {visitId: string; patientId: string};
 

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Notice} from '../../components/common/Notice';
+import {PatientBannerScreen} from '../../components/patients/PatientBannerScreen';
 import {PrescriptionFields} from '../../components/prescriptions/PrescriptionFields';
 import {RepeatOptions} from '../../components/prescriptions/RepeatOptions';
-import {ChartDownloadNotice} from '../../components/visit/ChartDownloadNotice';
-import {PatientFormScreen} from '../../components/visit/PatientFormScreen';
+import {ChartDownloadNotice} from '../../components/sync/ChartDownloadNotice';
 import {VisitLoader} from '../../components/visit/VisitLoader';
 import type {AppScreenProps} from '../../routes/types';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
@@ -38,7 +38,7 @@ function PrescriptionForm({visit, patient}: FormProps): ReactElement {
   );
 
   return (
-    <PatientFormScreen
+    <PatientBannerScreen
       title={t('prescriptions.form.title')}
       patient={patient}
       footer={

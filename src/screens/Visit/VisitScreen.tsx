@@ -2,8 +2,8 @@ import {VISIT_TEXT_FIELDS} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/common/Card';
-import {ChartDownloadNotice} from '../../components/visit/ChartDownloadNotice';
-import {PatientFormScreen} from '../../components/visit/PatientFormScreen';
+import {PatientBannerScreen} from '../../components/patients/PatientBannerScreen';
+import {ChartDownloadNotice} from '../../components/sync/ChartDownloadNotice';
 import {SaveIndicator} from '../../components/visit/SaveIndicator';
 import {UnsavedTextGuard} from '../../components/visit/UnsavedTextGuard';
 import {VisitActionTiles} from '../../components/visit/VisitActionTiles';
@@ -24,7 +24,7 @@ export function VisitScreen({route}: AppScreenProps<'Visit'>): ReactElement {
   return (
     <VisitLoader visitId={visitId} title={t('visit.title')}>
       {(visit, patient) => (
-        <PatientFormScreen
+        <PatientBannerScreen
           title={t('visit.title')}
           actions={
             <>

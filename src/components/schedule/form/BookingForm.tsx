@@ -7,9 +7,9 @@ import {useBookingForm} from '../../../shared/hooks/schedule/useBookingForm';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 import {Card} from '../../common/Card';
+import {PatientBannerScreen} from '../../patients/PatientBannerScreen';
 import {PatientLoader} from '../../patients/PatientLoader';
 import {PatientSearchScreen} from '../../patients/PatientSearchScreen';
-import {PatientFormScreen} from '../../visit/PatientFormScreen';
 import {ClinicianField} from './ClinicianField';
 import {ReasonField} from './ReasonField';
 import {TimeFields} from './TimeFields';
@@ -75,7 +75,7 @@ export function BookingForm({
   return (
     <PatientLoader patientId={patientId} title={title}>
       {patient => (
-        <PatientFormScreen
+        <PatientBannerScreen
           title={title}
           actions={changePatientButton}
           patient={patient}

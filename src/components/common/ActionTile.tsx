@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useIsLargeText} from '../../shared/hooks/useIsLargeText';
 import {createStyles, radius, shadows, spacing} from '../../styles';
-import {AppText} from '../common/AppText';
-import {Icon} from '../common/Icon';
-import {Touchable} from '../common/Touchable';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
 
 /** Three tiles fit across 320 dp. With larger text they wrap. */
 const BASE_WIDTH = 88;

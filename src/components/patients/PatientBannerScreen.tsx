@@ -4,7 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {useKeyboardMetrics} from '../../shared/hooks/useKeyboardMetrics';
 import {AppText} from '../common/AppText';
 import {Screen} from '../common/Screen';
-import {PatientBanner} from '../patients/PatientBanner';
+import {PatientBanner} from './PatientBanner';
 
 /** Fits the title, the banner, a few lines of a field and the footer. */
 const MIN_HEIGHT_WITH_BANNER = 440;
@@ -15,7 +15,7 @@ type Props = Omit<ComponentProps<typeof Screen>, 'header'> & {patient: Patient};
  * A Screen with the patient banner. If the keyboard leaves no room to type, the
  * patient's name replaces the title and the banner until the keyboard closes.
  */
-export function PatientFormScreen({
+export function PatientBannerScreen({
   patient,
   title,
   ...screenProps

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useChartDownload} from '../../shared/hooks/sync/useChartDownload';
-import {DownloadNotice} from '../sync/DownloadNotice';
+import {DownloadNotice} from './DownloadNotice';
 
 type Props = {patientId: string};
 
