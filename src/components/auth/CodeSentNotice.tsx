@@ -6,7 +6,7 @@ import {useSendCode} from '../../shared/hooks/account/useSendCode';
 import {useToast} from '../../shared/hooks/useToast';
 import {Button} from '../common/Button';
 import {Notice} from '../common/Notice';
-import {RequestErrorNotice} from './RequestErrorNotice';
+import {RequestErrorNotice} from '../common/RequestErrorNotice';
 
 type Props = {email: string; onChangeEmail: () => void};
 

@@ -7,9 +7,9 @@ import {useSendCode} from '../../shared/hooks/account/useSendCode';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {RequestErrorNotice} from '../common/RequestErrorNotice';
 import {Screen} from '../common/Screen';
 import {CredentialField} from './CredentialField';
-import {RequestErrorNotice} from './RequestErrorNotice';
 
 const formSchema = verificationCodeRequestSchema.pick({email: true});
 

@@ -6,12 +6,12 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
+import {useFormRequest} from '../../shared/hooks/useFormRequest';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
+import {RequestErrorNotice} from '../common/RequestErrorNotice';
 import {CredentialField} from './CredentialField';
-import {RequestErrorNotice} from './RequestErrorNotice';
 
 type Props = {email: string; onClose: () => void};
 

@@ -2,10 +2,10 @@ import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {RequestErrorNotice} from '../common/RequestErrorNotice';
 import {Screen} from '../common/Screen';
 import {CodeSentNotice} from './CodeSentNotice';
 import {EmailStep} from './EmailStep';
-import {RequestErrorNotice} from './RequestErrorNotice';
 
 type Props = PropsWithChildren<{
   purpose: 'createAccount' | 'resetPassword';

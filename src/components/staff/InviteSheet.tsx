@@ -11,15 +11,15 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {hasErrorCode} from '../../services/api/errors';
-import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
 import {useStaffActions} from '../../shared/hooks/staff/useStaffActions';
+import {useFormRequest} from '../../shared/hooks/useFormRequest';
 import {CredentialField} from '../auth/CredentialField';
-import {RequestErrorNotice} from '../auth/RequestErrorNotice';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
 import {ChipGroup} from '../common/ChipGroup';
 import {Notice} from '../common/Notice';
+import {RequestErrorNotice} from '../common/RequestErrorNotice';
 import {SegmentedControl} from '../common/SegmentedControl';
 
 const formSchema = z.discriminatedUnion('method', [

@@ -7,9 +7,9 @@ import {CredentialField} from '../../components/auth/CredentialField';
 import {VerifiedForm} from '../../components/auth/VerifiedForm';
 import {FormTextField} from '../../components/common/FormTextField';
 import type {AuthScreenProps} from '../../routes/types';
-import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
 import {useDiscardPrompt} from '../../shared/hooks/useDiscardPrompt';
+import {useFormRequest} from '../../shared/hooks/useFormRequest';
 
 export function CreateAccountScreen({
   route,

@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {CredentialField} from '../../components/auth/CredentialField';
 import {VerifiedForm} from '../../components/auth/VerifiedForm';
 import type {AuthScreenProps} from '../../routes/types';
-import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
 import {useDiscardPrompt} from '../../shared/hooks/useDiscardPrompt';
+import {useFormRequest} from '../../shared/hooks/useFormRequest';
 import {useToast} from '../../shared/hooks/useToast';
 
 export function ResetPasswordScreen({

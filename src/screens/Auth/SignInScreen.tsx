@@ -8,14 +8,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BrandScreen} from '../../components/auth/BrandScreen';
 import {CredentialField} from '../../components/auth/CredentialField';
-import {RequestErrorNotice} from '../../components/auth/RequestErrorNotice';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {Icon} from '../../components/common/Icon';
 import {Notice} from '../../components/common/Notice';
+import {RequestErrorNotice} from '../../components/common/RequestErrorNotice';
 import type {AuthScreenProps} from '../../routes/types';
-import {useFormRequest} from '../../shared/hooks/account/useRequestAction';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
+import {useFormRequest} from '../../shared/hooks/useFormRequest';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {spacing} from '../../styles';
 

@@ -12,9 +12,9 @@ import {Screen} from '../../components/common/Screen';
 import {InviteSheet} from '../../components/staff/InviteSheet';
 import {MemberRow} from '../../components/staff/MemberRow';
 import {useCurrentMember} from '../../shared/hooks/account/useCurrentMember';
-import {useRequestErrorMessage} from '../../shared/hooks/account/useRequestErrorMessage';
 import {useStaffMembers} from '../../shared/hooks/account/useStaffMembers';
 import {useStaffRefresh} from '../../shared/hooks/staff/useStaffRefresh';
+import {useRequestErrorMessage} from '../../shared/hooks/useRequestErrorMessage';
 import {useAppSelector} from '../../shared/redux/hooks';
 
 const SECTION_STATUSES = ['active', 'invited', 'revoked'] as const;

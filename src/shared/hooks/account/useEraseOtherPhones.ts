@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import type {Action} from '../useAction';
 import {useConfirm} from '../useConfirm';
+import {useRequestAction} from '../useRequestAction';
 import {useToast} from '../useToast';
 import {useAccount} from './useAccount';
-import {useRequestAction} from './useRequestAction';
 
 /** Revokes the account's other sessions. `isRunning` excludes the confirmation. */
 export function useEraseOtherPhones(): Action<[]> {

@@ -1,6 +1,6 @@
 import type {Action} from '../useAction';
+import {useFormRequest} from '../useFormRequest';
 import {useLanguage} from '../useLanguage';
-import {useFormRequest} from './useRequestAction';
 import {useRuntime} from './useRuntime';
 
 /** E-mails a verification code in the app's language. */

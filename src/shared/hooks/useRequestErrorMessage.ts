@@ -1,6 +1,6 @@
 import {API_ERROR_CODES} from '@chartwren/domain';
 import {useTranslation} from 'react-i18next';
-import {ApiError, NetworkError} from '../../../services/api/errors';
+import {ApiError, NetworkError} from '../../services/api/errors';
 
 /** Returns a function that explains a failed API request to the user. */
 export function useRequestErrorMessage(): (error: unknown) => string {

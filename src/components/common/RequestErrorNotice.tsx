@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useRequestErrorMessage} from '../../shared/hooks/account/useRequestErrorMessage';
-import {Notice} from '../common/Notice';
+import {useRequestErrorMessage} from '../../shared/hooks/useRequestErrorMessage';
+import {Notice} from './Notice';
 
 type Props = {error: unknown};
 
