@@ -64,6 +64,6 @@ function PrescriptionForm({visit, patient}: FormProps): ReactElement {
       <AppText variant="caption" color="textSecondary">
         {t('prescriptions.nameMatch.limits')}
       </AppText>
-    </PatientFormScreen>
+    </PatientBannerScreen>
   );
 }

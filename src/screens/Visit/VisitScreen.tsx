@@ -53,7 +53,7 @@ export function VisitScreen({route}: AppScreenProps<'Visit'>): ReactElement {
             ))}
           </Card>
           <VisitRecords visitId={visitId} patient={patient} />
-        </PatientFormScreen>
+        </PatientBannerScreen>
       )}
     </VisitLoader>
   );

@@ -85,7 +85,7 @@ export function BookingForm({
             <TimeFields control={control} patientId={patientId} />
             <ReasonField control={control} />
           </Card>
-        </PatientFormScreen>
+        </PatientBannerScreen>
       )}
     </PatientLoader>
   );
