@@ -41,11 +41,12 @@ const INPUT_OUTPUT_IMPORTS = {
 };
 
 const DATA_ACCESS_MESSAGE =
-  'Screens and components contain no SQL and no HTTP. Use a hook.';
+  'Screens and components reach repositories and the API only through hooks.';
 
 const DATA_ACCESS_IMPORTS = {
   group: [
     'axios',
+    '**/useAccount',
     '**/services/api/*',
     '!**/services/api/errors',
     '**/services/database/*',
@@ -61,11 +62,13 @@ const DATA_ACCESS_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'].map(
 
 const SQL_STATEMENT = /^\s*(SELECT|INSERT|UPDATE|DELETE|WITH|PRAGMA)\s/;
 
+const DATA_ACCESS_PROPERTY = /^(api|database|repositories)$/;
+
 const DATA_ACCESS_SYNTAX = [
   `Literal[value=${SQL_STATEMENT}]`,
   `TemplateElement[value.raw=${SQL_STATEMENT}]`,
-  'MemberExpression[property.name="database"]',
-  'ObjectPattern > Property[key.name="database"]',
+  `MemberExpression[property.name=${DATA_ACCESS_PROPERTY}]`,
+  `ObjectPattern > Property[key.name=${DATA_ACCESS_PROPERTY}]`,
 ].map(selector => ({selector, message: DATA_ACCESS_MESSAGE}));
 
 const PACKAGE_ROOT_IMPORTS = [

@@ -1,7 +1,4 @@
-import {
-  resetPasswordRequestSchema,
-  type ResetPasswordRequest,
-} from '@chartwren/domain';
+import {resetPasswordRequestSchema} from '@chartwren/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -9,31 +6,23 @@ import {useTranslation} from 'react-i18next';
 import {CredentialField} from '../../components/auth/CredentialField';
 import {VerifiedForm} from '../../components/auth/VerifiedForm';
 import type {AuthScreenProps} from '../../routes/types';
-import {useRuntime} from '../../shared/hooks/account/useRuntime';
+import {useResetPassword} from '../../shared/hooks/account/useResetPassword';
 import {useDiscardPrompt} from '../../shared/hooks/useDiscardPrompt';
-import {useFormRequest} from '../../shared/hooks/useFormRequest';
-import {useToast} from '../../shared/hooks/useToast';
 
 export function ResetPasswordScreen({
   navigation,
   route,
 }: AuthScreenProps<'ResetPassword'>): ReactElement {
   const {t} = useTranslation();
-  const {auth} = useRuntime();
-  const showToast = useToast();
   const {control, formState, handleSubmit, setValue, watch} = useForm({
     resolver: zodResolver(resetPasswordRequestSchema),
     defaultValues: {email: route.params?.email ?? '', code: '', password: ''},
   });
   const markSaved = useDiscardPrompt(formState.isDirty);
-  const resetPassword = useFormRequest(
-    async (request: ResetPasswordRequest) => {
-      await auth.resetPassword(request);
-      markSaved();
-      showToast(t('auth.resetPassword.done'));
-      navigation.popTo('SignIn');
-    },
-  );
+  const resetPassword = useResetPassword(() => {
+    markSaved();
+    navigation.popTo('SignIn');
+  });
   const submitForm = handleSubmit(resetPassword.run);
 
   return (

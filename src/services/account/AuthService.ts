@@ -2,9 +2,7 @@ import type {
   AcceptInvitationRequest,
   LoginRequest,
   RegisterRequest,
-  ResetPasswordRequest,
   TokenPair,
-  VerificationCodeRequest,
 } from '@chartwren/domain';
 import type {AuthApi} from '../api/AuthApi';
 import {hasErrorCode} from '../api/errors';
@@ -16,7 +14,7 @@ import type {SessionManager} from './SessionManager';
 /** Sends the account requests, and passes their results to the session manager. */
 export class AuthService {
   constructor(
-    private readonly api: AuthApi,
+    readonly api: AuthApi,
     private readonly sessions: SessionManager,
     private readonly storage: AccountStorage,
     private readonly appLock: AppLock,
@@ -28,14 +26,6 @@ export class AuthService {
 
   async createAccount(request: RegisterRequest): Promise<void> {
     await this.startSession(await this.api.register(request));
-  }
-
-  requestVerificationCode(request: VerificationCodeRequest): Promise<void> {
-    return this.api.requestVerificationCode(request);
-  }
-
-  resetPassword(request: ResetPasswordRequest): Promise<void> {
-    return this.api.resetPassword(request);
   }
 
   /** Erases the account's data, pending changes included. It works offline. */

@@ -1,10 +1,15 @@
 import {useState} from 'react';
 import {useAction, type Action} from './useAction';
 
-/** A `useAction` for a form's request. `error` stays set until the next run. */
+export interface FormRequest<Args extends unknown[]> extends Action<Args> {
+  /** The last failure. It stays set until the next run. */
+  error: unknown;
+}
+
+/** A `useAction` for an API request whose failure the form shows. */
 export function useFormRequest<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,
-): Action<Args> & {error: unknown} {
+): FormRequest<Args> {
   const [error, setError] = useState<unknown>(null);
   const action = useAction((...args: Args) => {
     setError(null);
