@@ -47,27 +47,40 @@ export class HttpClient {
   }
 
   async send<Body>(request: HttpRequest): Promise<Body> {
-    const response = await this.sendWithTimeout(request);
-    return parseReply(response.status, response.data);
-  }
-
-  private async sendWithTimeout(
-    request: HttpRequest,
-  ): Promise<AxiosResponse<string>> {
-    this.throwIfAborted();
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    const cancelTimer = this.clock.setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-    this.signal.addEventListener('abort', abortRequest);
-    try {
-      return await this.instance.request<string>({
+    const response = await this.runWithTimeout(signal =>
+      this.instance.request<string>({
         method: request.method,
         url: request.path,
         params: request.params,
         data: request.body,
         headers: createAuthorizationHeaders(request.accessToken),
-        signal: controller.signal,
-      });
+        signal,
+      }),
+    );
+    return parseReply(response.status, response.data);
+  }
+
+  /**
+   * Aborts `request` REQUEST_TIMEOUT_MS after its start or its last `restartTimer`
+   * call. Rejects with `NetworkError` or `RequestAbortedError`.
+   */
+  async runWithTimeout<Result>(
+    request: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
+  ): Promise<Result> {
+    this.throwIfAborted();
+    const {clock} = this;
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    let cancelTimer = clock.setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+
+    function restartTimer(): void {
+      cancelTimer();
+      cancelTimer = clock.setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    }
+
+    this.signal.addEventListener('abort', abortRequest);
+    try {
+      return await request(controller.signal, restartTimer);
     } catch {
       this.throwIfAborted();
       throw new NetworkError(

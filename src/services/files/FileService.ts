@@ -54,7 +54,7 @@ export class FileService {
       services,
       database,
       clinicId,
-      api: new AttachmentApi(client, services),
+      api: new AttachmentApi(client, services.files.transfer),
       store: new ChunkStore(database, services.files.system),
       progress: this.progress,
     };
