@@ -7,7 +7,7 @@ import type {
   ScanFailure,
   Unsubscribe,
 } from '../../src/services/interfaces';
-import {Listeners} from '../fakes/Listeners';
+import {Listeners} from '../../src/shared/utils/Listeners';
 import type {FakeDevice} from './FakeDevice';
 import {FakeGlucoseMeter} from './FakeGlucoseMeter';
 import {FakeIndicatingDevice} from './FakeIndicatingDevice';

@@ -17,7 +17,7 @@ import type {
   Clock,
   Unsubscribe,
 } from '../../src/services/interfaces';
-import {Listeners} from '../fakes/Listeners';
+import {Listeners} from '../../src/shared/utils/Listeners';
 
 interface Subscriber {
   onValue: (bytes: Uint8Array) => void;

@@ -3,7 +3,7 @@ import type {
   AppStateStatus,
   Unsubscribe,
 } from '../../src/services/interfaces';
-import {Listeners} from './Listeners';
+import {Listeners} from '../../src/shared/utils/Listeners';
 
 export class FakeAppState implements AppStateAdapter {
   private status: AppStateStatus = 'active';

@@ -6,7 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import type {NetworkAdapter, Unsubscribe} from '../../src/services/interfaces';
-import {Listeners} from './Listeners';
+import {Listeners} from '../../src/shared/utils/Listeners';
 
 /** Middleware around one request. `send` passes the request on to the server. */
 export type RequestInterceptor = (

@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {Listeners} from '../../shared/utils/Listeners';
 import type {
   DatabaseConnection,
   SqlRow,
@@ -52,7 +53,7 @@ export class Transaction {
  */
 export class Database {
   private readonly mutex = new Mutex();
-  private readonly listeners = new Set<CommitListener>();
+  private readonly listeners = new Listeners<ReadonlySet<TableName>>();
   private isClosed = false;
 
   constructor(private readonly connection: DatabaseConnection) {}
@@ -86,17 +87,14 @@ export class Database {
       this.runAtomically(() => callback(transaction)),
     );
     if (transaction.changedTables.size > 0) {
-      this.listeners.forEach(listener => listener(transaction.changedTables));
+      this.listeners.emit(transaction.changedTables);
     }
     return result;
   }
 
   /** Calls `listener` once after each commit that changed a row. */
   subscribe(listener: CommitListener): Unsubscribe {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    return this.listeners.add(listener);
   }
 
   /** Waits for earlier calls. Later calls reject with `DatabaseClosedError`. */

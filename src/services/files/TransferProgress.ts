@@ -1,22 +1,19 @@
+import {Listeners} from '../../shared/utils/Listeners';
 import type {FileReference} from '../database/files/localFiles';
 import type {TransferRequest, Unsubscribe} from '../interfaces';
 
 /** The completed percentage of each running upload or download. */
 export class TransferProgress {
   private readonly percentsById = new Map<string, number>();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   /** Returns null unless `attachmentId` is being transferred. */
   getPercent(attachmentId: string): number | null {
     return this.percentsById.get(attachmentId) ?? null;
   }
 
-  readonly subscribe = (listener: () => void): Unsubscribe => {
+  readonly subscribe = (listener: () => void): Unsubscribe =>
     this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
 
   /** Publishes the progress that `transfer` reports, until it settles. */
   async trackTransfer(
@@ -37,16 +34,12 @@ export class TransferProgress {
       });
     } finally {
       this.percentsById.delete(id);
-      this.notifyListeners();
+      this.listeners.emit();
     }
   }
 
   private setPercent(attachmentId: string, percent: number): void {
     this.percentsById.set(attachmentId, percent);
-    this.notifyListeners();
-  }
-
-  private notifyListeners(): void {
-    this.listeners.forEach(listener => listener());
+    this.listeners.emit();
   }
 }

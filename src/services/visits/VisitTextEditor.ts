@@ -4,6 +4,7 @@ import {
   type VisitTextField,
 } from '@chartwren/domain';
 import {Mutex} from 'async-mutex';
+import {Listeners} from '../../shared/utils/Listeners';
 import type {Repositories} from '../database/createRepositories';
 import type {Database} from '../database/Database';
 import type {
@@ -55,11 +56,11 @@ export class VisitTextEditor {
     notes: EMPTY_DRAFT,
     diagnosis: EMPTY_DRAFT,
   };
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
   /** Orders reloads and saves, so a reload never predates a finished save. */
   private readonly mutex = new Mutex();
   private cancelSaveTimer: CancelTimer | null = null;
-  private saveDeadline: number | null = null;
+  private saveDeadlineMs: number | null = null;
 
   constructor(
     readonly visitId: string,
@@ -87,12 +88,8 @@ export class VisitTextEditor {
     };
   }
 
-  readonly subscribe = (listener: () => void): Unsubscribe => {
+  readonly subscribe = (listener: () => void): Unsubscribe =>
     this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
-  };
 
   getDraft(field: VisitTextField): TextDraft {
     return this.drafts[field];
@@ -126,7 +123,7 @@ export class VisitTextEditor {
   /** Saves every edited field. Resolves false if one failed; never rejects. */
   save(): Promise<boolean> {
     this.cancelSaveTimer?.();
-    this.saveDeadline = null;
+    this.saveDeadlineMs = null;
     return this.mutex.runExclusive(async () => {
       await this.saveFields();
       return this.getSaveStatus() !== 'failed';
@@ -135,12 +132,12 @@ export class VisitTextEditor {
 
   private scheduleSave(): void {
     const {clock} = this.dependencies;
-    const now = clock.getMonotonicTime();
-    this.saveDeadline ??= now + MAX_SAVE_DELAY_MS;
+    const nowMs = clock.getMonotonicTime();
+    this.saveDeadlineMs ??= nowMs + MAX_SAVE_DELAY_MS;
     this.cancelSaveTimer?.();
     this.cancelSaveTimer = clock.setTimeout(
       () => this.save(),
-      Math.min(SAVE_DELAY_MS, this.saveDeadline - now),
+      Math.min(SAVE_DELAY_MS, this.saveDeadlineMs - nowMs),
     );
   }
 
@@ -197,6 +194,6 @@ export class VisitTextEditor {
     changes: Partial<TextDraft>,
   ): void {
     this.drafts[field] = {...this.drafts[field], ...changes};
-    this.listeners.forEach(listener => listener());
+    this.listeners.emit();
   }
 }

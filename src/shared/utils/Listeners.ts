@@ -1,6 +1,6 @@
-import type {Unsubscribe} from '../../src/services/interfaces';
+import type {Unsubscribe} from '../../services/interfaces';
 
-export class Listeners<Value> {
+export class Listeners<Value = void> {
   private readonly listeners = new Set<(value: Value) => void>();
 
   add(listener: (value: Value) => void): Unsubscribe {
@@ -8,6 +8,10 @@ export class Listeners<Value> {
     return () => {
       this.listeners.delete(listener);
     };
+  }
+
+  clear(): void {
+    this.listeners.clear();
   }
 
   emit(value: Value): void {
