@@ -35,6 +35,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* env() cannot be set, so pad the element that measures the safe area with it. */
 body > [style*='safe-area-inset-top'] {
   padding: 44px 0 24px !important;

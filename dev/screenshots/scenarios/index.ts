@@ -3,12 +3,13 @@ import {captureChart, captureChartStates, capturePatients} from './patients';
 import {captureAppointment, captureToday} from './schedule';
 import type {Scenario} from './steps';
 import {captureSync} from './sync';
-import {captureReadings, captureVisit} from './visit';
+import {captureReadings, captureVisit, captureVisitStates} from './visit';
 
 export const SCENARIOS: Record<string, Scenario> = {
   today: captureToday,
   appointment: captureAppointment,
   visit: captureVisit,
+  visitStates: captureVisitStates,
   readings: captureReadings,
   chart: captureChart,
   chartStates: captureChartStates,

@@ -29,7 +29,9 @@ export const capturePatients: Scenario = async context => {
   await phone.typeText(t('patients.form.day'), day);
   await phone.typeText(t('patients.form.month'), month);
   await phone.typeText(t('patients.form.year'), year);
-  await captureAfterTap(context, t('patients.form.save'), 'duplicate-patient');
+  await phone.tap(t('patients.form.save'));
+  await phone.waitForText(t('patients.duplicates.title'));
+  await captureScreen('duplicate-patient');
 };
 
 export const captureChart: Scenario = async context => {

@@ -65,7 +65,7 @@ export const captureSync: Scenario = async context => {
   await phone.getControl(t('common.retry')).scrollIntoViewIfNeeded();
   await captureScreen('sync-failed');
   await page.unrouteAll();
-  await phone.tap(t('sync.syncNow'));
+  await phone.tap(t('common.retry'));
   await phone.getText(t('sync.conflict.keptValues')).scrollIntoViewIfNeeded();
   await captureScreen('sync-conflict');
   await phone

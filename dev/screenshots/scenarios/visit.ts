@@ -1,3 +1,4 @@
+import {DAY_MS} from '@chartwren/domain';
 import {FEATURED_PATIENTS} from '../../seed/patients';
 import {
   captureAfterTap,
@@ -88,6 +89,32 @@ export const captureVisit: Scenario = async context => {
   await captureScreen('sync-pending');
 };
 
+export const captureVisitStates: Scenario = async context => {
+  const {page, phone, t, captureScreen} = context;
+  await startOfflineVisit(context);
+  await typeVisitText(context);
+  await phone.tap(t('visit.prescribe'));
+  await captureAfterTap(context, /Amlodipine/, 'prescription-repeat');
+  await captureAfterTap(context, t('common.back'), 'discard-changes');
+  await phone.tap(t('common.discardPrompt.keepEditing'));
+  await phone.tap(t('prescriptions.form.save'));
+  await phone.getControl(t('prescriptions.pdf.share')).scrollIntoViewIfNeeded();
+  await captureScreen('visit-records');
+  await captureAfterTap(context, t('common.back'), 'appointment-in-progress');
+  await goBack(context);
+
+  await page.clock.fastForward(DAY_MS);
+  await captureScreen('today-unfinished-visit');
+  await phone.tap(new RegExp(t('schedule.today.unfinishedVisit')));
+  await phone.tap(t('common.moreActions'));
+  await phone.tap(t('common.enteredInError'));
+  await captureAfterTap(
+    context,
+    t('visit.enteredInError.confirm'),
+    'visit-entered-in-error',
+  );
+};
+
 async function captureDevices(context: ScenarioContext): Promise<void> {
   const {phone, t, captureScreen} = context;
   await phone.tap(t('devices.none.action'));
@@ -117,7 +144,13 @@ export const captureReadings: Scenario = async context => {
   await phone.pressButton(SCALE, 'Stored history');
   await phone.getText(t('devices.unassigned.hint')).scrollIntoViewIfNeeded();
   await captureScreen('readings-unassigned');
-  await captureSheet(context, /kg/, 'reading-assignment');
+  await captureAfterTap(context, /kg/, 'reading-assignment');
+  await captureSheet(
+    context,
+    t('devices.reading.anotherPatient'),
+    'reading-patient',
+  );
+  await phone.tap(t('common.close'));
   await phone.controls.getByLabel('Permission denied').check();
   await phone.getControl(t('devices.openSettings')).scrollIntoViewIfNeeded();
   await captureScreen('bluetooth-denied');

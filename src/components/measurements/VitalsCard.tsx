@@ -1,9 +1,9 @@
 import type {Patient} from '@chartwren/domain';
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLatestMeasurements} from '../../shared/hooks/measurements/useLatestMeasurements';
 import {Card} from '../common/Card';
-import {Divider} from '../common/Divider';
+import {DividedList} from '../common/DividedList';
 import {QueryView} from '../common/QueryView';
 import {EmptyChartText} from '../sync/EmptyChartText';
 import {AddMeasurementButton} from './AddMeasurementButton';
@@ -31,15 +31,17 @@ export function VitalsCard({patient}: {patient: Patient}): ReactElement {
               />
             );
           }
-          return vitals.map(measurements => (
-            <Fragment key={measurements[0].type}>
-              <Divider />
-              <VitalRow
-                measurements={measurements}
-                birthDate={patient.birth_date}
-              />
-            </Fragment>
-          ));
+          return (
+            <DividedList>
+              {vitals.map(measurements => (
+                <VitalRow
+                  key={measurements[0].type}
+                  measurements={measurements}
+                  birthDate={patient.birth_date}
+                />
+              ))}
+            </DividedList>
+          );
         }}
       </QueryView>
     </Card>

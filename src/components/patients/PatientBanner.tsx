@@ -13,8 +13,8 @@ export function PatientBanner({patient}: {patient: Patient}): ReactElement {
   const {formatDetails} = usePatientFormatter();
   const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.banner}>
-      <View style={styles.identity}>
+    <View style={styles.banner}>
+      <View accessible style={styles.identity}>
         {!isLargeText && <PatientAvatar name={patient.full_name} />}
         <View style={styles.text}>
           <AppText variant="heading">{patient.full_name}</AppText>

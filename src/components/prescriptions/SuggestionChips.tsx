@@ -32,15 +32,16 @@ export function SuggestionChips({suggestions, onSelect}: Props): ReactElement {
 }
 
 const useStyles = createStyles(colors => ({
-  row: {gap: spacing.sm},
+  row: {gap: spacing.xs},
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs + spacing.xxs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.pill,
     backgroundColor: colors.primaryTint,
   },

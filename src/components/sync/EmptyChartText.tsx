@@ -13,7 +13,7 @@ export function EmptyChartText({patientId, text}: Props): ReactElement | null {
     return null;
   }
   return (
-    <AppText>
+    <AppText color="textSecondary">
       {status === 'downloaded' ? text : t('visit.notDownloaded')}
     </AppText>
   );

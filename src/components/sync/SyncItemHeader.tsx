@@ -42,7 +42,11 @@ export function SyncItemHeader({item}: Props): ReactElement {
   // Failed and conflicting items list their fields with the values.
   if (op === 'update' && 'status' in item && item.status === 'pending') {
     const fields = CHANGED_FIELDS.filter(field => field in item.payload);
-    lines.push(formatList(fields.map(formatFieldName)));
+    lines.push(
+      t('sync.changedFields', {
+        fields: formatList(fields.map(formatFieldName)),
+      }),
+    );
   }
   lines.push(
     t('sync.savedAt', {time: formatDateTime(item.created_at, 'dayMonth')}),

@@ -58,3 +58,11 @@ it('isolates an Arabic date and time as right-to-left', () => {
 
   expect(arabic.isolateText(dateTime)).toBe(`\u2067${dateTime}\u2069`);
 });
+
+it('orders nested details like a flat list in Arabic', () => {
+  const course = arabic.formatDetails(['Once daily', 'مستمر']);
+
+  expect(arabic.formatDetails(['منتهية', course])).toBe(
+    arabic.formatDetails(['منتهية', 'Once daily', 'مستمر']),
+  );
+});

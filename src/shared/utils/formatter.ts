@@ -25,9 +25,10 @@ const DATE_PATTERNS = {
   day: {en: 'd', ar: 'd'},
 };
 
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+export const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
+export const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const DETAIL_SEPARATOR = ' · ';
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -115,6 +116,14 @@ export function createFormatter(
     return items.map(isolateText).join(t('common.listSeparator'));
   }
 
+  function isolateDetail(text: string): string {
+    // Isolated as a whole, nested details would take the order of their first letter.
+    const hasNestedDetails = text.includes(
+      POP_DIRECTIONAL_ISOLATE + DETAIL_SEPARATOR,
+    );
+    return hasNestedDetails ? text : isolateText(text);
+  }
+
   return {
     formatDate,
     formatInstantDate,
@@ -128,6 +137,8 @@ export function createFormatter(
     formatTimeRange: (startsAt, endsAt) =>
       isolateLeftToRight(`${formatTime(startsAt)}–${formatTime(endsAt)}`),
     formatDetails: parts =>
-      parts.flatMap(part => (part ? isolateText(part) : [])).join(' · '),
+      parts
+        .flatMap(part => (part ? isolateDetail(part) : []))
+        .join(DETAIL_SEPARATOR),
   };
 }

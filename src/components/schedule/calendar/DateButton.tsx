@@ -6,8 +6,9 @@ import {createStyles, radius, spacing, TOUCH_TARGET} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Touchable} from '../../common/Touchable';
 
-/** Keeps seven columns readable at 320 dp. */
-export const MAX_DATE_FONT_SCALE = 1.3;
+// These keep seven columns readable at 320 dp.
+const MAX_DATE_FONT_SCALE = 1.3;
+export const MAX_WEEKDAY_FONT_SCALE = 1.1;
 
 type Props = {
   date: CalendarDate;
@@ -47,7 +48,7 @@ export function DateButton({
           variant="small"
           color={isSelected ? 'onPrimary' : 'textSecondary'}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}>
           {formatDate(date, 'weekday')}
         </AppText>
       )}

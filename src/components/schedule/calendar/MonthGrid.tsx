@@ -7,7 +7,7 @@ import {useFormatter} from '../../../shared/hooks/useFormatter';
 import {useToday} from '../../../shared/hooks/useToday';
 import {TOUCH_TARGET, useColors} from '../../../styles';
 import {AppText} from '../../common/AppText';
-import {DateButton, MAX_DATE_FONT_SCALE} from './DateButton';
+import {DateButton, MAX_WEEKDAY_FONT_SCALE} from './DateButton';
 
 /** The props that react-native-calendars passes to its `dayComponent`. */
 type CalendarDayProps = {
@@ -47,7 +47,7 @@ function WeekdayHeader(): ReactElement {
           variant="small"
           color="textSecondary"
           isCentered
-          maxFontSizeMultiplier={MAX_DATE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
           style={styles.weekday}>
           {formatDate(date, 'weekday')}
         </AppText>

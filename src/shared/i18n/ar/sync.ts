@@ -73,6 +73,7 @@ export const sync: Translation<typeof english> = {
   },
   deletedPatient: 'حذف {{name}}',
   unknownPatient: '(غير معروف)',
+  changedFields: 'ما تغيّر: {{fields}}',
   savedAt: 'حُفظ في {{time}}',
   fieldValue: '{{field}}: {{value}}',
   retriesAutomatically:

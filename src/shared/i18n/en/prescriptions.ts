@@ -7,8 +7,8 @@ export const prescriptions = {
   emptyMessage: 'Open a visit to prescribe.',
   ongoing: 'ongoing',
   until: 'until {{date}}',
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
+  dayCount_one: '{{count}}\u00a0day',
+  dayCount_other: '{{count}}\u00a0days',
   openVisit: 'Open visit',
   stop: {
     action: 'Stop prescription',

@@ -66,6 +66,7 @@ export const sync = {
   },
   deletedPatient: 'Deletion of {{name}}',
   unknownPatient: 'an unknown patient',
+  changedFields: 'Changed: {{fields}}',
   savedAt: 'Saved {{time}}',
   fieldValue: '{{field}}: {{value}}',
   retriesAutomatically:
