@@ -9,7 +9,6 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
       type={props.mode}
       aria-label={props.accessibilityLabel}
       defaultValue={props.value}
-      min={props.minimumDate}
       max={props.maximumDate}
       required
       onChange={({target}) => {

@@ -11,15 +11,15 @@ import {
 const TILE_PADDING = 4;
 const TILE_SIZE = LOGO_SIZE + 2 * TILE_PADDING;
 
-type Props = {size?: number};
+const DISPLAY_SIZE = 80;
 
 /** A wren with a pulse line for a wing, on a tile for `colors.brand` backgrounds. */
-export function AppLogo({size = 80}: Props): ReactElement {
+export function AppLogo(): ReactElement {
   const {brand, onBrand} = useColors();
   return (
     <Svg
-      width={size}
-      height={size}
+      width={DISPLAY_SIZE}
+      height={DISPLAY_SIZE}
       viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}
       aria-hidden>
       <Rect

@@ -36,7 +36,6 @@ type Props = {
   variant?: Variant;
   icon?: LucideIcon;
   isLoading?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -47,7 +46,6 @@ export function Button({
   variant = 'primary',
   icon,
   isLoading = false,
-  isDisabled = false,
   accessibilityLabel,
   style,
 }: Props): ReactElement {
@@ -57,12 +55,11 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isLoading}
       onPress={onPress}
       style={[
         styles.button,
         background ? {backgroundColor: colors[background]} : styles.link,
-        isDisabled && styles.disabled,
         style,
       ]}>
       {isLoading && (
@@ -93,5 +90,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   link: {paddingHorizontal: spacing.xs, gap: spacing.xs},
-  disabled: {opacity: 0.45},
 });

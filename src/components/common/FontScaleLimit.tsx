@@ -10,15 +10,10 @@ const MAX_BAR_FONT_SCALE = 1.3;
 
 const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
-type Props = PropsWithChildren<{maxFontScale?: number}>;
-
 /** Limits how far the phone's text size enlarges each AppText in `children`. */
-export function FontScaleLimit({
-  maxFontScale = MAX_BAR_FONT_SCALE,
-  children,
-}: Props): ReactElement {
+export function FontScaleLimit({children}: PropsWithChildren): ReactElement {
   return (
-    <MaxFontScaleContext.Provider value={maxFontScale}>
+    <MaxFontScaleContext.Provider value={MAX_BAR_FONT_SCALE}>
       {children}
     </MaxFontScaleContext.Provider>
   );

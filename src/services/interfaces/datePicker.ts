@@ -7,7 +7,6 @@ export interface DatePickerProps {
   onChange: (value: string) => void;
   language: string;
   accessibilityLabel: string;
-  minimumDate?: string;
   maximumDate?: string;
 }
 

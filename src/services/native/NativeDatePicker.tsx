@@ -14,7 +14,6 @@ export function NativeDatePicker({
   onChange,
   language,
   accessibilityLabel,
-  minimumDate,
   maximumDate,
 }: DatePickerProps): ReactElement {
   return (
@@ -22,7 +21,6 @@ export function NativeDatePicker({
       mode={mode}
       date={toPickerDate(mode, value)}
       onDateChange={date => onChange(fromPickerDate(mode, date))}
-      minimumDate={minimumDate ? toPickerDate('date', minimumDate) : undefined}
       maximumDate={maximumDate ? toPickerDate('date', maximumDate) : undefined}
       timeZoneOffsetInMinutes={0}
       locale={getPickerLocale(mode, language)}

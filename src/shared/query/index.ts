@@ -14,7 +14,6 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // A local read takes less than a frame, so no result outlives its screen.
       queries: {networkMode: 'always', retry: false, gcTime: 0},
-      mutations: {networkMode: 'always', gcTime: 0},
     },
   });
 }

@@ -3,7 +3,6 @@ import {
   configureStore,
   createAction,
   type Store,
-  type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {clinicSlice} from './clinicSlice';
@@ -23,8 +22,7 @@ const combinedReducer = combineSlices(
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
-export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+export type AppStore = Store<RootState>;
 
 /** Resets every slice except those that belong to the phone. */
 export const accountClosed = createAction('account/closed');

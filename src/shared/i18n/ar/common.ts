@@ -3,7 +3,6 @@ import type {Translation} from '../types';
 
 export const common: Translation<typeof english> = {
   appName: 'Chartwren',
-  add: 'إضافة',
   back: 'رجوع',
   cancel: 'إلغاء',
   close: 'إغلاق',
@@ -11,7 +10,6 @@ export const common: Translation<typeof english> = {
   discard: 'تجاهل',
   dismiss: 'إخفاء',
   done: 'تم',
-  edit: 'تعديل',
   loading: 'جارٍ التحميل',
   moreActions: 'إجراءات أخرى',
   retry: 'إعادة المحاولة',

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Chartwren',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -8,7 +7,6 @@ export const common = {
   discard: 'Discard',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   moreActions: 'More actions',
   retry: 'Retry',
