@@ -21,7 +21,7 @@ import {RuntimeProvider} from './shared/hooks/account/useRuntime';
 import {useStartedRuntime} from './shared/hooks/account/useStartedRuntime';
 import {ServicesProvider} from './shared/hooks/useServices';
 import {createI18n} from './shared/i18n/createI18n';
-import {createQueryClient} from './shared/query';
+import {createQueryClient} from './shared/query/queryClient';
 
 type Props = {services: AppServices};
 

@@ -3,10 +3,11 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type {TableName} from '../../services/database/tableName';
 
 type LocalQueryOptions<Data> = UseQueryOptions<Data> & {
   /** The tables that `queryFn` reads. A commit to one of them runs it again. */
-  tables: readonly string[];
+  tables: readonly TableName[];
 };
 
 export function useLocalQuery<Data>({

@@ -5,13 +5,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useState} from 'react';
+import type {TableName} from '../../services/database/tableName';
 import {useLocalQuery} from './useLocalQuery';
 
 const PAGE_SIZE = 50;
 
 interface Options<Row> {
   queryKey: QueryKey;
-  tables: readonly string[];
+  tables: readonly TableName[];
   readRows: (limit: number) => Promise<Row[]>;
 }
 

@@ -2,7 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {AppRuntime} from '../../../services/account/AppRuntime';
 import type {AppServices} from '../../../services/interfaces';
-import {invalidateTables} from '../../query';
+import {invalidateTables} from '../../query/queryClient';
 
 /** Runs an `AppRuntime` while mounted. Returns null while the splash screen shows. */
 export function useStartedRuntime(

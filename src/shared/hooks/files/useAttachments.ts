@@ -1,10 +1,16 @@
 import type {Attachment} from '@chartwren/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {AttachmentItem} from '../../../services/database/repositories/AttachmentRepository';
+import type {TableName} from '../../../services/database/tableName';
 import {useAccount} from '../account/useAccount';
 import {useLocalQuery} from '../useLocalQuery';
 
-const ITEM_TABLES = ['attachments', 'local_files', 'visits', 'pending_changes'];
+const ITEM_TABLES: TableName[] = [
+  'attachments',
+  'local_files',
+  'visits',
+  'pending_changes',
+];
 
 export function useAttachment(id: string): UseQueryResult<Attachment | null> {
   const {attachments} = useAccount().repositories;

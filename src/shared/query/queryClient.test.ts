@@ -1,5 +1,5 @@
 import {QueryObserver} from '@tanstack/react-query';
-import {createQueryClient, invalidateTables} from '.';
+import {createQueryClient, invalidateTables} from './queryClient';
 
 function observeQuery(queryClient, queryFn) {
   const observer = new QueryObserver(queryClient, {

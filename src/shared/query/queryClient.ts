@@ -1,10 +1,11 @@
 import {QueryClient, type QueryFilters} from '@tanstack/react-query';
+import type {TableName} from '../../services/database/tableName';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: {
       /** The local tables that the query reads. */
-      tables: readonly string[];
+      tables: readonly TableName[];
     };
   }
 }
@@ -21,7 +22,7 @@ export function createQueryClient(): QueryClient {
 /** Reads again every query that depends on one of `changedTables`. */
 export async function invalidateTables(
   queryClient: QueryClient,
-  changedTables: Iterable<string>,
+  changedTables: Iterable<TableName>,
 ): Promise<void> {
   const changed = new Set(changedTables);
   const filters: QueryFilters = {
