@@ -1,4 +1,8 @@
-import {isRowCreation, type HistoryEntry} from '@chartwren/domain';
+import {
+  isFilledValue,
+  isRowCreation,
+  type HistoryEntry,
+} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -23,15 +27,11 @@ const DESCRIBED_FIELDS: ChangedField[] = [
   'status',
 ];
 
-function isFilled(value: unknown): boolean {
-  return Array.isArray(value) ? value.length > 0 : Boolean(value);
-}
-
 function listShownFields(entry: HistoryEntry): ChangedField[] {
   const {new_values, lost_values} = entry;
   return CHANGED_FIELDS.filter(field =>
     isRowCreation(entry)
-      ? isFilled(new_values[field]) && !DESCRIBED_FIELDS.includes(field)
+      ? isFilledValue(new_values[field]) && !DESCRIBED_FIELDS.includes(field)
       : field in new_values || field in lost_values,
   );
 }
@@ -56,7 +56,7 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
             {formatFieldValue(field, new_values[field])}
           </AppText>
         )}
-        {isFilled(replaced_values[field]) && (
+        {isFilledValue(replaced_values[field]) && (
           <AppText selectable variant="caption" color="textSecondary">
             {t('history.replacedValue', {
               value: isolateText(

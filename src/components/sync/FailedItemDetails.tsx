@@ -1,4 +1,4 @@
-import {filterFields, type FieldValues} from '@chartwren/domain';
+import {filterFields, isFilledValue, type FieldValues} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UploadItem} from '../../services/database/repositories/AttachmentRepository';
@@ -17,10 +17,7 @@ type Props = {item: PendingItem | UploadItem};
 function getEnteredValues({op, payload}: PendingItem): FieldValues {
   return op === 'update'
     ? payload
-    : filterFields(payload, field => {
-        const value = payload[field];
-        return Array.isArray(value) ? value.length > 0 : Boolean(value);
-      });
+    : filterFields(payload, field => isFilledValue(payload[field]));
 }
 
 export function FailedItemDetails({item}: Props): ReactElement {

@@ -1,8 +1,7 @@
-import type {VisitTextField} from '@chartwren/domain';
+import {appendLine, type VisitTextField} from '@chartwren/domain';
 import {useSyncExternalStore, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {appendLine} from '../../services/database/repositories/TypedTextRepository';
 import type {VisitTextEditor} from '../../services/visits/VisitTextEditor';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {useReplacedTexts} from '../../shared/hooks/visit/useReplacedTexts';

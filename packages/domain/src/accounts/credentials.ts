@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {createTextSchema, shortTextSchema} from '../rows';
 import {toAsciiDigits} from '../text';
+import {removeFormatCharacters} from '../text/whitespace';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const VERIFICATION_CODE_LENGTH = 8;
@@ -9,11 +10,6 @@ export const INVITATION_LIFETIME_DAYS = 7;
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PASSWORD_LENGTH = 1_024;
-
-/** Text pasted from a right-to-left message carries invisible direction marks. */
-function removeFormatCharacters(text: string): string {
-  return text.replace(/\p{Cf}/gu, '');
-}
 
 /** Returns `code` in upper case, with ASCII digits and without separators. */
 function compactCode(code: string): string {

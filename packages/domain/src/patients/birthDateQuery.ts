@@ -45,7 +45,7 @@ export function parseMonthName(word: string): string | null {
   return index === -1 ? null : String(index + 1);
 }
 
-function listDateReadings(numbers: string[]): string[] {
+function listCandidateFragments(numbers: string[]): string[] {
   if (numbers.length > 3) {
     return [];
   }
@@ -53,7 +53,7 @@ function listDateReadings(numbers: string[]): string[] {
   if (numbers.length === 1) {
     return UNSEPARATED_DATE_PATTERNS.flatMap(pattern => {
       const match = pattern.exec(first);
-      return match ? listDateReadings(match.slice(1)) : [];
+      return match ? listCandidateFragments(match.slice(1)) : [];
     });
   }
   if (first.length === 4) {
@@ -70,7 +70,7 @@ function listDateReadings(numbers: string[]): string[] {
 
 /** Returns a date fragment for each way to read `numbers` as a date. */
 export function listDateFragments(numbers: string[]): string[] {
-  return listDateReadings(numbers).filter(fragment =>
+  return listCandidateFragments(numbers).filter(fragment =>
     POSSIBLE_DATE_FRAGMENT.test(fragment),
   );
 }

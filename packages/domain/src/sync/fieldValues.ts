@@ -11,6 +11,11 @@ export function isEqualValue(first: unknown, second: unknown): boolean {
   return first === second;
 }
 
+/** Returns false for null, false, an empty text and an empty list. */
+export function isFilledValue(value: unknown): boolean {
+  return Array.isArray(value) ? value.length > 0 : Boolean(value);
+}
+
 export function pickFields(values: FieldValues, fields: string[]): FieldValues {
   const picked: FieldValues = {};
   for (const field of fields) {

@@ -1,6 +1,7 @@
+import {removeFormatCharacters} from './whitespace';
+
 const DIGIT = /\p{Nd}/u;
 const NON_ASCII_DIGITS = /(?![ -~])\p{Nd}/gu;
-const FORMAT_CHARACTERS = /\p{Cf}/gu;
 /** Comma, Arabic decimal separator, Arabic comma, and their full-width forms. */
 const DECIMAL_SEPARATORS = /[,\u066b\u060c\uff0c\uff0e]/g;
 
@@ -20,8 +21,7 @@ export function toAsciiDigits(text: string): string {
 }
 
 function normalizeNumberText(text: string): string {
-  return toAsciiDigits(text)
-    .replace(FORMAT_CHARACTERS, '')
+  return toAsciiDigits(removeFormatCharacters(text))
     .replace(DECIMAL_SEPARATORS, '.')
     .trim();
 }

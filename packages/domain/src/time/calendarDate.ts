@@ -1,5 +1,7 @@
 import {DAY_MS} from './durations';
 
+// These functions compute in UTC. Those of date-fns use the phone's timezone.
+
 /** A date without a time or a timezone, as `YYYY-MM-DD`. */
 export type CalendarDate = string;
 

@@ -1,4 +1,9 @@
-import type {Timestamp, Visit, VisitTextField} from '@chartwren/domain';
+import {
+  appendLine,
+  type Timestamp,
+  type Visit,
+  type VisitTextField,
+} from '@chartwren/domain';
 import type {Transaction} from '../Database';
 import {getRow} from '../readRows';
 import {Repository} from './Repository';
@@ -26,10 +31,6 @@ const SELECT_REPLACED_TEXTS = `
   FROM replaced_texts
   CROSS JOIN visits ON visits.id = visit_id
   CROSS JOIN patients ON patients.id = visits.patient_id`;
-
-export function appendLine(text: string, line: string): string {
-  return text.trim() === '' ? line : `${text.trimEnd()}\n${line}`;
-}
 
 /** Saves visit text, and keeps what concurrent edits of one field would lose. */
 export class TypedTextRepository extends Repository {
