@@ -5,8 +5,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Device} from '../../services/database/repositories/DeviceRepository';
 import {useDeviceActions} from '../../shared/hooks/devices/useDeviceActions';
-import {useMeasurementFormatter} from '../../shared/hooks/measurements/useMeasurementFormatter';
 import {useAction} from '../../shared/hooks/useAction';
+import {useFormatRecentTime} from '../../shared/hooks/useFormatRecentTime';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {ActionSheet} from '../common/ActionSheet';
 import {Icon} from '../common/Icon';
@@ -17,7 +17,7 @@ import {RenameDeviceSheet} from './RenameDeviceSheet';
 export function PairedDeviceRow({device}: {device: Device}): ReactElement {
   const {t} = useTranslation();
   const {formatDetails} = useFormatter();
-  const {formatMeasuredTime} = useMeasurementFormatter();
+  const formatRecentTime = useFormatRecentTime();
   const forget = useAction(useDeviceActions(device).forgetDevice);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -28,7 +28,7 @@ export function PairedDeviceRow({device}: {device: Device}): ReactElement {
         subtitle={formatDetails([
           t(`devices.types.${device.type}`),
           t('devices.paired.lastSeen', {
-            time: formatMeasuredTime(device.last_seen),
+            time: formatRecentTime(device.last_seen),
           }),
         ])}
         leading={<DeviceIcon type={device.type} />}

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSystemViewer} from '../../shared/hooks/files/useSystemViewer';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
+import {usePatientFormatter} from '../../shared/hooks/patients/usePatientFormatter';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
@@ -15,7 +16,8 @@ type Props = {attachment: Attachment};
 
 export function ImageViewer({attachment}: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDate, formatDetails, isolateText} = useFormatter();
+  const {isolateText} = useFormatter();
+  const {formatNameAndBirthDate} = usePatientFormatter();
   const {data: patient} = usePatient(attachment.patient_id);
   const systemViewer = useSystemViewer(attachment);
   const isInError = attachment.entered_in_error;
@@ -33,11 +35,7 @@ export function ImageViewer({attachment}: Props): ReactElement {
             {isolateText(attachment.file_name)}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {patient &&
-              formatDetails([
-                patient.full_name,
-                formatDate(patient.birth_date),
-              ])}
+            {patient && formatNameAndBirthDate(patient)}
           </AppText>
         </>
       }

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useMarkMeasurementInError} from '../../shared/hooks/measurements/useMarkMeasurementInError';
 import {useMeasurementFormatter} from '../../shared/hooks/measurements/useMeasurementFormatter';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
+import {useFormatRecentTime} from '../../shared/hooks/useFormatRecentTime';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {ActionSheet} from '../common/ActionSheet';
 import {Icon} from '../common/Icon';
@@ -21,7 +22,8 @@ export function MeasurementRow({
 }): ReactElement {
   const {t} = useTranslation();
   const {formatDetails} = useFormatter();
-  const {formatMeasurement, formatMeasuredTime} = useMeasurementFormatter();
+  const {formatMeasurement} = useMeasurementFormatter();
+  const formatRecentTime = useFormatRecentTime();
   const {data: patient} = usePatient(measurement.patient_id);
   const markEnteredInError = useMarkMeasurementInError(measurement);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -35,7 +37,7 @@ export function MeasurementRow({
         title={title}
         subtitle={formatDetails([
           !isValid && t('common.enteredInError'),
-          formatMeasuredTime(measurement.measured_at),
+          formatRecentTime(measurement.measured_at),
           measurement.device_name ??
             t(
               isFromDevice

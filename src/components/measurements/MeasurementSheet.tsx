@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useMeasurementForm} from '../../shared/hooks/measurements/useMeasurementForm';
 import {usePatient} from '../../shared/hooks/patients/usePatient';
-import {useFormatter} from '../../shared/hooks/useFormatter';
+import {usePatientFormatter} from '../../shared/hooks/patients/usePatientFormatter';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
@@ -38,7 +38,7 @@ export function MeasurementSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDate, formatDetails} = useFormatter();
+  const {formatNameAndBirthDate} = usePatientFormatter();
   const {fontScale} = useWindowDimensions();
   const {data: patient} = usePatient(patientId);
   const {control, hasInput, isSaving, setFocus, submitForm} =
@@ -61,7 +61,7 @@ export function MeasurementSheet({
       }>
       {patient && (
         <AppText variant="bodyStrong">
-          {formatDetails([patient.full_name, formatDate(patient.birth_date)])}
+          {formatNameAndBirthDate(patient)}
         </AppText>
       )}
       <SegmentedControl

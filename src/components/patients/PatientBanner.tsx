@@ -10,7 +10,7 @@ import {PatientAvatar} from './PatientAvatar';
 
 /** Identifies the patient on every screen that reads or writes their chart. */
 export function PatientBanner({patient}: {patient: Patient}): ReactElement {
-  const {formatDetails} = usePatientFormatter();
+  const {formatDemographics} = usePatientFormatter();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.banner}>
@@ -19,7 +19,7 @@ export function PatientBanner({patient}: {patient: Patient}): ReactElement {
         <View style={styles.text}>
           <AppText variant="heading">{patient.full_name}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatDetails(patient)}
+            {formatDemographics(patient)}
           </AppText>
         </View>
       </View>

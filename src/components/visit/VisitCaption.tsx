@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {VisitMetadata} from '../../services/database/repositories/visitQueries';
-import {useStaffMembers} from '../../shared/hooks/account/useStaffMembers';
+import {useClinicians} from '../../shared/hooks/schedule/useClinicians';
 import {useFormatter} from '../../shared/hooks/useFormatter';
 import {spacing} from '../../styles';
 import {AppText} from '../common/AppText';
@@ -12,13 +12,13 @@ type Props = {visit: VisitMetadata; hasStatus: boolean};
 /** A visit's start time and clinician, and optionally its status. */
 export function VisitCaption({visit, hasStatus}: Props): ReactElement {
   const {formatDateTime, formatDetails} = useFormatter();
-  const clinician = useStaffMembers().find(({id}) => id === visit.staff_id);
+  const {getMemberName} = useClinicians();
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="textSecondary">
         {formatDetails([
           formatDateTime(visit.started_at),
-          clinician?.display_name,
+          getMemberName(visit.staff_id),
         ])}
       </AppText>
       {hasStatus && <VisitStatusBadge visit={visit} />}

@@ -1,6 +1,6 @@
 import type {Timestamp} from '@chartwren/domain';
 import {useTranslation} from 'react-i18next';
-import {useMeasurementFormatter} from '../measurements/useMeasurementFormatter';
+import {useFormatRecentTime} from '../useFormatRecentTime';
 import {useFormatter} from '../useFormatter';
 
 /** Returns a function that formats `Blood pressure · 10:56`. */
@@ -10,12 +10,12 @@ export function useReadingCaption(): (
 ) => string {
   const {t} = useTranslation();
   const {formatDetails} = useFormatter();
-  const {formatMeasuredTime} = useMeasurementFormatter();
+  const formatRecentTime = useFormatRecentTime();
   return (label, measuredAt) =>
     formatDetails([
       label,
       measuredAt
-        ? formatMeasuredTime(measuredAt)
+        ? formatRecentTime(measuredAt)
         : t('devices.reading.timeUnknown'),
     ]);
 }

@@ -27,8 +27,6 @@ export interface MeasurementFormatter {
   formatMeasurement(values: Values): string;
   /** `today` or `9 Oct 2026` */
   formatMeasuredDate(measuredAt: Timestamp): string;
-  /** `10:56` today, and otherwise `9 Oct 2026, 10:56` */
-  formatMeasuredTime(measuredAt: Timestamp): string;
 }
 
 export function useMeasurementFormatter(): MeasurementFormatter {
@@ -62,10 +60,6 @@ export function useMeasurementFormatter(): MeasurementFormatter {
       : formatter.isolateLeftToRight(text);
   }
 
-  function isToday(measuredAt: Timestamp): boolean {
-    return toClinicDate(measuredAt, timezone) === today;
-  }
-
   return {
     formatUnit,
     formatType: type => t(`measurements.types.${type}`),
@@ -77,12 +71,8 @@ export function useMeasurementFormatter(): MeasurementFormatter {
         values,
       ),
     formatMeasuredDate: measuredAt =>
-      isToday(measuredAt)
+      toClinicDate(measuredAt, timezone) === today
         ? t('measurements.today')
         : formatter.formatInstantDate(measuredAt),
-    formatMeasuredTime: measuredAt =>
-      isToday(measuredAt)
-        ? formatter.formatTime(measuredAt)
-        : formatter.formatDateTime(measuredAt),
   };
 }

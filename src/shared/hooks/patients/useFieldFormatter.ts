@@ -6,9 +6,9 @@ import type {
   WritableTable,
 } from '@chartwren/domain';
 import {useTranslation} from 'react-i18next';
-import {useStaffMembers} from '../account/useStaffMembers';
 import {useMeasurementFormatter} from '../measurements/useMeasurementFormatter';
 import {usePrescriptionFormatter} from '../prescriptions/usePrescriptionFormatter';
+import {useClinicians} from '../schedule/useClinicians';
 import {useFormatter} from '../useFormatter';
 
 export type ChangedField = EditableField<WritableTable> | 'deleted';
@@ -61,7 +61,7 @@ export function useFieldFormatter(): FieldFormatter {
   } = useFormatter();
   const {formatMeasurement} = useMeasurementFormatter();
   const {formatName, formatRegimen} = usePrescriptionFormatter();
-  const members = useStaffMembers();
+  const {getMemberName} = useClinicians();
 
   function formatText(field: ChangedField, text: string): string {
     switch (field) {
@@ -82,7 +82,7 @@ export function useFieldFormatter(): FieldFormatter {
           ? t(`prescriptions.${text}`)
           : t(`schedule.status.${text as AppointmentStatus}`);
       case 'staff_id':
-        return members.find(({id}) => id === text)?.display_name ?? '';
+        return getMemberName(text);
       case 'appointment_id':
         return t('history.values.yes');
       default:

@@ -11,7 +11,10 @@ import {useToday} from '../useToday';
 
 export interface PatientFormatter {
   /** Returns the age, sex and birth date, as in `67 y · Female · 14 Jul 1959`. */
-  formatDetails(patient: Pick<Patient, 'birth_date' | 'sex'>): string;
+  formatDemographics(patient: Pick<Patient, 'birth_date' | 'sex'>): string;
+  formatNameAndBirthDate(
+    patient: Pick<Patient, 'full_name' | 'birth_date'>,
+  ): string;
   formatAge(birthDate: CalendarDate): string;
   formatSex(sex: Sex): string;
   formatAllergies(
@@ -38,7 +41,9 @@ export function usePatientFormatter(): PatientFormatter {
   return {
     formatAge,
     formatSex,
-    formatDetails: ({birth_date, sex}) =>
+    formatNameAndBirthDate: ({full_name, birth_date}) =>
+      formatter.formatDetails([full_name, formatter.formatDate(birth_date)]),
+    formatDemographics: ({birth_date, sex}) =>
       formatter.formatDetails([
         formatAge(birth_date),
         formatSex(sex),

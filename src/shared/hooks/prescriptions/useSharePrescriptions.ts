@@ -23,14 +23,14 @@ export function useSharePrescriptions(
   const staffMembers = useStaffMembers();
   const language = useLanguage();
   const formatter = useFormatter();
-  const {formatDetails, formatAllergies} = usePatientFormatter();
+  const {formatDemographics, formatAllergies} = usePatientFormatter();
 
   async function sharePrescriptions(): Promise<void> {
     const html = buildPrescriptionHtml(
       {
         clinicName: clinic.name,
         patient,
-        patientDetails: formatDetails(patient),
+        patientDetails: formatDemographics(patient),
         allergyText: formatAllergies(patient),
         prescriptions,
         staffMembers,
