@@ -2,6 +2,7 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScanStatus} from '../../services/bluetooth/BluetoothScanner';
+import type {SettingsPage} from '../../services/interfaces';
 import {useAction} from '../../shared/hooks/useAction';
 import {useServices} from '../../shared/hooks/useServices';
 import {Button} from '../common/Button';
@@ -24,7 +25,9 @@ export function ScanProblemCard({
 }): ReactElement | null {
   const {t} = useTranslation();
   const {permissions} = useServices();
-  const openSettings = useAction(permissions.openSettings.bind(permissions));
+  const openSettings = useAction((page: SettingsPage) =>
+    permissions.openSettings(page),
+  );
   if (status === 'idle' || status === 'scanning') {
     return null;
   }

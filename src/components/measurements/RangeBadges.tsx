@@ -33,9 +33,9 @@ export function RangeBadges({
           tone="warning"
           icon={level === 'high' ? ArrowUp : ArrowDown}
           label={t(
-            `measurements.${
-              vital === 'pulse' ? 'pulseLevels' : 'levels'
-            }.${level}`,
+            vital === 'pulse'
+              ? `measurements.pulseLevels.${level}`
+              : `measurements.levels.${level}`,
           )}
         />
       ))}

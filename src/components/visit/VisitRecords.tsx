@@ -18,17 +18,17 @@ type Props = {visitId: string; patient: Patient};
 /** The rows that are linked to a visit. */
 export function VisitRecords({visitId, patient}: Props): ReactElement {
   const {t} = useTranslation();
-  const queries = [
-    useVisitMeasurements(visitId),
-    useVisitPrescriptions(visitId),
-    useVisitAttachments(visitId),
-  ] as const;
-  const [
-    {data: measurements = []},
-    {data: prescriptions = []},
-    {data: attachments = []},
-  ] = queries;
-  const unreadQuery = queries.find(query => query.data === undefined);
+  const measurementsQuery = useVisitMeasurements(visitId);
+  const prescriptionsQuery = useVisitPrescriptions(visitId);
+  const attachmentsQuery = useVisitAttachments(visitId);
+  const queryWithoutData = [
+    measurementsQuery,
+    prescriptionsQuery,
+    attachmentsQuery,
+  ].find(query => query.data === undefined);
+  const measurements = measurementsQuery.data ?? [];
+  const prescriptions = prescriptionsQuery.data ?? [];
+  const attachments = attachmentsQuery.data ?? [];
   const rows = [
     ...measurements.map(row => (
       <MeasurementRow key={row.id} measurement={row} />
@@ -41,8 +41,10 @@ export function VisitRecords({visitId, patient}: Props): ReactElement {
     )),
   ];
 
-  if (unreadQuery) {
-    return <QueryView<unknown> query={unreadQuery}>{() => null}</QueryView>;
+  if (queryWithoutData) {
+    return (
+      <QueryView<unknown> query={queryWithoutData}>{() => null}</QueryView>
+    );
   }
   if (rows.length === 0) {
     return (

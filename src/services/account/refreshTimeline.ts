@@ -1,9 +1,11 @@
-import {getDayBounds} from '@chartwren/domain';
+import {getDayBounds, type CalendarDate} from '@chartwren/domain';
 import type {AppStore} from '../../shared/redux/store';
 import {
   timelineLoaded,
   timelineLoadFailed,
+  type LoadedTimeline,
 } from '../../shared/redux/timelineSlice';
+import type {Repositories} from '../database/createRepositories';
 import type {TableName} from '../database/tableName';
 import type {AccountContext} from './AccountContext';
 
@@ -16,6 +18,18 @@ export const TIMELINE_TABLES: TableName[] = [
   'settings',
 ];
 
+async function readTimeline(
+  repositories: Repositories,
+  selectedDate: CalendarDate,
+  timezone: string,
+): Promise<LoadedTimeline> {
+  const [appointments, filter] = await Promise.all([
+    repositories.appointments.listInRange(getDayBounds(selectedDate, timezone)),
+    repositories.settings.getValue(TIMELINE_FILTER_SETTING),
+  ]);
+  return {selectedDate, appointments, filterStaffId: filter || null};
+}
+
 /** Reads the selected date's appointments and the filter into `store`. */
 export async function refreshTimeline(
   {repositories, signal}: AccountContext,
@@ -26,20 +40,11 @@ export async function refreshTimeline(
   if (clinic === null || selectedDate === null) {
     return;
   }
-  const action = await Promise.all([
-    repositories.appointments.listInRange(
-      getDayBounds(selectedDate, clinic.timezone),
-    ),
-    repositories.settings.getValue(TIMELINE_FILTER_SETTING),
-  ]).then(
-    ([appointments, filter]) =>
-      timelineLoaded({
-        selectedDate,
-        appointments,
-        filterStaffId: filter || null,
-      }),
-    () => timelineLoadFailed(),
-  );
+  const action = await readTimeline(
+    repositories,
+    selectedDate,
+    clinic.timezone,
+  ).then(timelineLoaded, () => timelineLoadFailed());
   if (!signal.aborted) {
     store.dispatch(action);
   }

@@ -34,12 +34,10 @@ interface TimeWrite {
 
 /** Returns what a correct device clock in `timezone` shows at `epochMs`. */
 function toDeviceTime(epochMs: number, timezone: string): DeviceTime {
-  const minute = `${toClinicDate(epochMs, timezone)}T${toClinicTime(
-    epochMs,
-    timezone,
-  )}:00Z`;
+  const date = toClinicDate(epochMs, timezone);
+  const time = toClinicTime(epochMs, timezone);
   const seconds = Math.floor((epochMs % MINUTE_MS) / SECOND_MS);
-  return Date.parse(minute) + seconds * SECOND_MS;
+  return Date.parse(`${date}T${time}:00Z`) + seconds * SECOND_MS;
 }
 
 /**

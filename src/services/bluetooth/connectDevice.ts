@@ -78,14 +78,8 @@ async function openLink({
 export async function connectDevice(
   options: ConnectOptions,
 ): Promise<DeviceLink> {
-  const {
-    services: {clock},
-    device,
-    deviceClock,
-    timezone,
-    listener,
-    wasInactive,
-  } = options;
+  const {device, deviceClock, timezone, listener, wasInactive} = options;
+  const {clock} = options.services;
   const model = identifyModel(device.advertised_name);
   const link = await openLink(options);
   const collector = new BatchCollector({

@@ -23,12 +23,16 @@ export type PermissionName = 'bluetooth' | 'camera';
 
 export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
 
+export type SettingsPage =
+  | 'application'
+  | 'bluetooth'
+  | 'location'
+  | 'security';
+
 export interface PermissionsAdapter {
   /** Returns the status without showing a system prompt. */
   check(name: PermissionName): Promise<PermissionStatus>;
   request(name: PermissionName): Promise<PermissionStatus>;
   /** Opens the system settings at `page`, or at the app's page on iOS. */
-  openSettings(
-    page: 'application' | 'bluetooth' | 'location' | 'security',
-  ): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }

@@ -12,6 +12,8 @@ export interface TimelineState {
   hasLoadFailed: boolean;
 }
 
+export type LoadedTimeline = Omit<TimelineState, 'hasLoadFailed'>;
+
 const initialState: TimelineState = {
   selectedDate: null,
   filterStaffId: null,
@@ -30,10 +32,7 @@ export const timelineSlice = createSlice({
       }
       state.hasLoadFailed = false;
     },
-    timelineLoaded(
-      state,
-      action: PayloadAction<Omit<TimelineState, 'hasLoadFailed'>>,
-    ) {
+    timelineLoaded(state, action: PayloadAction<LoadedTimeline>) {
       // Ignores a read that ends after the user has selected another date.
       if (action.payload.selectedDate === state.selectedDate) {
         Object.assign(state, action.payload, {hasLoadFailed: false});

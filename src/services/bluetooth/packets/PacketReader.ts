@@ -23,17 +23,21 @@ export class PacketReader {
   }
 
   readUint16(isBigEndian = false): number {
-    const [first, second] = this.readBytes(2);
-    return isBigEndian ? (first << 8) | second : first | (second << 8);
+    return this.readView(2).getUint16(0, !isBigEndian);
   }
 
   readInt16(): number {
-    return (this.readUint16() << 16) >> 16;
+    return this.readView(2).getInt16(0, true);
   }
 
   readTime(): PacketTime {
     return (
       decodeDeviceTime(this.readBytes(DEVICE_TIME_BYTE_LENGTH)) ?? 'invalid'
     );
+  }
+
+  private readView(length: number): DataView {
+    const {buffer, byteOffset} = this.readBytes(length);
+    return new DataView(buffer, byteOffset, length);
   }
 }

@@ -14,9 +14,8 @@ export function decodeDeviceTime(bytes: Uint8Array): DeviceTime | null {
   const [month, day, hour, minute, second] = otherFields.map(field =>
     String(field).padStart(2, '0'),
   );
-  const timestamp = `${
-    yearLow | (yearHigh << 8)
-  }-${month}-${day}T${hour}:${minute}:${second}.000Z`;
+  const year = yearLow | (yearHigh << 8);
+  const timestamp = `${year}-${month}-${day}T${hour}:${minute}:${second}.000Z`;
   return timestampSchema.safeParse(timestamp).success
     ? Date.parse(timestamp)
     : null;
