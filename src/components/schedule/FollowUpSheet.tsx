@@ -62,7 +62,7 @@ function FollowUpForm({
     staff_id: clinicianId,
     reason: t('schedule.followUp.title'),
   };
-  const {control, isSaving, submit} = useAppointmentForm(initialDetails);
+  const {control, isSaving, submitForm} = useAppointmentForm(initialDetails);
   const {field: dateField} = useController({control, name: 'date'});
   const dateOptions = FOLLOW_UP_INTERVALS.map(interval => ({
     value: getFollowUpDate(today, interval),
@@ -82,7 +82,7 @@ function FollowUpForm({
         <Button
           label={t('schedule.followUp.submit')}
           isLoading={isSaving}
-          onPress={() => submit(saveDetails)}
+          onPress={() => submitForm(saveDetails)}
         />
       }>
       <ChipGroup

@@ -45,7 +45,7 @@ export function PatientChartScreen({
   const {patientId, tab = 'summary'} = route.params;
   const downloadStatus = useChartDownload(patientId);
   const {startWalkInVisit} = useStartVisitActions();
-  const seeNow = useAction(() => startWalkInVisit(patientId));
+  const startWalkIn = useAction(() => startWalkInVisit(patientId));
   const title = t('patients.chart.title');
 
   const footer = (
@@ -56,7 +56,7 @@ export function PatientChartScreen({
         label={t('patients.chart.book')}
         onPress={() => navigation.navigate('Booking', {patientId})}
       />
-      <Button label={t('patients.chart.seeNow')} onPress={seeNow.run} />
+      <Button label={t('patients.chart.seeNow')} onPress={startWalkIn.run} />
     </ButtonRow>
   );
 

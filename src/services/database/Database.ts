@@ -14,9 +14,10 @@ export type SqlReader = Pick<Transaction, 'query'>;
 export type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
 
 export class DatabaseClosedError extends Error {
+  name = 'DatabaseClosedError';
+
   constructor() {
     super('The database is closed');
-    this.name = 'DatabaseClosedError';
   }
 }
 

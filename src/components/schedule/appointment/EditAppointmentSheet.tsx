@@ -23,7 +23,8 @@ export function EditAppointmentSheet({
   const {rescheduleAppointment, updateReason} = useAppointmentActions(
     appointment.id,
   );
-  const {control, isDirty, isSaving, submit} = useAppointmentForm(appointment);
+  const {control, isDirty, isSaving, submitForm} =
+    useAppointmentForm(appointment);
   const isTime = field === 'time';
 
   async function saveDetails(details: AppointmentDetails): Promise<void> {
@@ -45,7 +46,7 @@ export function EditAppointmentSheet({
         <Button
           label={t('common.save')}
           isLoading={isSaving}
-          onPress={() => submit(saveDetails)}
+          onPress={() => submitForm(saveDetails)}
         />
       }>
       {isTime ? (

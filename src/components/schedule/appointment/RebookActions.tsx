@@ -17,7 +17,7 @@ export function RebookActions({appointment}: Props): ReactElement {
   const navigation = useNavigation<AppNavigation>();
   const {startWalkInVisit} = useStartVisitActions();
   const {patient_id: patientId, staff_id: staffId, reason} = appointment;
-  const seeNow = useAction(() => startWalkInVisit(patientId, reason));
+  const startWalkIn = useAction(() => startWalkInVisit(patientId, reason));
   return (
     <ButtonRow>
       <Button
@@ -31,8 +31,8 @@ export function RebookActions({appointment}: Props): ReactElement {
       {appointment.status !== 'done' && (
         <Button
           label={t('schedule.seeNow')}
-          isLoading={seeNow.isRunning}
-          onPress={seeNow.run}
+          isLoading={startWalkIn.isRunning}
+          onPress={startWalkIn.run}
         />
       )}
     </ButtonRow>

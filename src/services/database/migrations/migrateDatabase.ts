@@ -5,11 +5,12 @@ export type Migration = readonly string[];
 
 /** A newer build of the app wrote the database. Nothing was changed. */
 export class DatabaseTooNewError extends Error {
+  name = 'DatabaseTooNewError';
+
   constructor(version: number, supportedVersion: number) {
     super(
       `Database version ${version} exceeds supported version ${supportedVersion}`,
     );
-    this.name = 'DatabaseTooNewError';
   }
 }
 

@@ -19,9 +19,10 @@ export type AppointmentWithPatient = Appointment & {
 };
 
 export class AppointmentStatusError extends Error {
+  name = 'AppointmentStatusError';
+
   constructor({id, status}: Appointment) {
     super(`Status ${status} of appointment ${id} does not allow this change`);
-    this.name = 'AppointmentStatusError';
   }
 }
 

@@ -25,7 +25,7 @@ export interface AppointmentForm {
   isDirty: boolean;
   isSaving: boolean;
   /** Calls `saveDetails` if the form is valid, and shows its failure. */
-  submit(saveDetails: SaveDetails): Promise<void>;
+  submitForm(saveDetails: SaveDetails): Promise<void>;
 }
 
 /** The form state shared by Booking, Follow-up, Edit time and Edit reason. */
@@ -47,7 +47,7 @@ export function useAppointmentForm(
     control,
     isDirty: formState.isDirty,
     isSaving: save.isRunning,
-    submit: saveDetails =>
+    submitForm: saveDetails =>
       handleSubmit(values => save.run(saveDetails, values))(),
   };
 }

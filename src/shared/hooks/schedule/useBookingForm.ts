@@ -31,7 +31,7 @@ export function useBookingForm(
   const {timezone} = useClinic();
   const selectDate = useSelectDate();
   const bookAppointment = useBookAppointment();
-  const {control, isDirty, isSaving, submit} =
+  const {control, isDirty, isSaving, submitForm} =
     useAppointmentForm(initialDetails);
   const [initialPatientId] = useState(selectedPatientId);
   const markSaved = useDiscardPrompt(
@@ -67,8 +67,8 @@ export function useBookingForm(
     control,
     isSaving,
     submitBooking: patientId =>
-      submit(details => saveBooking(patientId, details)),
+      submitForm(details => saveBooking(patientId, details)),
     submitWalkIn: patientId =>
-      submit(({reason}) => startWalkIn(patientId, reason)),
+      submitForm(({reason}) => startWalkIn(patientId, reason)),
   };
 }
