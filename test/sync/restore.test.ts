@@ -109,6 +109,21 @@ describe('after the server is restored from a backup', () => {
     ]);
   });
 
+  it("keeps an offline edit that arrives before another phone's later copy", async () => {
+    await phoneB.updateRow('visits', chart.visits.id, {diagnosis: 'Asthma'});
+    advanceClocks(MINUTE_MS);
+    await phoneA.updateRow('visits', chart.visits.id, {notes: 'Dry cough'});
+    await phoneA.sync.syncNow();
+    await restoreBackup();
+
+    await phoneB.sync.syncNow();
+    await phoneA.sync.syncNow();
+
+    expect(await listServerRows('visits')).toContainEqual(
+      expect.objectContaining({diagnosis: 'Asthma', notes: 'Dry cough'}),
+    );
+  });
+
   it('keeps the newer of two copies of a lost edit', async () => {
     await phoneB.updateRow('patients', chart.patients.id, {phone: '111'});
     await phoneB.sync.syncNow();

@@ -1,4 +1,5 @@
 import {
+  addRecordedChange,
   createPushState,
   idSchema,
   REFERENCED_TABLES,
@@ -6,6 +7,7 @@ import {
   type FieldTimestamps,
   type FieldValues,
   type PushState,
+  type RecordedChange,
   type StoredRow,
   type UnvalidatedChange,
   type WritableTable,
@@ -46,6 +48,11 @@ const CLINIC_FACTS_SQL = `
       WHERE clinic_id = $1 AND id = ANY($3)
     ) AS lost_values_by_change_id`;
 
+// The condition on patient_id lets the query use the history index.
+const RECORDED_CHANGES_SQL = `
+  SELECT row_id, op, updated_at, received_at, replaced_values FROM change_log
+  WHERE clinic_id = $1 AND patient_id = ANY($2) AND row_id = ANY($3)`;
+
 /** Drops duplicates, and any value that PostgreSQL would refuse as a uuid. */
 function keepValidIds(values: unknown[]): unknown[] {
   return [...new Set(values)].filter(
@@ -67,6 +74,25 @@ function listRowIds(
       changes.map(change => (change.payload as FieldValues | null)?.[field]),
     );
   return keepValidIds([...changedIds, ...referencedIds]);
+}
+
+/** Returns the recorded changes of the rows that `changes` restore. */
+async function loadRecordedChanges(
+  client: Queryable,
+  clinicId: string,
+  changes: UnvalidatedChange[],
+  loadedRows: LoadedRow[],
+): Promise<RecordedChange[]> {
+  const restores = changes.filter(change => change.op === 'restore');
+  if (restores.length === 0) {
+    return [];
+  }
+  const {rows} = await client.query<RecordedChange>(RECORDED_CHANGES_SQL, [
+    clinicId,
+    loadedRows.map(({row}) => row.patient_id ?? row.id),
+    keepValidIds(restores.map(change => change.row_id)),
+  ]);
+  return rows;
 }
 
 /** Reads everything that `applyChanges` needs to decide `changes`. */
@@ -106,6 +132,14 @@ export async function loadPushState(
   }
   for (const [id, values] of Object.entries(facts.lost_values_by_change_id)) {
     state.lostFieldsByChangeId.set(id, Object.keys(values));
+  }
+  for (const change of await loadRecordedChanges(
+    client,
+    clinicId,
+    changes,
+    rows,
+  )) {
+    addRecordedChange(state, change);
   }
   return state;
 }

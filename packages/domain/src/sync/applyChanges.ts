@@ -2,6 +2,7 @@ import {idSchema, WRITABLE_TABLES, type WritableTable} from '../rows';
 import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
 import {getLaterTimestamp} from './mergeFields';
+import {mergeIntoRow} from './mergeRow';
 import type {ServerRow} from './pull';
 import {
   changeSchema,
@@ -10,13 +11,14 @@ import {
   type UnvalidatedChange,
 } from './push';
 import {
+  addRecordedChange,
   createRowMaps,
   type PushContext,
   type PushState,
   type RowMaps,
   type StoredRow,
 } from './pushState';
-import {mergeIntoRow, resolveChange} from './resolveChange';
+import {resolveChange} from './resolveChange';
 import {ChangeError} from './validateChange';
 
 export interface PushOutcome {
@@ -73,8 +75,7 @@ function applyNewChange(batch: Batch, change: Change): string[] {
 
   storeRow(batch, change.table, row);
   const restoredPatient = isChartRow && isNewRow && restorePatient(batch, row);
-  state.lostFieldsByChangeId.set(change.id, lostFields);
-  batch.logEntries.push({
+  const entry: ChangeLogEntry = {
     id: change.id,
     clinic_id: context.clinicId,
     patient_id: isChartRow ? (row.patient_id as string) : row.id,
@@ -89,7 +90,10 @@ function applyNewChange(batch: Batch, change: Change): string[] {
     replaced_values: resolution.replacedValues,
     lost_values: resolution.lostValues,
     restored_patient: restoredPatient,
-  });
+  };
+  batch.logEntries.push(entry);
+  addRecordedChange(state, entry);
+  state.lostFieldsByChangeId.set(change.id, lostFields);
   return lostFields;
 }
 

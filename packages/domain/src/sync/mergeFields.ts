@@ -18,6 +18,8 @@ interface MergeInput {
   row: FieldValues;
   fieldTimestamps: FieldTimestamps;
   payload: UpdatePayload;
+  /** Fields that count as newer than `payload`, whatever their timestamps. */
+  newerFields?: string[];
 }
 
 interface FieldResolution {
@@ -48,7 +50,10 @@ export function listChangedFields(payload: FieldValues): string[] {
 
 /** On a tie the later arrival wins. A field without a timestamp always loses. */
 function isNotOlder(input: MergeInput, field: string): boolean {
-  return input.payload.updated_at >= (input.fieldTimestamps[field] ?? '');
+  return (
+    !input.newerFields?.includes(field) &&
+    input.payload.updated_at >= (input.fieldTimestamps[field] ?? '')
+  );
 }
 
 function resolveValue(

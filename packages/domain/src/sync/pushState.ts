@@ -1,5 +1,6 @@
 import {WRITABLE_TABLES, type WritableTable} from '../rows';
 import type {Timestamp} from '../time';
+import type {ChangeLogEntry} from './history';
 import type {FieldTimestamps} from './mergeFields';
 import type {FieldValues} from './push';
 
@@ -13,6 +14,11 @@ export type StoredRow = FieldValues & {
 
 export type RowMaps = Record<WritableTable, Map<string, StoredRow>>;
 
+export type RecordedChange = Pick<
+  ChangeLogEntry,
+  'row_id' | 'op' | 'updated_at' | 'received_at' | 'replaced_values'
+>;
+
 /** The part of one clinic's data that a batch of changes depends on. */
 export interface PushState {
   /** At least the rows that the batch changes or references, by id. */
@@ -21,6 +27,8 @@ export interface PushState {
   patientIdsWithVisits: Set<string>;
   /** The changes that are already recorded. An `ok` change lost no fields. */
   lostFieldsByChangeId: Map<string, string[]>;
+  /** At least the recorded changes of the rows that the batch restores. */
+  changesByRowId: Map<string, RecordedChange[]>;
 }
 
 export interface PushContext {
@@ -50,5 +58,15 @@ export function createPushState(): PushState {
     staffIds: new Set(),
     patientIdsWithVisits: new Set(),
     lostFieldsByChangeId: new Map(),
+    changesByRowId: new Map(),
   };
+}
+
+export function addRecordedChange(
+  state: PushState,
+  change: RecordedChange,
+): void {
+  const changes = state.changesByRowId.get(change.row_id) ?? [];
+  changes.push(change);
+  state.changesByRowId.set(change.row_id, changes);
 }

@@ -1,12 +1,7 @@
-import type {WritableTable} from '../rows';
 import type {Timestamp} from '../time';
-import {EDITABLE_FIELDS} from './editableFields';
-import {filterFields, isEqualValue, pickFields} from './fieldValues';
-import {
-  getLaterTimestamp,
-  mergeFields,
-  type FieldTimestamps,
-} from './mergeFields';
+import {filterFields} from './fieldValues';
+import {mergeCopyIntoRow} from './mergeCopy';
+import {mergeIntoRow, type Resolution} from './mergeRow';
 import type {Change, ChangeOperation, FieldValues, UpdatePayload} from './push';
 import type {PushContext, PushState, StoredRow} from './pushState';
 import {
@@ -19,15 +14,6 @@ import {
   restoreMetadataSchema,
   updateMetadataSchema,
 } from './validateChange';
-
-/** The effect of one valid change on its row. */
-export interface Resolution {
-  row: StoredRow;
-  updatedAt: Timestamp;
-  newValues: FieldValues;
-  replacedValues: FieldValues;
-  lostValues: FieldValues;
-}
 
 type Resolver = (
   change: Change,
@@ -47,53 +33,6 @@ function getExistingRow(change: Change, state: PushState): StoredRow {
     throw new ChangeError('row_not_found', 'row_id', 'does not exist');
   }
   return row;
-}
-
-function getFieldTimestamps(
-  table: WritableTable,
-  row: StoredRow,
-): FieldTimestamps {
-  const isNeverUpdated = Object.keys(row.field_updated_at).length === 0;
-  return isNeverUpdated
-    ? Object.fromEntries(
-        EDITABLE_FIELDS[table].map(field => [field, row.updated_at]),
-      )
-    : row.field_updated_at;
-}
-
-export function mergeIntoRow(
-  table: WritableTable,
-  row: StoredRow,
-  payload: UpdatePayload,
-): Resolution {
-  const {values, fieldTimestamps, lostFields} = mergeFields({
-    table,
-    row,
-    fieldTimestamps: getFieldTimestamps(table, row),
-    payload,
-  });
-  const newValues = filterFields(
-    values,
-    field => !isEqualValue(values[field], row[field]),
-  );
-  const changedFields = Object.keys(newValues);
-  // A phone stamps its next edit after updated_at, so no field may be later.
-  const rowUpdatedAt = Object.values(fieldTimestamps).reduce(
-    getLaterTimestamp,
-    row.updated_at,
-  );
-  return {
-    row: {
-      ...row,
-      ...newValues,
-      updated_at: rowUpdatedAt,
-      field_updated_at: fieldTimestamps,
-    },
-    updatedAt: payload.updated_at,
-    newValues,
-    replacedValues: pickFields(row, changedFields),
-    lostValues: pickFields(payload, lostFields),
-  };
 }
 
 function getServerFields(change: Change, context: PushContext): FieldValues {
@@ -135,13 +74,20 @@ const resolveInsert: Resolver = (change, state, context) => {
 
 const resolveUpdate: Resolver = (change, state, context) => {
   const row = getExistingRow(change, state);
-  const payload = parseUpdatePayload(change.table, row, change.payload);
-  checkReferences(state, payload, row.patient_id);
-  const resolution = mergeIntoRow(
-    change.table,
-    row,
-    clampUpdatedAt(payload, context.now),
+  const payload = clampUpdatedAt(
+    parseUpdatePayload(change.table, row, change.payload),
+    context.now,
   );
+  checkReferences(state, payload, row.patient_id);
+  const resolution =
+    change.op === 'restore'
+      ? mergeCopyIntoRow(
+          change.table,
+          row,
+          payload,
+          state.changesByRowId.get(row.id) ?? [],
+        )
+      : mergeIntoRow(change.table, row, payload);
   // Two lists within the item limit can merge into one above it.
   parseValues(listsSchema, resolution.newValues);
   return resolution;
@@ -163,8 +109,7 @@ const resolveDelete: Resolver = (change, state, context) => {
 
 /**
  * Inserts a phone's copy of a row, or merges it into the server's. The copy may
- * be stale, so it counts as written at its `synced_at`, removes no list item,
- * deletes no stored patient and reports no conflict.
+ * be stale, so it counts as written at its `synced_at` and deletes no stored patient.
  */
 const resolveRestore: Resolver = (change, state, context) => {
   const copy = parseValues(restoreMetadataSchema, change.payload);
@@ -176,17 +121,14 @@ const resolveRestore: Resolver = (change, state, context) => {
   if (!row) {
     return resolveInsert({...change, payload}, state, context);
   }
-  const update = {
-    ...filterFields(payload, field => field !== 'deleted'),
-    previous_values: {allergies: [], conditions: []},
-  };
+  const update = filterFields(payload, field => field !== 'deleted');
   const resolution = resolveUpdate(
     {...change, payload: update},
     state,
     context,
   );
   const author = row.created_by === null && getServerFields(change, context);
-  return {...resolution, row: {...resolution.row, ...author}, lostValues: {}};
+  return {...resolution, row: {...resolution.row, ...author}};
 };
 
 const RESOLVERS: Record<ChangeOperation, Resolver> = {
