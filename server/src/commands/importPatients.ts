@@ -57,9 +57,9 @@ function printSummary(plan: ImportPlan, isDryRun: boolean): void {
   if (plan.repeatedCount > 0) {
     console.log(`Repeated in the file: ${plan.repeatedCount}`);
   }
-  for (const line of plan.differingLines) {
+  for (const {line, patient} of plan.differingRows) {
     console.log(
-      `line ${line}: differs from the patient in the clinic, who was left unchanged`,
+      `line ${line}: taken to be ${patient.full_name} (born ${patient.birth_date}), whose chart has other values and was left unchanged`,
     );
   }
   if (isDryRun) {

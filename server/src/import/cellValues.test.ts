@@ -17,14 +17,17 @@ describe('parseList', () => {
     'nkda',
     'N.K.A.',
     'None',
+    'N',
     'No known allergies.',
+    'No Known Medication Allergies',
+    'Nil known allergies',
     'NKDA (no known drug allergies)',
     'لا يوجد',
   ])('reads %j as known to be empty', cell => {
     expect(parseList(cell)).toEqual({items: [], isKnownEmpty: true});
   });
 
-  it.each(['', '-', '?', 'N/A', 'Unknown'])(
+  it.each(['', '-', '?', 'N/A', '\\N', 'Unknown', 'None recorded'])(
     'reads %j as not recorded',
     cell => {
       expect(parseList(cell)).toEqual({items: [], isKnownEmpty: false});
@@ -35,6 +38,10 @@ describe('parseList', () => {
 describe('parseIdentifier', () => {
   it.each(['="00731"', "'00731"])('removes the text marker from %s', cell => {
     expect(parseIdentifier(cell)).toBe('00731');
+  });
+
+  it.each(['NULL', 'None'])('reads %s as empty', cell => {
+    expect(parseIdentifier(cell)).toBeNull();
   });
 
   it('refuses scientific notation', () => {

@@ -22,6 +22,13 @@ const LIST_COMMA = /[,،](?![^()]{0,255}\))(?!(?<=\d,)\d)/;
 const QUALIFIER =
   /^ ?((type|stage|grade|class) \w+|mild|moderate|severe|chronic|unspecified)$/i;
 
+/** A keyword such as `none`, `nil known` or `no known medication allergies`. */
+const EMPTY_LIST_PHRASE =
+  /^(no|none|nil|denies)(known|active|reported|chronic|drug|medication|allergy|allergies|conditions|problems)*$/;
+
+/** Exact, because `Na` and `Null` are names. */
+const MISSING_MIDDLE_NAME = /^(NULL|N\/A|NMN|\\N|[-.?]+)$/;
+
 export interface ListValue {
   items: string[];
   /** Whether the cell says that there are none, as opposed to being blank. */
@@ -51,7 +58,14 @@ export function cleanText(cell: string): string {
 /** Returns whether `text` is blank, only punctuation, or a placeholder such as N/A. */
 function isMissingValue(text: string): boolean {
   const keyword = toKeyword(text);
-  return keyword === '' || MISSING_VALUE_KEYWORDS.includes(keyword);
+  // `\N` is a database dump's null, whereas `N` means no.
+  return (
+    keyword === '' || text === '\\N' || MISSING_VALUE_KEYWORDS.includes(keyword)
+  );
+}
+
+export function parseMiddleName(cell: string): string {
+  return cleanText(cell).replace(MISSING_MIDDLE_NAME, '');
 }
 
 export function parseSex(cell: string): Sex {
@@ -81,7 +95,7 @@ export function parseIdentifier(cell: string): string | null {
       'lost digits to scientific notation; format the column as text',
     );
   }
-  return isMissingValue(text) ? null : text;
+  return isMissingValue(text) || /^none$/i.test(text) ? null : text;
 }
 
 function splitAtCommas(text: string): string[] {
@@ -104,7 +118,12 @@ function isEmptyListKeyword(entry: string): boolean {
   return entry
     .split(/[()/]/)
     .map(toKeyword)
-    .every(keyword => keyword === '' || EMPTY_LIST_KEYWORDS.includes(keyword));
+    .every(
+      keyword =>
+        keyword === '' ||
+        EMPTY_LIST_KEYWORDS.includes(keyword) ||
+        EMPTY_LIST_PHRASE.test(keyword),
+    );
 }
 
 export function parseList(cell: string): ListValue {

@@ -5,27 +5,38 @@ export type Field = keyof typeof HEADER_KEYWORDS;
 /** The indexes of the columns that each field is read from. */
 export type ColumnMap = Record<Field, number[]>;
 
-/** Lists merge their columns, and the phone is the first column with a value. */
-const MULTI_COLUMN_FIELDS = ['phone', 'allergies', 'conditions'];
+const LIST_FIELDS = ['allergies', 'other_allergies', 'conditions'];
 
-/** The hint that ends a header such as `DOB (dd/mm/yyyy)` or `Sex (M/F)`. */
-const FORMAT_HINT = /(ddmmyyyy|mmddyyyy|yyyymmdd|mf)$/;
+/** What follows the name in `DOB (dd/mm/yyyy)`, `Sex (M/F)` or `Allergy 2`. */
+const HEADER_SUFFIX = /(ddmmyyyy|mmddyyyy|yyyymmdd|mf|\d+)$/;
 
-/** Of two columns for a single value, takes the one with the more specific header. */
-export function mapColumns(headers: string[]): ColumnMap {
-  const keywords = headers.map(header =>
-    toKeyword(header).replace(FORMAT_HINT, ''),
+function toHeaderKeyword(header: string): string {
+  return toKeyword(header.replace(/#\s*$/, 'no')).replace(HEADER_SUFFIX, '');
+}
+
+/**
+ * A list merges all its columns. The phone has one column per spelling, because
+ * a repeated header is often a relative's. Any other field has its most specific one.
+ */
+function findColumns(field: Field, keywords: string[]): number[] {
+  const indexesBySpelling = HEADER_KEYWORDS[field].map(spelling =>
+    [...keywords.keys()].filter(index => keywords[index] === spelling),
   );
-  const entries = Object.entries(HEADER_KEYWORDS).map(([field, spellings]) => {
-    const indexes = spellings.flatMap(spelling =>
-      [...keywords.keys()].filter(index => keywords[index] === spelling),
-    );
-    return [
-      field,
-      MULTI_COLUMN_FIELDS.includes(field) ? indexes : indexes.slice(0, 1),
-    ];
-  });
-  return Object.fromEntries(entries);
+  if (LIST_FIELDS.includes(field)) {
+    return indexesBySpelling.flat();
+  }
+  const firstIndexes = indexesBySpelling.flatMap(indexes =>
+    indexes.slice(0, 1),
+  );
+  return field === 'phone' ? firstIndexes : firstIndexes.slice(0, 1);
+}
+
+export function mapColumns(headers: string[]): ColumnMap {
+  const keywords = headers.map(toHeaderKeyword);
+  const fields = Object.keys(HEADER_KEYWORDS) as Field[];
+  return Object.fromEntries(
+    fields.map(field => [field, findColumns(field, keywords)]),
+  ) as ColumnMap;
 }
 
 export function hasRequiredColumns(columns: ColumnMap): boolean {

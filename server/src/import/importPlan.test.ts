@@ -1,6 +1,7 @@
 import type {PatientDetails} from '@chartwren/domain';
 import {buildPatient} from '../../../test/factories';
 import {planImport} from './importPlan';
+import {parsePatientList} from './patientList';
 
 const PATIENT = buildPatient({
   full_name: 'Zoë Núñez',
@@ -15,6 +16,7 @@ function planRows(
   return planImport(
     rows.map((row, index) => ({
       line: index + 2,
+      cells: Object.values(row).map(String),
       details: {...PATIENT, ...row},
     })),
     knownPatients,
@@ -41,10 +43,22 @@ describe('against the clinic', () => {
     ).toHaveLength(1);
   });
 
-  it('names a skipped row that has other values', () => {
-    expect(
-      planRows([{allergies: ['Codeine']}], [PATIENT]).differingLines,
-    ).toEqual([2]);
+  it.each([{allergies: ['Codeine']}, {full_name: 'Núñez Zoë'}])(
+    'names a skipped row that has %j',
+    row => {
+      expect(planRows([row], [PATIENT]).differingRows).toEqual([
+        {line: 2, patient: PATIENT},
+      ]);
+    },
+  );
+
+  it('refuses two namesakes who match one patient', () => {
+    expect(() =>
+      planRows(
+        [{}, {record_number: '00900'}],
+        [{...PATIENT, record_number: null}],
+      ),
+    ).toThrow('line 3: matches the same patient of the clinic as line 2');
   });
 
   it("refuses another patient's record number", () => {
@@ -63,6 +77,22 @@ describe('within the file', () => {
       repeatedCount: 1,
     });
   });
+
+  it.each([
+    ['an accent', 'Nguyễn Thị Thúy,', 'Nguyễn Thị Thùy,'],
+    ['word order', 'Ahmed Omar Ali,', 'Omar Ahmed Ali,'],
+    ['an ignored column', 'Müller,Hans', 'Müller,Peter'],
+  ])(
+    'does not merge two people who differ only in %s',
+    (_difference, first, second) => {
+      const {patients} = parsePatientList(
+        `DOB,Name,Vorname\n2010-01-01,${first}\n2010-01-01,${second}`,
+        {today: '2027-02-10'},
+      );
+
+      expect(() => planImport(patients, [])).toThrow(/line 3: .* line 2/);
+    },
+  );
 
   it.each([{allergies: ['Codeine']}, {full_name: 'Ana Núñez'}])(
     'refuses a second row with %j',

@@ -12,8 +12,22 @@ export interface ImportPlan {
   repeatedCount: number;
   /** Rows whose patient the clinic already has. */
   existingCount: number;
-  /** The lines of existing patients whose values the clinic never had. */
-  differingLines: number[];
+  /** Those of them with values that the clinic's `patient` never had. */
+  differingRows: {line: number; patient: PatientDetails}[];
+}
+
+function hasSameValues(first: IndexEntry, second: IndexEntry): boolean {
+  return isDeepStrictEqual(
+    {...first.details, full_name: first.details.full_name.toLowerCase()},
+    {...second.details, full_name: second.details.full_name.toLowerCase()},
+  );
+}
+
+/** Without a record number, an ignored column may be all that tells two people apart. */
+function isRepeat(earlier: ListedEntry, entry: ListedEntry): boolean {
+  return entry.details.record_number === null
+    ? isDeepStrictEqual(earlier.cells, entry.cells)
+    : hasSameValues(earlier, entry);
 }
 
 /** Drops exact repeats, and reports two rows that disagree about one patient. */
@@ -28,7 +42,7 @@ function removeRepeats(
     if (!earlier) {
       index.addEntry(entry);
       uniqueEntries.push(entry);
-    } else if (!hasSameValues(earlier, entry)) {
+    } else if (!isRepeat(earlier, entry)) {
       problems.push({
         line: entry.line,
         cause: `same record number, or same name and birth date, as line ${earlier.line}, but other values; merge the rows or give them different record numbers`,
@@ -36,13 +50,6 @@ function removeRepeats(
     }
   }
   return uniqueEntries;
-}
-
-function hasSameValues(first: IndexEntry, second: IndexEntry): boolean {
-  return isDeepStrictEqual(
-    {...first.details, full_name: first.nameKey},
-    {...second.details, full_name: second.nameKey},
-  );
 }
 
 /** One record number is one person if the name or the birth date agrees too. */
@@ -64,18 +71,26 @@ export function planImport(
   const entries = removeRepeats(patients.map(addNameKey), problems);
 
   const newPatients: PatientDetails[] = [];
-  const differingLines: number[] = [];
+  const differingRows: ImportPlan['differingRows'] = [];
+  const lineByMatch = new Map<IndexEntry, number>();
   for (const entry of entries) {
+    const {line, details} = entry;
     const matches = knownIndex.findMatches(entry);
+    const match = matches.find(other => sharesNameOrBirthDate(other, entry));
     if (matches.length === 0) {
-      newPatients.push(entry.details);
-    } else if (!matches.some(match => sharesNameOrBirthDate(match, entry))) {
-      problems.push({
-        line: entry.line,
-        cause: 'record number belongs to another patient of the clinic',
-      });
-    } else if (!matches.some(match => hasSameValues(match, entry))) {
-      differingLines.push(entry.line);
+      newPatients.push(details);
+    } else if (!match) {
+      const cause = 'record number belongs to another patient of the clinic';
+      problems.push({line, cause});
+    } else if (lineByMatch.has(match)) {
+      const otherLine = lineByMatch.get(match);
+      const cause = `matches the same patient of the clinic as line ${otherLine}; give that patient a record number in the app`;
+      problems.push({line, cause});
+    } else {
+      lineByMatch.set(match, line);
+      if (!matches.some(other => hasSameValues(other, entry))) {
+        differingRows.push({line, patient: match.details});
+      }
     }
   }
 
@@ -84,6 +99,6 @@ export function planImport(
     newPatients,
     repeatedCount: patients.length - entries.length,
     existingCount: entries.length - newPatients.length,
-    differingLines,
+    differingRows,
   };
 }

@@ -18,7 +18,7 @@ export const HEADER_KEYWORDS = {
     toKeywords(`first name, first names, patient first name, given name,
     given names, forename, forenames, fname, first, الاسم الأول`),
   middle_name: toKeywords(`middle name, middle names, patient middle name,
-    middle initial, middle, الاسم الأوسط`),
+    middle initial, mname, middle, الاسم الأوسط`),
   last_name: toKeywords(`last name, patient last name, surname, patient surname,
     family name, lname, last, اسم العائلة, الاسم الأخير`),
   birth_date: toKeywords(`birth date, date of birth, patient birth date,
@@ -27,11 +27,13 @@ export const HEADER_KEYWORDS = {
     sex/gender, الجنس`),
   phone:
     toKeywords(`mobile, mobile phone, mobile number, mobile no, mobile phone number,
-    cell, cell phone, cell number, phone, phone number, phone no, patient phone,
+    mobile telephone, cell, cell phone, cell number, cell no, phone cell,
+    phone, phone number, phone no, patient phone,
     primary phone, telephone, telephone number, telephone no, tel, tel no,
-    contact number, contact no, home phone, الجوال, رقم الجوال, الهاتف, رقم الهاتف`),
+    contact number, contact no, home phone, home telephone, phone home,
+    الجوال, رقم الجوال, الهاتف, رقم الهاتف`),
   record_number:
-    toKeywords(`record number, medical record number, MRN, record no,
+    toKeywords(`record number, medical record number, MRN, MRN no, record no,
     medical record no, medical record, MR number, MR no, chart number, chart no,
     file number, file no, patient number, patient no, patient ID, record ID, record,
     chart, رقم الملف, رقم السجل, رقم المريض`),
@@ -56,12 +58,11 @@ export const SEX_KEYWORDS: Record<Sex, string[]> = {
 
 /** What exports write in place of an empty cell. */
 export const MISSING_VALUE_KEYWORDS = toKeywords(
-  'N/A, null, 0, unknown, unk, not known, not recorded, not asked, غير معروف',
+  `N/A, null, NaN, 0, unknown, unk, not known, not recorded, not asked, not assessed,
+  not documented, not reviewed, none documented, none recorded, unable to assess, غير معروف`,
 );
 
-/** What people write for a list that is known to be empty. */
+/** What people write for a list that is known to be empty, besides a phrase. */
 export const EMPTY_LIST_KEYWORDS =
-  toKeywords(`none, none known, none reported, no,
-  false, denies, nil, nil known, NKA, NKDA, no allergies, no known allergies, no known allergy,
-  no known drug allergies, no known drug allergy, لا, لا يوجد, لا توجد,
+  toKeywords(`N, false, negative, NKA, NKDA, NKMA, لا, لا يوجد, لا توجد,
   لا توجد حساسية, لا توجد حساسية معروفة`);

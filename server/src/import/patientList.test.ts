@@ -122,6 +122,8 @@ describe('columns', () => {
     ['Name,First name', 'de Wit,Piet Jan'],
     ['Full name,First name,Last name', 'Piet Jan de Wit,Piet,de Wit'],
     ['Full name,First name,Last name', ',Piet Jan,de Wit'],
+    ['Patient,First name,Last name', '1042,Piet Jan,de Wit'],
+    ['First name,Middle name,Last name', 'Piet Jan,NULL,de Wit'],
     ['اسم المريض', 'Piet Jan de Wit'],
   ])('reads the name from %s: %s', (headers, cells) => {
     const [details] = readDetails(
@@ -129,6 +131,16 @@ describe('columns', () => {
     );
 
     expect(details.full_name).toBe('Piet Jan de Wit');
+  });
+
+  it.each([
+    ['Patient #', '00732', {record_number: '00732'}],
+    ['Phone,Next of kin,Phone', ',Anna,555 0100', {phone: null}],
+    ['Allergy 1,Allergy 2', 'Codeine,Latex', {allergies: ['Codeine', 'Latex']}],
+  ])('reads %s: %s', (headers, cells, expected) => {
+    expect(
+      readDetails(`Name,DOB,${headers}\nPiet,1952-09-23,${cells}`),
+    ).toMatchObject([expected]);
   });
 
   it.each(['', 'Surname,DOB\nde Wit,1952-09-23', '"Name,DOB'])(
@@ -235,6 +247,7 @@ describe('bad rows', () => {
       'Zoë,1979-05-04,,"Migraine\nPiet,1952-09-23,,"Gout"',
       'a quotation mark',
     ],
+    ['a number as a name', '1042,1979-05-04', 'full name "1042" has no letter'],
     [
       'an overlong name',
       `${'a'.repeat(256)},1979-05-04`,

@@ -7,10 +7,9 @@ import {
   type RowProblem,
 } from './ImportError';
 import {createRowParser, type PatientRow} from './patientRow';
-import {listIgnoredColumns, parseTable} from './table';
+import {listIgnoredColumns, parseTable, type TableRow} from './table';
 
-export interface ListedPatient {
-  line: number;
+export interface ListedPatient extends TableRow {
   details: PatientDetails;
 }
 
@@ -75,7 +74,8 @@ function applyDateOrder(
       : `is not a valid date in --date-order ${order}`;
     throw createDateError(row.birthDates.text, cause);
   }
-  return {line: row.line, details: {...row.details, birth_date: birthDate}};
+  const {line, cells} = row;
+  return {line, cells, details: {...row.details, birth_date: birthDate}};
 }
 
 /** Reads a CSV patient list, or throws an `ImportError` that names every bad row. */

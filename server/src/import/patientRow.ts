@@ -11,17 +11,17 @@ import {
   mergeLists,
   parseIdentifier,
   parseList,
+  parseMiddleName,
   parseSex,
 } from './cellValues';
 import type {Field} from './columns';
-import {RowError} from './ImportError';
+import {createValueError, RowError} from './ImportError';
 import {assertRowAligned, type Table, type TableRow} from './table';
 
 type UndatedDetails = Omit<PatientDetails, 'birth_date'>;
 
 /** A valid row, before the file's date order is known. */
-export interface PatientRow {
-  line: number;
+export interface PatientRow extends TableRow {
   details: UndatedDetails;
   birthDates: DateReadings;
 }
@@ -49,6 +49,9 @@ function validateDetails(details: UndatedDetails): UndatedDetails {
       `${fieldName} ${ISSUE_DESCRIPTIONS[message] ?? message}`,
     );
   }
+  if (!/\p{L}/u.test(details.full_name)) {
+    throw createValueError('full name', details.full_name, 'has no letter');
+  }
   return result.data;
 }
 
@@ -62,11 +65,13 @@ function isPartOfName(part: string, name: string): boolean {
 }
 
 function joinName(name = '', first = '', middle = '', last = ''): string {
+  const joinedParts = [first, middle, last].filter(Boolean).join(' ');
   if (name === '') {
-    return [first, middle, last].filter(Boolean).join(' ');
+    return joinedParts;
   }
   if (first && last) {
-    return name;
+    // Beside both parts, "Name" or "Patient" may hold a nickname or a number.
+    return isPartOfName(last, name) ? name : joinedParts;
   }
   // Beside only "Surname" or only "First name", "Name" holds the rest or the whole.
   const isExtra = (part: string): boolean =>
@@ -97,7 +102,11 @@ function createFieldReader<Value>(
 export function createRowParser(table: Table): (row: TableRow) => PatientRow {
   const readName = createFieldReader(table, 'full_name', cleanText);
   const readFirstName = createFieldReader(table, 'first_name', cleanText);
-  const readMiddleName = createFieldReader(table, 'middle_name', cleanText);
+  const readMiddleName = createFieldReader(
+    table,
+    'middle_name',
+    parseMiddleName,
+  );
   const readLastName = createFieldReader(table, 'last_name', cleanText);
   const readBirthDate = createFieldReader(table, 'birth_date', parseBirthDate);
   const readSex = createFieldReader(table, 'sex', parseSex);
@@ -130,6 +139,6 @@ export function createRowParser(table: Table): (row: TableRow) => PatientRow {
         allergies.length === 0 && allergyLists.some(list => list.isKnownEmpty),
       conditions: mergeLists(readConditions(row)),
     });
-    return {line: row.line, details, birthDates: readBirthDate(row)[0]};
+    return {...row, details, birthDates: readBirthDate(row)[0]};
   };
 }
