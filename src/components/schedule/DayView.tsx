@@ -1,8 +1,10 @@
+import {MINUTE_MS} from '@chartwren/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DaySchedule} from '../../shared/hooks/schedule/useDaySchedule';
 import {useTimelineFilter} from '../../shared/hooks/schedule/useTimelineFilter';
+import {useResumeCount} from '../../shared/hooks/useResumeCount';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
@@ -10,8 +12,12 @@ import {LoadingState} from '../common/LoadingState';
 import {EmptyDayCard} from './EmptyDayCard';
 import {Timeline} from './timeline/Timeline';
 
+/** After this long in the background, the timeline scrolls to now again. */
+const SCROLL_RESET_TIMEOUT_MS = 15 * MINUTE_MS;
+
 type Props = {
   schedule: DaySchedule | null;
+  isToday: boolean;
   isDownloaded: boolean;
   onRetry: () => void;
 };
@@ -19,12 +25,14 @@ type Props = {
 /** The selected date's timeline, or else its loading or error state. */
 export function DayView({
   schedule,
+  isToday,
   isDownloaded,
   onRetry,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {filterStaffId} = useTimelineFilter();
   const hasLoadFailed = useAppSelector(state => state.timeline.hasLoadFailed);
+  const resumeCount = useResumeCount(SCROLL_RESET_TIMEOUT_MS);
   if (hasLoadFailed) {
     return (
       <EmptyState
@@ -45,6 +53,7 @@ export function DayView({
     schedule.dayBounds.starts_at,
     filterStaffId,
     isEmpty,
+    isToday && resumeCount,
   ].join();
   return (
     <>

@@ -70,6 +70,7 @@ export function TodayScreen({
           style={styles.day}>
           <DayView
             schedule={schedule}
+            isToday={date === today}
             isDownloaded={downloadStatus === 'downloaded'}
             onRetry={() => selectDate(date)}
           />
