@@ -1,10 +1,12 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {TimelineRow} from '../../src/components/schedule/timeline/TimelineRow';
 import {buildAppointment, buildVisit} from '../factories';
 import {buildAppointmentAt, buildRange} from '../factories/schedule';
 import {
@@ -31,6 +33,14 @@ async function swipeTimeline(translationX: number) {
     {state: State.END, translationX, velocityX: 0},
   ]);
   await waitForIdle();
+}
+
+/** Lays out an empty day at 100 points per hour. Returns the resulting scrolls. */
+function layOutTimeline() {
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  const {onLayout} = screen.UNSAFE_getByType(TimelineRow).props;
+  onLayout({nativeEvent: {layout: {y: 0, height: 1000}}});
+  return scrollTo.mock.calls.flat();
 }
 
 describe('the timeline', () => {
@@ -127,6 +137,20 @@ describe('the timeline', () => {
 
     expect(screen.getByLabelText('Current time 08:01')).toBeOnTheScreen();
     expect(screen.getByText('Now').props).toBe(propsBeforeTick);
+  });
+
+  it.each([
+    ['keeps its scroll position', '08:14', []],
+    ['scrolls to now', '13:00', [{y: 380, animated: false}]],
+  ])('%s on a return to the foreground at %s', async (_, time, expected) => {
+    const phone = await startEmptyDay();
+    layOutTimeline();
+
+    await phone.setAppState('background');
+    server.clock.setTime(buildRange(`${time}-18:00`).starts_at);
+    await phone.setAppState('active');
+
+    expect(layOutTimeline()).toEqual(expected);
   });
 
   it('remembers the clinician filter after a restart', async () => {
