@@ -36,7 +36,7 @@ const captureGuide: Scenario = async context => {
   await typeVisitText(context);
   await captureAfterTap(context, t('visit.prescribe'), 'prescription');
   await goBack(context);
-  await phone.tap(t('visit.takeReading'));
+  await phone.tap(t('devices.takeReading'));
   await phone.tap(t('devices.none.action'));
   await pairDevice(context, MONITOR);
   await goBack(context);

@@ -132,7 +132,11 @@ async function captureDevices(context: ScenarioContext): Promise<void> {
 export const captureReadings: Scenario = async context => {
   const {phone, t, captureScreen} = context;
   await startOfflineVisit(context);
-  await captureAfterTap(context, t('visit.takeReading'), 'reading-no-devices');
+  await captureAfterTap(
+    context,
+    t('devices.takeReading'),
+    'reading-no-devices',
+  );
   await captureDevices(context);
   await captureScreen('reading-ready');
   await phone.pressButton(MONITOR, 'Reading');
@@ -152,7 +156,7 @@ export const captureReadings: Scenario = async context => {
   );
   await phone.tap(t('common.close'));
   await phone.controls.getByLabel('Permission denied').check();
-  await phone.getControl(t('devices.openSettings')).scrollIntoViewIfNeeded();
+  await phone.getControl(t('common.openSettings')).scrollIntoViewIfNeeded();
   await captureScreen('bluetooth-denied');
   await captureAfterTap(context, t('devices.enterByHand'), 'manual-reading');
   await phone.typeText(t('measurements.fields.systolic'), '400');

@@ -41,7 +41,7 @@ export function ScanProblemCard({
         message={t(`devices.problems.${status}.message`)}>
         {page && (
           <Button
-            label={t('devices.openSettings')}
+            label={t('common.openSettings')}
             onPress={() => openSettings.run(page)}
           />
         )}

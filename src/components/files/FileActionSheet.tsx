@@ -29,7 +29,7 @@ export function FileActionSheet({
   const actions: SheetAction[] = [];
   if (canOpenVisit) {
     actions.push({
-      label: t('files.openVisit'),
+      label: t('common.openVisit'),
       icon: Stethoscope,
       onPress: () =>
         navigation.navigate('Visit', {visitId: attachment.visit_id}),

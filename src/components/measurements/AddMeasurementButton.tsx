@@ -28,12 +28,12 @@ export function AddMeasurementButton({
   const closeSheet = (): void => setOpenSheet(null);
   const actions: SheetAction[] = [
     {
-      label: t('measurements.takeReading'),
+      label: t('devices.takeReading'),
       icon: Activity,
       onPress: () => navigation.navigate('TakeReading', {patientId}),
     },
     {
-      label: t('measurements.enterByHand'),
+      label: t('devices.enterByHand'),
       icon: Keyboard,
       onPress: () => setOpenSheet('form'),
     },

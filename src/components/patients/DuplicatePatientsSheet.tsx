@@ -40,7 +40,7 @@ export function DuplicatePatientsSheet({
           <ButtonRow>
             <Button
               variant={onBook ? 'secondary' : 'primary'}
-              label={t('patients.duplicates.openChart')}
+              label={t('common.openChart')}
               onPress={() => onOpenChart(patient)}
             />
             {onBook && (

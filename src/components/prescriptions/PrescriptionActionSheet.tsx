@@ -33,7 +33,7 @@ export function PrescriptionActionSheet({
 
   const actions: (SheetAction | false)[] = [
     canOpenVisit && {
-      label: t('prescriptions.openVisit'),
+      label: t('common.openVisit'),
       icon: Stethoscope,
       onPress: () =>
         navigation.navigate('Visit', {visitId: prescription.visit_id}),

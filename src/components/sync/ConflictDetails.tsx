@@ -41,7 +41,7 @@ export function ConflictDetails({item}: Props): ReactElement {
         {item.patient?.deleted === false && (
           <Button
             variant="secondary"
-            label={t('sync.conflict.openChart')}
+            label={t('common.openChart')}
             onPress={() =>
               navigation.navigate('PatientChart', {patientId: item.patient_id})
             }

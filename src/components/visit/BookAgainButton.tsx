@@ -21,7 +21,7 @@ export function BookAgainButton({visit}: Props): ReactElement | null {
   return (
     <Button
       icon={CalendarPlus}
-      label={t('visit.bookAgain')}
+      label={t('schedule.appointment.bookAgain')}
       onPress={() =>
         navigation.navigate('Booking', {
           patientId: visit.patient_id,

@@ -18,7 +18,7 @@ export function VisitActionTiles({visitId, patientId}: Props): ReactElement {
     <View style={styles.row}>
       <ActionTile
         icon={Activity}
-        label={t('visit.takeReading')}
+        label={t('devices.takeReading')}
         onPress={() => navigation.navigate('TakeReading', {patientId, visitId})}
       />
       <ActionTile

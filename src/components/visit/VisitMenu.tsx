@@ -23,7 +23,7 @@ export function VisitMenu({visit, patient}: Props): ReactElement {
 
   const actions: SheetAction[] = [
     {
-      label: t('visit.openChart'),
+      label: t('common.openChart'),
       icon: ClipboardList,
       onPress: () =>
         navigation.navigate('PatientChart', {patientId: patient.id}),

@@ -65,7 +65,7 @@ function PasscodeRequest({
         title={t('auth.lock.passcodeTitle')}
         message={t('auth.lock.passcodeMessage')}
       />
-      <Button label={t('auth.lock.openSettings')} onPress={openSettings.run} />
+      <Button label={t('common.openSettings')} onPress={openSettings.run} />
       <Button
         variant="secondary"
         label={t('auth.lock.passcodeDone')}

@@ -56,7 +56,7 @@ export function PatientChartScreen({
         label={t('patients.chart.book')}
         onPress={() => navigation.navigate('Booking', {patientId})}
       />
-      <Button label={t('patients.chart.seeNow')} onPress={startWalkIn.run} />
+      <Button label={t('schedule.seeNow')} onPress={startWalkIn.run} />
     </ButtonRow>
   );
 

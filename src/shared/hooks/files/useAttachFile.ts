@@ -32,7 +32,7 @@ export function useAttachFile(visitId: string): Action<[FileSource]> {
       const shouldOpenSettings = await confirm({
         title: t('files.camera.blockedTitle'),
         message: t('files.camera.blockedMessage'),
-        confirmLabel: t('files.camera.openSettings'),
+        confirmLabel: t('common.openSettings'),
       });
       if (shouldOpenSettings) {
         await permissions.openSettings('application');

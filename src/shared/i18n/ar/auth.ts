@@ -62,7 +62,6 @@ export const auth: Translation<typeof english> = {
     passcodeTitle: 'عيّن رمز قفل لهذا الهاتف',
     passcodeMessage:
       'يستخدم التطبيق قفل شاشة هاتفك لحماية سجلات المرضى. عيّن قفلًا ثم عد إلى هنا. عملك محفوظ.',
-    openSettings: 'فتح الإعدادات',
     passcodeDone: 'عيّنت رمز قفل',
   },
   startup: {

@@ -23,7 +23,6 @@ export const devices: Translation<typeof english> = {
       'اقرن جهاز ضغط دم أو ميزانًا أو جهاز قياس سكر لتصل قراءاته دون كتابة.',
     action: 'إقران جهاز',
   },
-  openSettings: 'فتح الإعدادات',
   problems: {
     permission_denied: {
       title: 'البلوتوث غير مسموح به',

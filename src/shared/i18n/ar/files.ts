@@ -20,7 +20,6 @@ export const files: Translation<typeof english> = {
     blockedTitle: 'استخدام الكاميرا غير مسموح',
     blockedMessage:
       'لالتقاط صورة، اسمح للتطبيق باستخدام الكاميرا من إعدادات الهاتف.',
-    openSettings: 'فتح الإعدادات',
     unavailable: 'لا توجد في هذا الهاتف كاميرا يمكن للتطبيق استخدامها.',
   },
   size: {kilobytes: '{{value}} كيلوبايت', megabytes: '{{value}} ميغابايت'},
@@ -36,7 +35,6 @@ export const files: Translation<typeof english> = {
   uploading: 'جارٍ الرفع {{percent}}',
   downloading: 'جارٍ التنزيل {{percent}}',
   actions: 'إجراءات الملف {{name}}',
-  openVisit: 'فتح الزيارة',
   openExternally: 'فتح في تطبيق آخر',
   enteredInError: {
     title: 'هل أُدخل الملف {{name}} بالخطأ؟',

@@ -4,8 +4,6 @@ import type {Translation} from '../types';
 export const measurements: Translation<typeof english> = {
   latestVitals: 'أحدث القياسات',
   add: 'إضافة قياس',
-  enterByHand: 'إدخال يدوي',
-  takeReading: 'أخذ قراءة',
   enteredByHand: 'أُدخل يدويًا',
   device: 'جهاز',
   today: 'اليوم',

@@ -76,7 +76,6 @@ export const patients: Translation<typeof english> = {
   duplicates: {
     title: 'قد يكون الملف مكررًا',
     message: 'يوجد ملف لمريض له تاريخ الميلاد نفسه واسم مشابه.',
-    openChart: 'فتح ملف المريض',
     saveAnyway: 'حفظ كمريض جديد',
   },
   chart: {
@@ -90,7 +89,6 @@ export const patients: Translation<typeof english> = {
     noConditions: 'لم يُسجَّل شيء',
     details: 'البيانات',
     book: 'حجز',
-    seeNow: 'معاينة الآن',
     missingTitle: 'هذا المريض غير متاح',
     missingMessage:
       'حُذف المريض، أو لم تصل بياناته إلى هذا الهاتف بعد. ارجع لاختيار مريض آخر.',

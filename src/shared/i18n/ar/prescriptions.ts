@@ -16,7 +16,6 @@ export const prescriptions: Translation<typeof english> = {
   dayCount_few: '{{count}}\u00a0أيام',
   dayCount_many: '{{count}}\u00a0يومًا',
   dayCount_other: '{{count}}\u00a0يوم',
-  openVisit: 'فتح الزيارة',
   stop: {
     action: 'إيقاف الوصفة',
     title: 'هل تريد إيقاف {{prescription}}؟',

@@ -88,7 +88,6 @@ export const sync: Translation<typeof english> = {
     lostValues: 'تغييرك الذي لم يُطبَّق',
     keptValues: 'سجل العيادة',
     patientKept: 'لم يُحذف المريض لأن له زيارة مسجَّلة.',
-    openChart: 'فتح ملف المريض',
   },
   reasons: {
     unreachable: 'تعذّر الوصول إلى خادم العيادة.',

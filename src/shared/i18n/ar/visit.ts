@@ -8,11 +8,8 @@ export const visit: Translation<typeof english> = {
   completed: 'مكتملة',
   walkIn: 'دون موعد',
   noText: 'لم يُكتب شيء',
-  takeReading: 'أخذ قراءة',
   prescribe: 'وصف دواء',
   followUp: 'موعد متابعة',
-  bookAgain: 'حجز من جديد',
-  openChart: 'فتح ملف المريض',
   noRecords: 'ستظهر هنا قراءات هذه الزيارة ووصفاتها وملفاتها.',
   missing: {
     title: 'هذه الزيارة غير موجودة على هذا الهاتف',

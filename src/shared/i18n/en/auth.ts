@@ -61,7 +61,6 @@ export const auth = {
     passcodeTitle: 'Set a passcode on this phone',
     passcodeMessage:
       'Chartwren uses your phone’s screen lock to protect patient records. Set one, then come back. Your work is kept.',
-    openSettings: 'Open Settings',
     passcodeDone: 'I have set a passcode',
   },
   startup: {

@@ -20,7 +20,6 @@ export const devices = {
       'Pair a blood pressure monitor, scale or glucose meter, and its readings arrive without typing.',
     action: 'Pair a device',
   },
-  openSettings: 'Open Settings',
   problems: {
     permission_denied: {
       title: 'Bluetooth is not allowed',

@@ -17,7 +17,6 @@ export const files = {
     blockedTitle: 'The camera is not allowed',
     blockedMessage:
       'To take a photo, allow Chartwren to use the camera in the phone’s settings.',
-    openSettings: 'Open Settings',
     unavailable: 'This phone has no camera that Chartwren can use.',
   },
   size: {kilobytes: '{{value}} kB', megabytes: '{{value}} MB'},
@@ -33,7 +32,6 @@ export const files = {
   uploading: 'Uploading {{percent}}',
   downloading: 'Downloading {{percent}}',
   actions: 'Actions for {{name}}',
-  openVisit: 'Open visit',
   openExternally: 'Open in another app',
   enteredInError: {
     title: 'Mark {{name}} as entered in error?',

@@ -1,8 +1,6 @@
 export const measurements = {
   latestVitals: 'Latest vitals',
   add: 'Add measurement',
-  enterByHand: 'Enter by hand',
-  takeReading: 'Take reading',
   enteredByHand: 'Entered by hand',
   device: 'Device',
   today: 'today',

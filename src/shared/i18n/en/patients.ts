@@ -62,7 +62,6 @@ export const patients = {
     title: 'Possible duplicate',
     message:
       'A patient with this birth date and a similar name already has a chart.',
-    openChart: 'Open chart',
     saveAnyway: 'Save as a new patient',
   },
   chart: {
@@ -76,7 +75,6 @@ export const patients = {
     noConditions: 'None recorded',
     details: 'Details',
     book: 'Book',
-    seeNow: 'See now',
     missingTitle: 'This patient is not available',
     missingMessage:
       'The patient was deleted, or has not reached this phone yet. Go back to choose another.',

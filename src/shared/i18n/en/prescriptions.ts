@@ -9,7 +9,6 @@ export const prescriptions = {
   until: 'until {{date}}',
   dayCount_one: '{{count}}\u00a0day',
   dayCount_other: '{{count}}\u00a0days',
-  openVisit: 'Open visit',
   stop: {
     action: 'Stop prescription',
     title: 'Stop {{prescription}}?',

@@ -82,7 +82,6 @@ export const sync = {
     keptValues: 'The clinic’s record',
     patientKept:
       'The patient was not deleted, because a visit has been recorded.',
-    openChart: 'Open chart',
   },
   reasons: {
     unreachable: 'The clinic’s server could not be reached.',

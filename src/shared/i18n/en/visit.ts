@@ -5,11 +5,8 @@ export const visit = {
   completed: 'Completed',
   walkIn: 'Walk-in',
   noText: 'Nothing written',
-  takeReading: 'Take reading',
   prescribe: 'Prescribe',
   followUp: 'Follow-up',
-  bookAgain: 'Book again',
-  openChart: 'Open chart',
   noRecords: 'This visit’s readings, prescriptions and files will appear here.',
   missing: {
     title: 'This visit is not on this phone',
