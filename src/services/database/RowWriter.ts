@@ -19,7 +19,7 @@ import {enqueueChange} from './queue/enqueueChange';
 import {getRow} from './readRows';
 import type {RepositoryContext} from './repositories/Repository';
 import {getPatientId, type NewRow, type RowChanges} from './rowFields';
-import {estimateServerTime, readCheckpoint} from './syncCheckpoint';
+import {readServerTime} from './syncCheckpoint';
 import {upsertRows} from './upsertRows';
 
 /**
@@ -95,8 +95,7 @@ export class RowWriter {
     transaction: Transaction,
     rowUpdatedAt?: Timestamp,
   ): Promise<Timestamp> {
-    const checkpoint = await readCheckpoint(transaction);
-    const serverTime = estimateServerTime(checkpoint, this.context.clock.now());
+    const serverTime = await readServerTime(transaction, this.context.clock);
     const minimumMs = rowUpdatedAt ? Date.parse(rowUpdatedAt) + 1 : 0;
     return toTimestamp(Math.max(Date.parse(serverTime), minimumMs));
   }

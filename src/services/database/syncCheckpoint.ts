@@ -3,6 +3,7 @@ import {
   toTimestamp,
   type Timestamp,
 } from '@chartwren/domain';
+import type {Clock} from '../interfaces';
 import type {SqlReader, Transaction} from './Database';
 
 /** The outcome of the last stored pull. */
@@ -48,4 +49,12 @@ export function estimateServerTime(
     toTimestamp(phoneTimeMs + checkpoint.clock_offset_ms),
     checkpoint.last_pulled_at ?? '',
   );
+}
+
+/** Returns the time that dates a record, even if the phone's clock is wrong. */
+export async function readServerTime(
+  reader: SqlReader,
+  clock: Clock,
+): Promise<Timestamp> {
+  return estimateServerTime(await readCheckpoint(reader), clock.now());
 }

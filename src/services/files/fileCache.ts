@@ -5,7 +5,7 @@ import {
   type FileReference,
 } from '../database/files/localFiles';
 import {getRow} from '../database/readRows';
-import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {readServerTime} from '../database/syncCheckpoint';
 import {getOverlapParameters, OVERLAP_CONDITION} from '../sync/dateWindows';
 import type {FileContext} from './fileContext';
 
@@ -45,10 +45,7 @@ export async function listPrefetchFiles({
   clinicId,
 }: FileContext): Promise<PrefetchFile[]> {
   const {timezone} = await getRow(database, 'clinics', clinicId);
-  const now = estimateServerTime(
-    await readCheckpoint(database),
-    services.clock.now(),
-  );
+  const now = await readServerTime(database, services.clock);
   const today = toClinicDate(now, timezone);
   return database.query(PREFETCH_FILES_SQL, [
     ...getOverlapParameters({from: today, to: addDays(today, 1)}, timezone),

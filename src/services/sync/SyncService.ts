@@ -3,7 +3,7 @@ import type {ApiClient} from '../api/ApiClient';
 import {SyncApi} from '../api/SyncApi';
 import type {Database} from '../database/Database';
 import {filterMissingDates, markChartOpened} from '../database/downloadMarks';
-import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {readServerTime} from '../database/syncCheckpoint';
 import {getWindow} from './dateWindows';
 import {evictCharts} from './evictCharts';
 import {readStoredSyncState, SYNC_STATE_TABLES} from './storedSyncState';
@@ -19,7 +19,7 @@ export interface SyncServiceOptions {
   services: SchedulerServices;
   clinicId: string;
   staffId: string;
-  /** Aborting it stops the service for good. */
+  /** Aborting it stops the service permanently. */
   signal: AbortSignal;
   onStateChange: (changes: Partial<SyncState>) => void;
   /** Called after each sync, whatever its outcome. It is not awaited. */
@@ -27,7 +27,7 @@ export interface SyncServiceOptions {
 }
 
 /**
- * Keeps one account's database in step with the server. No method rejects: an
+ * Keeps one account's database synchronized with the server. No method rejects: an
  * error becomes the state's `failure`.
  */
 export class SyncService {
@@ -101,10 +101,7 @@ export class SyncService {
   openChart(patientId: string): Promise<void> {
     const {database, clock} = this.context;
     return this.reportFailure(async () => {
-      const now = estimateServerTime(
-        await readCheckpoint(database),
-        clock.now(),
-      );
+      const now = await readServerTime(database, clock);
       const isDownloaded = await database.transaction(transaction =>
         markChartOpened(transaction, patientId, now),
       );

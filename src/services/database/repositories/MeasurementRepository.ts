@@ -78,7 +78,7 @@ export class MeasurementRepository extends Repository {
     return this.database.transaction(async transaction =>
       this.createInTransaction(transaction, {
         ...values,
-        measured_at: await this.readCorrectedTime(transaction),
+        measured_at: await this.readServerTime(transaction),
         source: 'manual',
         device_name: null,
       }),

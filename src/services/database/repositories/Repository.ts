@@ -2,7 +2,7 @@ import type {Timestamp} from '@chartwren/domain';
 import type {Clock} from '../../interfaces';
 import type {Database, SqlReader} from '../Database';
 import {RowWriter} from '../RowWriter';
-import {estimateServerTime, readCheckpoint} from '../syncCheckpoint';
+import {readServerTime} from '../syncCheckpoint';
 
 export interface RepositoryContext {
   database: Database;
@@ -21,9 +21,7 @@ export abstract class Repository {
     this.writer = new RowWriter(context);
   }
 
-  /** Returns the time that dates a record, even if the phone's clock is wrong. */
-  protected async readCorrectedTime(reader: SqlReader): Promise<Timestamp> {
-    const checkpoint = await readCheckpoint(reader);
-    return estimateServerTime(checkpoint, this.context.clock.now());
+  protected readServerTime(reader: SqlReader): Promise<Timestamp> {
+    return readServerTime(reader, this.context.clock);
   }
 }

@@ -91,7 +91,7 @@ export class VisitRepository extends Repository {
       if (openVisit) {
         return openVisit;
       }
-      const nowMs = Date.parse(await this.readCorrectedTime(transaction));
+      const nowMs = Date.parse(await this.readServerTime(transaction));
       const startsAt = toTimestamp(nowMs - (nowMs % MINUTE_MS));
       const appointment = await this.writer.insert(
         transaction,
@@ -165,7 +165,7 @@ export class VisitRepository extends Repository {
     transaction: Transaction,
     patientId: string,
   ): Promise<Visit[]> {
-    const now = await this.readCorrectedTime(transaction);
+    const now = await this.readServerTime(transaction);
     const since = addMinutes(now, -RESUME_WINDOW_MINUTES);
     return selectRows(
       transaction,
@@ -184,7 +184,7 @@ export class VisitRepository extends Repository {
       appointment_id: appointmentId,
       patient_id: patientId,
       staff_id: this.context.staffId,
-      started_at: await this.readCorrectedTime(transaction),
+      started_at: await this.readServerTime(transaction),
       complaint: '',
       notes: '',
       diagnosis: '',
@@ -196,7 +196,7 @@ export class VisitRepository extends Repository {
     visit: Visit,
   ): Promise<void> {
     if (isOpen(visit)) {
-      const now = await this.readCorrectedTime(transaction);
+      const now = await this.readServerTime(transaction);
       await this.writer.update(transaction, 'visits', visit.id, {
         // The phone that started the visit can be ahead of this one.
         ended_at: getLaterTimestamp(now, visit.started_at),
