@@ -11,7 +11,10 @@ import type {TableName} from './tableName';
 /** A `Database` or a `Transaction`. */
 export type SqlReader = Pick<Transaction, 'query'>;
 
-export type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
+/** A `Database` or a `Transaction`. */
+export type SqlWriter = Pick<Transaction, 'execute'>;
+
+type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
 
 export class DatabaseClosedError extends Error {
   name = 'DatabaseClosedError';

@@ -33,5 +33,3 @@ export const BOOLEAN_COLUMNS = [
   'no_known_allergies',
   'entered_in_error',
 ];
-
-export const LIST_COLUMNS = ['allergies', 'conditions'];

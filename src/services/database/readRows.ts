@@ -1,6 +1,10 @@
-import type {RowByTable, SyncedTable} from '@chartwren/domain';
+import {
+  LIST_FIELDS,
+  type RowByTable,
+  type SyncedTable,
+} from '@chartwren/domain';
 import type {SqlRow, SqlValue} from '../interfaces';
-import {BOOLEAN_COLUMNS, COLUMNS, LIST_COLUMNS} from './columns';
+import {BOOLEAN_COLUMNS, COLUMNS} from './columns';
 import type {SqlReader} from './Database';
 
 /** Without the plus, SQLite compiles the statement again for the bound value. */
@@ -13,7 +17,7 @@ function decodeRowInPlace(sqlRow: SqlRow): unknown {
       row[column] = row[column] === 1;
     }
   }
-  for (const column of LIST_COLUMNS) {
+  for (const column of LIST_FIELDS) {
     const value = row[column];
     if (typeof value === 'string') {
       row[column] = JSON.parse(value);

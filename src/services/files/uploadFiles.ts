@@ -1,11 +1,11 @@
-import {hasErrorStatus, NetworkError, RequestAbortedError} from '../api/errors';
+import {NetworkError, RequestAbortedError} from '../api/errors';
 import {
   listUploads,
   markUploaded,
   recordUploadFailure,
   type Upload,
 } from '../database/files/uploadQueue';
-import {toSyncFailure} from '../sync/syncErrors';
+import {isRefusedRequest, toSyncFailure} from '../sync/syncErrors';
 import type {FileContext} from './fileContext';
 import {affectsAllTransfers} from './fileErrors';
 import {withTemporaryPath} from './temporaryFiles';
@@ -14,9 +14,7 @@ import {withTemporaryPath} from './temporaryFiles';
 function isRefusal(error: unknown): boolean {
   const isProxySizeLimit =
     error instanceof NetworkError && error.status === 413;
-  return (
-    isProxySizeLimit || hasErrorStatus(error, 400) || hasErrorStatus(error, 413)
-  );
+  return isProxySizeLimit || isRefusedRequest(error);
 }
 
 function uploadFile(

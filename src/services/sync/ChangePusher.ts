@@ -1,5 +1,4 @@
 import type {Change, PushResult} from '@chartwren/domain';
-import {hasErrorStatus} from '../api/errors';
 import {
   readNextBatch,
   recordFailedAttempt,
@@ -10,7 +9,7 @@ import {readCheckpoint} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {storePushResults} from './storePushResults';
 import type {SyncContext} from './syncContext';
-import {isFailedRequest, toSyncFailure} from './syncErrors';
+import {isFailedRequest, isRefusedRequest, toSyncFailure} from './syncErrors';
 
 /** Far enough below MAX_PUSH_BODY_BYTES that the largest change fits on top. */
 const MAX_BATCH_BYTES = 384 * 1024;
@@ -46,7 +45,7 @@ export class ChangePusher {
         storePushResults(transaction, changes, results),
       );
     } catch (error) {
-      if (hasErrorStatus(error, 400) || hasErrorStatus(error, 413)) {
+      if (isRefusedRequest(error)) {
         return this.isolateRefusedChanges(changes);
       }
       if (isFailedRequest(error)) {

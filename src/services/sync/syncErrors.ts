@@ -1,4 +1,9 @@
-import {ApiError, hasErrorCode, NetworkError} from '../api/errors';
+import {
+  ApiError,
+  hasErrorCode,
+  hasErrorStatus,
+  NetworkError,
+} from '../api/errors';
 import {isStorageFullError} from '../database/storageErrors';
 import type {SyncFailure} from './syncState';
 
@@ -10,6 +15,11 @@ export function isServerRestoredError(error: unknown): error is ApiError {
 export function isFailedRequest(error: unknown): boolean {
   const wasSent = error instanceof NetworkError || error instanceof ApiError;
   return wasSent && !isServerRestoredError(error);
+}
+
+/** Returns true if the API would refuse the same request again. */
+export function isRefusedRequest(error: unknown): boolean {
+  return hasErrorStatus(error, 400) || hasErrorStatus(error, 413);
 }
 
 export function toSyncFailure(error: unknown): SyncFailure {

@@ -1,8 +1,5 @@
 import type {Attachment} from '@chartwren/domain';
-import type {SqlReader, Transaction} from '../Database';
-
-/** A `Database` or a `Transaction`. */
-export type SqlWriter = Pick<Transaction, 'execute'>;
+import type {SqlReader, SqlWriter} from '../Database';
 
 /** What storing or transferring an attachment's bytes needs to know. */
 export type FileReference = Pick<Attachment, 'id' | 'size_bytes'>;

@@ -1,6 +1,6 @@
-import type {SqlReader} from '../Database';
+import type {SqlReader, SqlWriter} from '../Database';
 import {CHANGE_STATUS_SQL, type PendingChange} from '../queue/pendingChange';
-import type {FileReference, SqlWriter} from './localFiles';
+import type {FileReference} from './localFiles';
 
 /** A file that the server lacks. It has a change's fields and retry rules. */
 export type Upload = Omit<PendingChange, 'op' | 'payload'> &
