@@ -40,6 +40,7 @@ export function PrescriptionRow({
         trailing={
           hasBadge && (
             <Badge
+              tone={isInError ? 'danger' : 'neutral'}
               label={t(
                 isInError ? 'common.enteredInError' : 'prescriptions.ended',
               )}
