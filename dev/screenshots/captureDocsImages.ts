@@ -27,6 +27,7 @@ function getImagePath(name: string): string {
 const captureGuide: Scenario = async context => {
   const {phone, t, captureScreen} = context;
   await openToday(context);
+  await phone.getText('09:00').evaluate(label => label.scrollIntoView());
   await captureScreen('today');
   await tapPatient(context, FEATURED_PATIENTS.okafor);
   await captureScreen('appointment');
@@ -70,8 +71,7 @@ export async function captureDocsImages(
   await captureGuide({
     ...preview,
     t: createI18n('en').t,
-    captureScreen: name =>
-      preview.phone.saveScreenshot(getImagePath(name), 'css'),
+    captureScreen: name => preview.phone.saveScreenshot(getImagePath(name)),
   });
   await saveOverview(preview.page);
 }

@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   trailing: {maxWidth: '45%'},
-  // With large text, a chevron stays beside the text and a badge wraps below it.
+  // With large text, an icon button stays beside the text and a badge wraps below it.
   wrappingRow: {flexWrap: 'wrap', alignContent: 'center'},
-  wideText: {flexGrow: 1, flexBasis: '80%'},
+  wideText: {flexGrow: 1, flexBasis: '75%'},
   wideTrailing: {maxWidth: '100%'},
 });

@@ -1,3 +1,4 @@
+import {getDurationMinutes} from '@chartwren/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {AppointmentWithPatient} from '../../../services/database/repositories/AppointmentRepository';
@@ -8,6 +9,9 @@ import {AppText} from '../../common/AppText';
 import {Touchable} from '../../common/Touchable';
 import {AppointmentStatusBadge} from '../AppointmentStatusBadge';
 import {AllergyMark} from './AllergyMark';
+
+/** The centre of a longer block can be off the screen. */
+const MAX_CENTERED_MINUTES = 60;
 
 type Props = {appointment: AppointmentWithPatient};
 
@@ -26,6 +30,8 @@ export function AppointmentBlock({appointment}: Props): ReactElement {
       onPress={item.openAppointment}
       style={[
         styles.block,
+        getDurationMinutes(appointment) <= MAX_CENTERED_MINUTES &&
+          styles.centeredBlock,
         item.isNow && styles.currentBlock,
         appointment.status === 'cancelled' && styles.cancelledBlock,
       ]}>
@@ -63,6 +69,7 @@ const useStyles = createStyles(colors => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  centeredBlock: {justifyContent: 'center'},
   currentBlock: {borderColor: colors.accent},
   cancelledBlock: {backgroundColor: colors.card},
   row: {
