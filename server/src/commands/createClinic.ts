@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import {
   emailSchema,
   languageSchema,
@@ -32,18 +31,6 @@ const optionsSchema = z.object({
 
 type Options = z.infer<typeof optionsSchema>;
 
-function readOptions(): Options {
-  const {values} = parseArgs({
-    options: {
-      name: {type: 'string'},
-      timezone: {type: 'string'},
-      'head-email': {type: 'string'},
-      language: {type: 'string'},
-    },
-  });
-  return parseOptions(optionsSchema, values, USAGE);
-}
-
 async function storeClinic(
   databaseUrl: string,
   options: Options,
@@ -64,7 +51,7 @@ async function storeClinic(
 }
 
 async function createClinic(): Promise<void> {
-  const options = readOptions();
+  const options = parseOptions(optionsSchema, USAGE);
   const environment = readConfiguration(invitationEnvironmentSchema);
   const {member, code} = await storeClinic(environment.DATABASE_URL, options);
   console.log(`clinic_id: ${member.clinic_id}`);

@@ -1,11 +1,15 @@
-import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {DiskFileStore} from '../attachments/DiskFileStore';
 import {configurationSchema, readConfiguration} from '../configuration';
 import {createPool} from '../database/pool';
 import {systemClock} from '../dependencies';
 import {writeExport, type Manifest} from '../export/writeExport';
-import {idOptionSchema, parseOptions, resolveCallerPath} from './parseOptions';
+import {
+  flagOptionSchema,
+  idOptionSchema,
+  parseOptions,
+  resolveCallerPath,
+} from './parseOptions';
 import {runCommand} from './runCommand';
 
 const USAGE =
@@ -14,19 +18,8 @@ const USAGE =
 const optionsSchema = z.object({
   'clinic-id': idOptionSchema,
   'output-directory': z.string().min(1).transform(resolveCallerPath),
-  'allow-missing-files': z.boolean().default(false),
+  'allow-missing-files': flagOptionSchema,
 });
-
-function readOptions(): z.infer<typeof optionsSchema> {
-  const {values} = parseArgs({
-    options: {
-      'clinic-id': {type: 'string'},
-      'output-directory': {type: 'string'},
-      'allow-missing-files': {type: 'boolean'},
-    },
-  });
-  return parseOptions(optionsSchema, values, USAGE);
-}
 
 function printFileCounts(counts: Manifest['file_counts']): void {
   console.log(`Files: ${counts.copied}`);
@@ -41,7 +34,7 @@ function printFileCounts(counts: Manifest['file_counts']): void {
 }
 
 async function exportClinic(): Promise<void> {
-  const options = readOptions();
+  const options = parseOptions(optionsSchema, USAGE);
   const {DATABASE_URL, ATTACHMENT_DIRECTORY} = readConfiguration(
     configurationSchema.pick({DATABASE_URL: true, ATTACHMENT_DIRECTORY: true}),
   );

@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import {toClinicDate} from '@chartwren/domain';
 import type {Pool} from 'pg';
 import {z} from 'zod';
@@ -11,7 +10,7 @@ import {parsePatientList} from '../import/patientList';
 import {readTextFile} from '../import/readTextFile';
 import {previewImport, storePatients} from '../import/storePatients';
 import {getClinic} from '../staff/clinics';
-import {idOptionSchema, parseOptions, resolveCallerPath} from './parseOptions';
+import {flagOptionSchema, idOptionSchema, parseOptions} from './parseOptions';
 import {runCommand} from './runCommand';
 
 const USAGE =
@@ -21,29 +20,10 @@ const optionsSchema = z.object({
   'clinic-id': idOptionSchema,
   encoding: z.string().default('utf-8'),
   'date-order': z.string().toLowerCase().pipe(z.enum(DATE_ORDERS)).optional(),
-  'dry-run': z.boolean().default(false),
+  'dry-run': flagOptionSchema,
 });
 
-type Options = z.infer<typeof optionsSchema> & {filePath: string};
-
-function readOptions(): Options {
-  const {values, positionals} = parseArgs({
-    allowPositionals: true,
-    options: {
-      'clinic-id': {type: 'string'},
-      encoding: {type: 'string'},
-      'date-order': {type: 'string'},
-      'dry-run': {type: 'boolean'},
-    },
-  });
-  if (positionals.length !== 1) {
-    throw new Error(
-      `expected one FILE, received ${positionals.length}\nUsage: ${USAGE}`,
-    );
-  }
-  const filePath = resolveCallerPath(positionals[0]);
-  return {...parseOptions(optionsSchema, values, USAGE), filePath};
-}
+type Options = z.infer<typeof optionsSchema> & {filePaths: string[]};
 
 function printProgress(writtenCount: number, totalCount: number): void {
   console.error(`Writing: ${writtenCount} of ${totalCount}`);
@@ -71,8 +51,9 @@ async function importFile(pool: Pool, options: Options): Promise<void> {
   const {id: clinicId, timezone} = await getClinic(pool, options['clinic-id']);
   const nowMs = systemClock.now();
 
-  console.error(`Reading ${options.filePath}`);
-  const text = await readTextFile(options.filePath, options.encoding);
+  const [filePath] = options.filePaths;
+  console.error(`Reading ${filePath}`);
+  const text = await readTextFile(filePath, options.encoding);
   const {patients, ignoredColumns} = parsePatientList(text, {
     today: toClinicDate(nowMs, timezone),
     dateOrder: options['date-order'],
@@ -93,7 +74,7 @@ async function importFile(pool: Pool, options: Options): Promise<void> {
 }
 
 async function importPatients(): Promise<void> {
-  const options = readOptions();
+  const options = parseOptions(optionsSchema, USAGE, 1);
   const {DATABASE_URL} = readConfiguration(
     configurationSchema.pick({DATABASE_URL: true}),
   );

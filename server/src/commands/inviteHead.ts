@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import {emailSchema, languageSchema} from '@chartwren/domain';
 import {z} from 'zod';
 import {readConfiguration} from '../configuration';
@@ -23,19 +22,12 @@ const optionsSchema = z.object({
   language: languageSchema,
 });
 
-function readOptions(): z.infer<typeof optionsSchema> {
-  const {values} = parseArgs({
-    options: {
-      'clinic-id': {type: 'string'},
-      'head-email': {type: 'string'},
-      language: {type: 'string'},
-    },
-  });
-  return parseOptions(optionsSchema, values, USAGE);
-}
-
 async function inviteHead(): Promise<void> {
-  const {'clinic-id': clinicId, 'head-email': email, language} = readOptions();
+  const {
+    'clinic-id': clinicId,
+    'head-email': email,
+    language,
+  } = parseOptions(optionsSchema, USAGE);
   const environment = readConfiguration(invitationEnvironmentSchema);
   const pool = createPool(environment.DATABASE_URL);
   const invitation = await withTransaction(pool, async client => {

@@ -1,4 +1,3 @@
-import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {configurationSchema, readConfiguration} from '../configuration';
 import {createPool} from '../database/pool';
@@ -15,15 +14,11 @@ const optionsSchema = z.object({
   'staff-id': idOptionSchema,
 });
 
-function readOptions(): z.infer<typeof optionsSchema> {
-  const {values} = parseArgs({
-    options: {'clinic-id': {type: 'string'}, 'staff-id': {type: 'string'}},
-  });
-  return parseOptions(optionsSchema, values, USAGE);
-}
-
 async function revokeStaff(): Promise<void> {
-  const {'clinic-id': clinicId, 'staff-id': staffId} = readOptions();
+  const {'clinic-id': clinicId, 'staff-id': staffId} = parseOptions(
+    optionsSchema,
+    USAGE,
+  );
   const {DATABASE_URL} = readConfiguration(
     configurationSchema.pick({DATABASE_URL: true}),
   );
