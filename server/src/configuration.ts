@@ -46,8 +46,6 @@ export const configurationSchema = z.object({
     .optional(),
 });
 
-export type Configuration = z.infer<typeof configurationSchema>;
-
 /** Parses the variables in `schema`. An empty variable counts as not set. */
 export function readConfiguration<Values>(
   schema: z.ZodType<Values>,

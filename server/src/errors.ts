@@ -1,6 +1,6 @@
 import type {ApiErrorCode} from '@chartwren/domain';
 import type {ErrorRequestHandler} from 'express';
-import {z} from 'zod';
+import type {z} from 'zod';
 import {isConnectionError} from './database/pool';
 
 /** An error that the client receives as `{code, message, ...details}`. */
@@ -22,11 +22,6 @@ export class ApiError extends Error {
   }
 }
 
-function toValidationError({issues: [issue]}: z.ZodError): ApiError {
-  const location = issue.path.join('.') || 'request';
-  return new ApiError(400, 'invalid_request', `${location}: ${issue.message}`);
-}
-
 /** Returns the parsed `value`, or throws a 400 that names the first invalid field. */
 export function parseRequest<Value>(
   schema: z.ZodType<Value>,
@@ -34,7 +29,9 @@ export function parseRequest<Value>(
 ): Value {
   const result = schema.safeParse(value);
   if (!result.success) {
-    throw toValidationError(result.error);
+    const [{path, message}] = result.error.issues;
+    const location = path.join('.') || 'request';
+    throw new ApiError(400, 'invalid_request', `${location}: ${message}`);
   }
   return result.data;
 }
@@ -44,9 +41,6 @@ function toApiError(
 ): ApiError {
   if (error instanceof ApiError) {
     return error;
-  }
-  if (error instanceof z.ZodError) {
-    return toValidationError(error);
   }
   // Express and its body parser put the HTTP status on their errors.
   if (error.status === 413) {

@@ -1,6 +1,6 @@
 import {loginRequestSchema, refreshRequestSchema} from '@chartwren/domain';
 import {Router, type Request} from 'express';
-import {ApiError} from '../../server/src/errors';
+import {ApiError, parseRequest} from '../../server/src/errors';
 import type {FakeClinic} from './FakeClinic';
 import type {FakeStore} from './FakeStore';
 
@@ -33,17 +33,19 @@ export function createAccountRouter(store: FakeStore): Router {
   const router = Router();
 
   router.post('/auth/login', ({body}, response) => {
-    response.json(accounts.logIn(loginRequestSchema.parse(body)));
+    response.json(accounts.logIn(parseRequest(loginRequestSchema, body)));
   });
 
   router.post('/auth/refresh', ({body}, response) => {
     response.json(
-      accounts.refreshSession(refreshRequestSchema.parse(body).refresh_token),
+      accounts.refreshSession(
+        parseRequest(refreshRequestSchema, body).refresh_token,
+      ),
     );
   });
 
   router.post('/auth/logout', ({body}, response) => {
-    accounts.logOut(refreshRequestSchema.parse(body).refresh_token);
+    accounts.logOut(parseRequest(refreshRequestSchema, body).refresh_token);
     response.status(204).end();
   });
 

@@ -5,7 +5,7 @@ import {Router} from 'express';
 import {checkFileSize} from '../../server/src/attachments/attachments';
 import type {TemporaryFile} from '../../server/src/attachments/FileStore';
 import {receiveUpload} from '../../server/src/attachments/receiveUpload';
-import {ApiError} from '../../server/src/errors';
+import {ApiError, parseRequest} from '../../server/src/errors';
 import type {FakeClinic} from './FakeClinic';
 import type {FakeStore} from './FakeStore';
 
@@ -33,7 +33,7 @@ export function createAttachmentRouter(store: FakeStore): Router {
     });
     const row = clinic.getRow(
       'attachments',
-      idSchema.parse(request.body.attachment_id),
+      parseRequest(idSchema, request.body.attachment_id),
     );
     checkFileSize(file, Number(row.size_bytes));
     await file.persist(row.id);
@@ -49,7 +49,10 @@ export function createAttachmentRouter(store: FakeStore): Router {
 
   router.get('/attachments/:id', (request, response) => {
     const {clinic} = store.requireMembership(request);
-    const row = clinic.getRow('attachments', idSchema.parse(request.params.id));
+    const row = clinic.getRow(
+      'attachments',
+      parseRequest(idSchema, request.params.id),
+    );
     const bytes = clinic.files.get(row.id);
     if (!bytes) {
       throw new ApiError(

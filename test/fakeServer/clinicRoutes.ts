@@ -7,6 +7,7 @@ import {
   toTimestamp,
 } from '@chartwren/domain';
 import {Router} from 'express';
+import {parseRequest} from '../../server/src/errors';
 import {checkSyncGeneration} from '../../server/src/sync/syncGeneration';
 import type {FakeStore} from './FakeStore';
 import {pullRows, readCharts} from './readClinic';
@@ -16,14 +17,14 @@ export function createClinicRouter(store: FakeStore): Router {
 
   router.get('/sync', (request, response) => {
     const {clinic} = store.requireMembership(request);
-    const query = syncQuerySchema.parse(request.query);
+    const query = parseRequest(syncQuerySchema, request.query);
     checkSyncGeneration(clinic, query.sync_generation);
     response.json(pullRows(clinic, query, toTimestamp(store.clock.now())));
   });
 
   router.post('/sync/push', (request, response) => {
     const {clinic, member} = store.requireMembership(request);
-    const body = pushRequestSchema.parse(request.body);
+    const body = parseRequest(pushRequestSchema, request.body);
     checkSyncGeneration(clinic, body.sync_generation);
     response.json({results: clinic.pushChanges(member.id, body.changes)});
   });
@@ -31,15 +32,21 @@ export function createClinicRouter(store: FakeStore): Router {
   router.get('/charts', (request, response) => {
     const {clinic} = store.requireMembership(request);
     response.json(
-      readCharts(clinic, chartsQuerySchema.parse(request.query).patient_ids),
+      readCharts(
+        clinic,
+        parseRequest(chartsQuerySchema, request.query).patient_ids,
+      ),
     );
   });
 
   router.get('/patients/:id/history', (request, response) => {
     const {clinic} = store.requireMembership(request);
-    const patientId = idSchema.parse(request.params.id);
+    const patientId = parseRequest(idSchema, request.params.id);
     response.json(
-      clinic.readHistory(patientId, historyQuerySchema.parse(request.query)),
+      clinic.readHistory(
+        patientId,
+        parseRequest(historyQuerySchema, request.query),
+      ),
     );
   });
 

@@ -6,14 +6,10 @@ import {getMembership, requireMembership} from '../auth/middleware';
 import type {ServerDependencies} from '../dependencies';
 import {ApiError, parseRequest} from '../errors';
 import {getAttachment, storeAttachmentFile} from './attachments';
+import {toMediaType} from './mediaType';
 import {receiveUpload} from './receiveUpload';
 
 const uploadFieldsSchema = z.object({attachment_id: idSchema});
-
-/** `mime` is a user's text, so only a plain `type/subtype` becomes a header. */
-function toContentType(mime: string): string {
-  return /^[\w.+-]+\/[\w.+-]+$/.test(mime) ? mime : 'application/octet-stream';
-}
 
 export function createAttachmentRouter(
   dependencies: ServerDependencies,
@@ -49,7 +45,7 @@ export function createAttachmentRouter(
     }
     const content = await fileStore.openFile(attachment.storage_path);
     response.writeHead(200, {
-      'Content-Type': toContentType(attachment.mime),
+      'Content-Type': toMediaType(attachment.mime),
       'Content-Length': attachment.size_bytes,
       'Content-Disposition': 'attachment',
     });

@@ -5,7 +5,7 @@ import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {ApiError} from '../errors';
 import {hashSecret} from './secrets';
 
-export const RATE_LIMIT_WINDOW_SECONDS = 15 * 60;
+const RATE_LIMIT_WINDOW_SECONDS = 15 * 60;
 
 /** An IP address gets the allowance of 100 people: a clinic behind one router. */
 export const RATE_LIMITS = {

@@ -71,7 +71,7 @@ async function authenticateRequest(
   const [, accessToken = ''] =
     request.headers.authorization?.match(/^Bearer +(\S+)$/i) ?? [];
   const {rows} = await pool.query<AccessRow>({
-    name: 'authenticate_request',
+    name: 'authenticate-request',
     text: ACCESS_QUERY,
     values: [
       hashSecret(accessToken),

@@ -7,7 +7,7 @@ import type {Pool, PoolClient} from 'pg';
 import {ApiError} from '../errors';
 import {generateVerificationCode, hashSecret} from './secrets';
 
-export const MAX_CODE_ATTEMPTS = 5;
+const MAX_CODE_ATTEMPTS = 5;
 
 interface SubmittedCode {
   email: string;

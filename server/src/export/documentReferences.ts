@@ -3,6 +3,7 @@ import type {
   Attachment as FhirAttachment,
   DocumentReference,
 } from '@medplum/fhirtypes';
+import {toMediaType} from '../attachments/mediaType';
 import type {FileCopy} from './copyAttachmentFile';
 import {
   buildAbsentReason,
@@ -12,8 +13,6 @@ import {
   LOINC,
   toFhirString,
 } from './elements';
-
-const MEDIA_TYPE_PATTERN = /^[\w.+-]+\/[\w.+-]+(; ?[\w.+-]+=[\w.+-]+)*$/;
 
 function getStatus(row: Visit | Attachment): DocumentReference['status'] {
   return row.entered_in_error ? 'entered-in-error' : 'current';
@@ -43,12 +42,6 @@ export function toNoteDocuments(visit: Visit): DocumentReference[] {
       context: {encounter: [buildReference('Encounter', visit.id)]},
     },
   ];
-}
-
-function toMediaType(mime: string): string {
-  return (
-    MEDIA_TYPE_PATTERN.exec(mime.trim())?.[0] ?? 'application/octet-stream'
-  );
 }
 
 function describeFileCopy(copy: FileCopy): FhirAttachment {

@@ -1,8 +1,8 @@
 import {toTimestamp, type Clinic} from '@chartwren/domain';
 import type {Queryable} from '../database/pool';
+import {listColumns} from '../sync/columns';
 
-const CLINIC_COLUMNS =
-  'id, clinic_id, name, timezone, created_at, updated_at, synced_at';
+const CLINIC_COLUMNS = listColumns('clinics').join(', ');
 
 export async function getClinic(
   database: Queryable,

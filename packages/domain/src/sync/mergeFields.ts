@@ -48,7 +48,7 @@ export function listChangedFields(payload: FieldValues): string[] {
   );
 }
 
-/** On a tie the later arrival wins. A field without a timestamp always loses. */
+/** On a tie the later arrival wins. A field without a timestamp counts as older. */
 function isNotOlder(input: MergeInput, field: string): boolean {
   return (
     !input.newerFields?.includes(field) &&
