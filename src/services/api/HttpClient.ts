@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@chartwren/domain';
-import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
+import axios, {type AxiosInstance} from 'axios';
 import type {AppServices, Clock} from '../interfaces';
 import {NetworkError, RequestAbortedError} from './errors';
 import {parseReply} from './parseReply';
