@@ -23,8 +23,8 @@ const sharedProjectOptions = {
 };
 
 module.exports = {
-  globalSetup: '<rootDir>/test/server/globalSetup.ts',
-  globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
+  globalSetup: '<rootDir>/test/setup/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/setup/globalTeardown.ts',
   testTimeout: 120_000,
   // Jest's default leaves one core idle, which halves a two-core machine.
   maxWorkers: Math.min(os.availableParallelism(), 8),

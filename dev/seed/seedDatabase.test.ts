@@ -1,5 +1,5 @@
 import {SYNCED_TABLES} from '@chartwren/domain';
-import {startTestServer, type TestServer} from '../../test/server';
+import {startTestServer, type TestServer} from '../../test/support/server';
 import {seedDatabase} from './seedDatabase';
 
 const MORNING = '2027-02-10T10:53:00.000Z';

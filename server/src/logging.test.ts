@@ -4,7 +4,7 @@ import {
   setUpTestServer,
   waitUntil,
   type TestReply,
-} from '../../test/server';
+} from '../../test/support/server';
 import {createLogger} from './logging';
 
 const lines: string[] = [];

@@ -1,11 +1,17 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
-import {buildPatientDetails, listStoredItems} from '../account';
-import {generateCredentials} from '../server';
-import {executeCommand} from '../server/executeCommand';
-import {getLatestCode} from '../smtp/getLatestCode';
-import {startSmtpServer, type TestSmtpServer} from '../smtp/startSmtpServer';
+import {buildPatientDetails} from '../factories';
+import {listStoredItems} from '../support/phone/setUpAccountTests';
+import {
+  executeCommand,
+  generateCredentials,
+  getLatestCode,
+} from '../support/server';
+import {
+  startSmtpServer,
+  type TestSmtpServer,
+} from '../support/server/startSmtpServer';
 import {
   advanceTime,
   createPhone,
@@ -17,7 +23,7 @@ import {
   startPhone,
   tap,
   typeText,
-  type TestPhone,
+  type AcceptancePhone,
 } from './support';
 
 const EMPTY_TODAY = 'No appointments';
@@ -265,7 +271,7 @@ describe('Settings', () => {
 });
 
 describe('the app lock', () => {
-  async function lockOverOpenSheet(phone: TestPhone) {
+  async function lockOverOpenSheet(phone: AcceptancePhone) {
     const {deviceAuthentication} = phone.services;
     await openInviteSheet();
     await typeText('E-mail', 'half.typed@');

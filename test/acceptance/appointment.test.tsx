@@ -1,13 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {
+  buildAppointmentAt,
   buildMeasurement,
   buildPrescription,
   buildStaffMember,
   buildVisit,
 } from '../factories';
-import {buildAppointmentAt} from '../factories/schedule';
 import {
   countTaps,
+  createSchedule,
   doubleTap,
   pickValue,
   setUpAcceptanceTests,
@@ -16,7 +17,6 @@ import {
   tap,
   typeText,
 } from './support';
-import {createSchedule} from './support/createSchedule';
 
 const server = setUpAcceptanceTests();
 

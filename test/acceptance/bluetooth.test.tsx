@@ -1,11 +1,11 @@
 import {DAY_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {encodeMgPerDl} from '../../dev/bluetooth/packets';
+import {buildAppointment, buildPatient} from '../factories';
 import {
   getDeviceIdentity,
   TRANSFER_MS,
-} from '../bluetooth/createReceiverFixture';
-import {buildAppointment, buildPatient} from '../factories';
+} from '../support/phone/createReceiverFixture';
 import {
   advanceTime,
   countTaps,

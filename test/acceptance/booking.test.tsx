@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {buildAppointmentAt, buildRange} from '../factories/schedule';
-import {runInDeviceTimezone} from '../phone/deviceTimezone';
+import {buildAppointmentAt, buildRange} from '../factories';
+import {runInDeviceTimezone} from '../support/deviceTimezone';
 import {
   countTaps,
+  createSchedule,
   doubleTap,
   pickValue,
   setUpAcceptanceTests,
@@ -10,7 +11,6 @@ import {
   tap,
   typeText,
 } from './support';
-import {createSchedule} from './support/createSchedule';
 
 const server = setUpAcceptanceTests();
 

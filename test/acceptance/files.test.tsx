@@ -1,23 +1,28 @@
 import {MAX_ATTACHMENT_BYTES} from '@chartwren/domain';
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {PickerFile} from '../../dev/fakes/files/FakeFilePicker';
+import {FILE_BYTES, hasFileBytes} from '../support/phone/fileTransfers';
 import {
-  FILE_BYTES,
-  hasFileBytes,
   interceptTransfers,
+  respondWithApiError,
   stallNextTransfer,
-} from '../files/support';
-import {respondWithApiError} from '../phone/networkFaults';
-import {navigateToVisit, openVisit} from '../visits/openVisit';
-import {setUpAcceptanceTests, startPhone, tap, waitForIdle} from './support';
-import type {TestPhone} from './support/TestPhone';
+} from '../support/phone/networkFaults';
+import {
+  navigateToVisit,
+  openVisit,
+  setUpAcceptanceTests,
+  startPhone,
+  tap,
+  waitForIdle,
+  type AcceptancePhone,
+} from './support';
 
 const PHOTO = {name: null, mime: 'image/jpeg'};
 const PHOTO_NAME = 'Photo 10 Feb 2027 08.00.jpeg';
 
 const server = setUpAcceptanceTests();
 
-let phone: TestPhone;
+let phone: AcceptancePhone;
 let clinicId: string;
 
 async function attachFile(

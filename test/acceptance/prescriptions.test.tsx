@@ -1,13 +1,13 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {buildPatient} from '../factories';
-import {openVisit} from '../visits/openVisit';
 import {
   advanceTime,
   countTaps,
   doubleTap,
   findControl,
   findField,
+  openVisit,
   setUpAcceptanceTests,
   startPhone,
   tap,

@@ -1,7 +1,10 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {buildAppointment, buildPatient} from '../factories';
-import {respondWithApiError} from '../phone/networkFaults';
+import {
+  interceptRequests,
+  respondWithApiError,
+} from '../support/phone/networkFaults';
 import {
   advanceTime,
   setUpAcceptanceTests,
@@ -45,8 +48,8 @@ async function openSyncStatus() {
 /** Opens Sync status on an edit whose push the server refused once. */
 async function showRejectedEdit() {
   const {phone} = await startClinic();
-  const stopRefusing = phone.services.network.addInterceptor((request, send) =>
-    request.url === '/sync/push' ? respondWithApiError(request, 400) : send(),
+  const stopRefusing = interceptRequests(phone, '/sync/push', request =>
+    respondWithApiError(request, 400),
   );
   await editReason('Cough');
   await phone.syncNow();

@@ -7,17 +7,21 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {TimelineRow} from '../../src/components/schedule/timeline/TimelineRow';
-import {buildAppointment, buildVisit} from '../factories';
-import {buildAppointmentAt, buildRange} from '../factories/schedule';
+import {
+  buildAppointment,
+  buildAppointmentAt,
+  buildRange,
+  buildVisit,
+} from '../factories';
 import {
   advanceTime,
+  createSchedule,
   findControl,
   setUpAcceptanceTests,
   startPhone,
   tap,
   waitForIdle,
 } from './support';
-import {createSchedule} from './support/createSchedule';
 
 const server = setUpAcceptanceTests();
 

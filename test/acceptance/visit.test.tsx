@@ -1,12 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {SAVE_DELAY_MS} from '../../src/services/visits/VisitTextEditor';
-import {navigateToVisit, openVisit} from '../visits/openVisit';
 import {
   advanceTime,
   countTaps,
   findControl,
   findField,
+  navigateToVisit,
+  openVisit,
   setUpAcceptanceTests,
   startHeadlessPhone,
   tap,

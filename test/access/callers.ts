@@ -1,34 +1,10 @@
 import {DAY_MS} from '@chartwren/domain';
-import {createSession} from '../../server/src/auth/sessions';
-import {
-  TestClient,
-  type TestAccount,
-  type TestMember,
-  type TestServer,
-} from '../server';
+import type {TestAccount, TestMember, TestServer} from '../support/server';
 
 type CallerFactory = (
   server: TestServer,
   head: TestMember,
 ) => Promise<TestAccount>;
-
-/** Returns `account` as signed in on another phone, `ageMs` ago. */
-export async function addSession(
-  server: TestServer,
-  account: TestAccount,
-  ageMs = 0,
-): Promise<TestAccount> {
-  const tokens = await createSession(
-    server.pool,
-    account.userId,
-    server.clock.now() - ageMs,
-  );
-  return {
-    ...account,
-    tokens,
-    client: new TestClient(server.url, tokens.access_token),
-  };
-}
 
 const createRevokedHead: CallerFactory = async (server, head) => {
   const member = await server.addMember(head.clinicId, 'head');
@@ -43,8 +19,7 @@ export const CALLER_FACTORIES = {
     return {...(await server.createAccount()), tokens, client: server.client};
   },
   async expired(server, head) {
-    return addSession(
-      server,
+    return server.addSession(
       await server.addMember(head.clinicId, 'head'),
       30 * DAY_MS,
     );
@@ -57,7 +32,7 @@ export const CALLER_FACTORIES = {
   },
   revokedToken: createRevokedHead,
   async revokedNewLogin(server, head) {
-    return addSession(server, await createRevokedHead(server, head));
+    return server.addSession(await createRevokedHead(server, head));
   },
   otherClinic: async server => (await server.createClinic()).head,
   staff: (server, head) => server.addMember(head.clinicId, 'staff'),

@@ -1,8 +1,11 @@
 import type {Router} from 'express';
 import {buildInserts, buildRelatedRows} from '../factories';
-import {setUpTestServer, type TestMember} from '../server';
+import {
+  describeReply,
+  setUpTestServer,
+  type TestMember,
+} from '../support/server';
 import {CALLER_FACTORIES, type CallerName} from './callers';
-import {describeReply} from './describeReply';
 import {ROUTE_CASES, type Targets} from './routeCases';
 
 const CALLER_NAMES = Object.keys(CALLER_FACTORIES) as CallerName[];

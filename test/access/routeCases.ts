@@ -1,5 +1,9 @@
 import {buildUpdate, type RelatedRows} from '../factories';
-import {generateCredentials, type TestAccount, type TestReply} from '../server';
+import {
+  generateCredentials,
+  type TestAccount,
+  type TestReply,
+} from '../support/server';
 import type {CallerName} from './callers';
 
 /** Rows of the clinic that the requests address. */

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {MINUTE_MS} from '@chartwren/domain';
-import {TestClient} from '../server';
+import {TestClient} from '../support/server';
 import type {ContractServer} from './support';
 
 const ROW_ID = '00000000-0000-4000-8000-000000000002';

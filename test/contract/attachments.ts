@@ -1,7 +1,7 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {MAX_ATTACHMENT_BYTES, type Attachment} from '@chartwren/domain';
 import {buildInsert, buildUpdate} from '../factories';
-import {pushRelatedRows, type TestClient} from '../server';
+import {pushRelatedRows, type TestClient} from '../support/server';
 import type {ContractServer} from './support';
 
 export function defineAttachmentTests(server: ContractServer) {

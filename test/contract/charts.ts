@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {CHART_TABLES} from '@chartwren/domain';
-import {pushRelatedRows} from '../server';
+import {pushRelatedRows} from '../support/server';
 import type {ContractServer} from './support';
 
 export function defineChartTests(server: ContractServer) {

@@ -1,5 +1,5 @@
 import {FakeServer} from '../fakeServer';
-import {setUpServer, TestServer} from '../server';
+import {setUpServer, TestServer} from '../support/server';
 import {defineAccessTests} from './access';
 import {defineAttachmentTests} from './attachments';
 import {defineChartTests} from './charts';

@@ -1,6 +1,6 @@
 import {WRITABLE_TABLES} from '@chartwren/domain';
 import {buildUpdate, type RelatedRows} from '../factories';
-import {pushRelatedRows, type TestMember} from '../server';
+import {pushRelatedRows, type TestMember} from '../support/server';
 import type {ContractServer} from './support';
 
 export function defineHistoryTests(server: ContractServer) {

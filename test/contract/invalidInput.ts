@@ -7,7 +7,7 @@ import {
   type Change,
 } from '@chartwren/domain';
 import {buildInsert, type RelatedRows} from '../factories';
-import {pushRelatedRows, type TestClient} from '../server';
+import {pushRelatedRows, type TestClient} from '../support/server';
 import type {ContractServer} from './support';
 
 export function defineInvalidInputTests(server: ContractServer) {

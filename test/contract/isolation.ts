@@ -7,7 +7,7 @@ import {
   buildUpdate,
   type RelatedRows,
 } from '../factories';
-import {pushRelatedRows, type TestMember} from '../server';
+import {pushRelatedRows, type TestMember} from '../support/server';
 import {listRowIds, type ContractServer} from './support';
 
 const EVERYTHING = {

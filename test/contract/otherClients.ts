@@ -6,7 +6,7 @@ import {
   buildUpdate,
   type RelatedRows,
 } from '../factories';
-import {pushRelatedRows, type TestClient} from '../server';
+import {pushRelatedRows, type TestClient} from '../support/server';
 import type {ContractServer} from './support';
 
 /** Requests that the app never sends, but that mean the same as one that it does. */

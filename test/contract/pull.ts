@@ -11,7 +11,7 @@ import {
   buildUpdate,
   buildVisit,
 } from '../factories';
-import {pushRelatedRows, type TestMember} from '../server';
+import {pushRelatedRows, type TestMember} from '../support/server';
 import {listRowIds, type ContractServer} from './support';
 
 export function definePullTests(server: ContractServer) {

@@ -8,7 +8,7 @@ import {
   buildUpdate,
   type RelatedRows,
 } from '../factories';
-import {pushRelatedRows, type TestMember} from '../server';
+import {pushRelatedRows, type TestMember} from '../support/server';
 import type {ContractServer} from './support';
 
 const EARLIER = '2026-06-01T09:00:00.000Z';

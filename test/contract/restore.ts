@@ -4,7 +4,7 @@ import {
   type SyncReply,
 } from '@chartwren/domain';
 import {buildInserts, buildRelatedRows, buildRestore} from '../factories';
-import type {TestMember} from '../server';
+import type {TestMember} from '../support/server';
 import {listRowIds, type ContractServer} from './support';
 
 export function defineRestoreTests(server: ContractServer) {

@@ -1,6 +1,6 @@
 import {SYNCED_TABLES, type SyncReply} from '@chartwren/domain';
 import type {FakeServer} from '../fakeServer';
-import type {TestServer} from '../server';
+import type {TestServer} from '../support/server';
 
 export type ContractServer = TestServer | FakeServer;
 

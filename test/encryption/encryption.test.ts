@@ -7,10 +7,10 @@ import {createFakeServices} from '../../dev/fakes';
 import {generateEncryptionKey} from '../../src/services/account/generateEncryptionKey';
 import {CHUNK_BYTES} from '../../src/services/files/ChunkStore';
 import type {AppServices} from '../../src/services/interfaces';
-import {RuntimePhone} from '../account/RuntimePhone';
 import {buildInsert, buildPatient} from '../factories';
 import {FakeServer} from '../fakeServer';
-import {setUpServer} from '../server';
+import {RuntimePhone} from '../support/phone/RuntimePhone';
+import {setUpServer} from '../support/server';
 import {CipherDatabaseAdapter} from './CipherDatabaseAdapter';
 
 const PULLED_NAME = 'Maryam Okonkwo';

@@ -2,3 +2,4 @@ export * from './changes';
 export * from './chart';
 export * from './pushFixture';
 export * from './rows';
+export * from './schedule';

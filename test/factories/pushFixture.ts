@@ -11,10 +11,7 @@ import {
 import {buildInserts, buildUpdate} from './changes';
 import {buildRelatedRows} from './chart';
 import {DEFAULT_CLINIC_ID} from './rows';
-
-export function buildTimestamp(time: WallTime) {
-  return `2027-02-10T${time}:00.000Z`;
-}
+import {buildTimestamp} from './schedule';
 
 /** Returns the push rules over a clinic that has one row in every table. */
 export function createPushFixture() {

@@ -1,12 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {
   addMinutes,
+  EDITABLE_FIELDS,
+  pickFields,
   type Appointment,
   type Attachment,
   type Clinic,
   type Measurement,
   type MeasurementType,
   type Patient,
+  type PatientDetails,
   type Prescription,
   type StaffMember,
   type Visit,
@@ -69,6 +72,14 @@ export function buildPatient(overrides: Partial<Patient> = {}): Patient {
     created_by: null,
     ...overrides,
   };
+}
+
+/** Returns only the fields that a user enters. */
+export function buildPatientDetails(overrides?: Partial<Patient>) {
+  return pickFields(
+    {...buildPatient(overrides)},
+    EDITABLE_FIELDS.patients,
+  ) as PatientDetails;
 }
 
 /** Lasts 30 minutes unless `overrides` has `ends_at`. */

@@ -4,10 +4,15 @@ import {
   toClinicTime,
   type Appointment,
   type TimeRange,
+  type WallTime,
 } from '@chartwren/domain';
 import {buildAppointment} from './rows';
 
 export const DEFAULT_DATE = '2027-02-10';
+
+export function buildTimestamp(time: WallTime) {
+  return `${DEFAULT_DATE}T${time}:00.000Z`;
+}
 
 /** Parses `times`, such as `09:00-09:30`. An end before the start is on the next day. */
 export function buildRange(

@@ -16,8 +16,8 @@ import {
   type TestAccount,
   type TestClinic,
   type TestMember,
-} from '../server/testAccounts';
-import {TestClient} from '../server/TestClient';
+} from '../support/server/testAccounts';
+import {TestClient} from '../support/server/TestClient';
 import {createAccountRouter} from './accountRoutes';
 import {createAttachmentRouter} from './attachmentRoutes';
 import {createClinicRouter} from './clinicRoutes';

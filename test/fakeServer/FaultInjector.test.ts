@@ -1,4 +1,4 @@
-import {setUpServer} from '../server';
+import {setUpServer} from '../support/server';
 import {FakeServer} from './FakeServer';
 
 const server = setUpServer(new FakeServer());

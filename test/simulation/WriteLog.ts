@@ -1,8 +1,8 @@
 import type {Change, PushResult} from '@chartwren/domain';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
 export interface LoggedWrite {
-  phone: TestPhone;
+  phone: SyncPhone;
   change: Change;
   /** Every result that the server gave, delivered or not. */
   results: PushResult[];
@@ -14,7 +14,7 @@ export class WriteLog {
   private readonly writesById = new Map<string, LoggedWrite>();
 
   /** Returns the entry of `change`, and creates it on first use. */
-  recordChange(phone: TestPhone, change: Change): LoggedWrite {
+  recordChange(phone: SyncPhone, change: Change): LoggedWrite {
     const write = this.writesById.get(change.id) ?? {
       phone,
       change,

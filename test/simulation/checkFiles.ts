@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {selectRows} from '../../src/services/database/readRows';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import type {ServerState} from './serverState';
 import type {Simulation} from './simulationState';
 
@@ -27,7 +27,7 @@ async function checkServerFiles(
   return violations;
 }
 
-async function checkPhoneFiles({attachedFiles}: Simulation, phone: TestPhone) {
+async function checkPhoneFiles({attachedFiles}: Simulation, phone: SyncPhone) {
   const violations = phone.services.files.system
     .listPaths()
     .map(temporaryPath => `plaintext copy left: ${temporaryPath}`);

@@ -8,7 +8,7 @@ import {
   type RowByTable,
   type SyncedTable,
 } from '@chartwren/domain';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import {getToday} from './events';
 import type {ServerState} from './serverState';
 import type {Simulation} from './simulationState';
@@ -21,7 +21,7 @@ type Row = RowByTable[SyncedTable];
  */
 async function createScopePredicate(
   simulation: Simulation,
-  phone: TestPhone,
+  phone: SyncPhone,
   state: ServerState,
 ) {
   const getBounds = (date: string) =>
@@ -52,7 +52,7 @@ async function createScopePredicate(
 /** Returns how `phone` differs from the server, and whether its queue is stuck. */
 export async function checkPhone(
   simulation: Simulation,
-  phone: TestPhone,
+  phone: SyncPhone,
   state: ServerState,
 ): Promise<string[]> {
   const violations = (await phone.listChanges()).map(

@@ -1,11 +1,10 @@
 import {randomBytes} from 'node:crypto';
-import {addMinutes, HOUR_MS, WRITABLE_TABLES} from '@chartwren/domain';
+import {addMinutes, HOUR_MS} from '@chartwren/domain';
 import {getAdapter, type AxiosAdapter} from 'axios';
 import {createFakeServices, FakeClock} from '../../dev/fakes';
-import {buildPatient} from '../factories';
-import {buildFinishedChart} from '../phone/buildFinishedChart';
-import {TestPhone} from '../phone/TestPhone';
-import type {TestMember, TestServer} from '../server';
+import {buildFinishedChart, buildPatient, mergeCharts} from '../factories';
+import {SyncPhone} from '../support/phone/SyncPhone';
+import type {TestMember, TestServer} from '../support/server';
 import {SeededRandom} from './SeededRandom';
 import type {Simulation} from './simulationState';
 import {WriteLog} from './WriteLog';
@@ -29,9 +28,7 @@ async function seedClinic(server: TestServer, author: TestMember) {
   const charts = SEEDED_DAY_OFFSETS.map(dayOffset =>
     buildFinishedChart(author, addMinutes(START_TIME, dayOffset * 24 * 60)),
   );
-  const rows = Object.fromEntries(
-    WRITABLE_TABLES.map(table => [table, charts.map(chart => chart[table])]),
-  );
+  const rows = mergeCharts(charts);
   rows.patients.push(buildPatient());
   await server.insertRows(author.clinicId, rows);
   const attachedFiles = new Map(
@@ -67,7 +64,7 @@ export async function createSimulation(
   const phones = members.map(member => {
     const clockErrorMs = random.pickInteger(-9, 9) * HOUR_MS;
     const clock = new FakeClock(server.clock.now() + clockErrorMs);
-    return new TestPhone(
+    return new SyncPhone(
       createFakeServices({apiUrl: server.url, clock, transport: sendOverHttp}),
       clinic,
       member,

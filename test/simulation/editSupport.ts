@@ -5,7 +5,7 @@ import {
   type RowByTable,
   type WritableTable,
 } from '@chartwren/domain';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import type {Simulation, SimulationAction} from './simulationState';
 
 interface RowActionOptions<Table extends WritableTable> {
@@ -14,7 +14,7 @@ interface RowActionOptions<Table extends WritableTable> {
   isEligible?: (row: RowByTable[Table]) => boolean;
   run: (
     row: RowByTable[Table],
-    phone: TestPhone,
+    phone: SyncPhone,
     simulation: Simulation,
   ) => Promise<unknown>;
 }

@@ -6,7 +6,7 @@ import {
   toClinicDate,
 } from '@chartwren/domain';
 import {createSession} from '../../server/src/auth/sessions';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import {createRowAction} from './editSupport';
 import {runRandomEdit} from './runRandomEdit';
 import type {Simulation, SimulationAction} from './simulationState';
@@ -27,7 +27,7 @@ export function getToday({server, clinic}: Simulation) {
 
 export async function discardRejectedChanges(
   simulation: Simulation,
-  phone: TestPhone,
+  phone: SyncPhone,
 ) {
   for (const change of await phone.listChanges()) {
     if (change.status === 'rejected') {

@@ -5,15 +5,15 @@ import {
   flushPromises,
   respondWithStatus,
 } from '../../dev/fakes';
-import {respondWithApiError} from '../phone/networkFaults';
-import type {TestPhone} from '../phone/TestPhone';
+import {respondWithApiError} from '../support/phone/networkFaults';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import {runRandomEdit} from './runRandomEdit';
 import type {Weighted} from './SeededRandom';
 import {addTrace, type Simulation} from './simulationState';
 
 interface Exchange {
   simulation: Simulation;
-  phone: TestPhone;
+  phone: SyncPhone;
   request: InternalAxiosRequestConfig;
   send: () => Promise<AxiosResponse>;
 }
@@ -25,7 +25,7 @@ interface Fault extends Weighted {
 const isPush = (request: InternalAxiosRequestConfig) =>
   request.url === '/sync/push';
 
-function killAfterStatements(phone: TestPhone, statementCount: number) {
+function killAfterStatements(phone: SyncPhone, statementCount: number) {
   const {database} = phone.services;
   let remainingCount = statementCount;
   database.beforeExecute = () => {
@@ -160,7 +160,7 @@ function sendWithFault(exchange: Exchange): Promise<AxiosResponse> {
 }
 
 /** Passes each request of `phone` through a random fault. */
-export function installFaults(simulation: Simulation, phone: TestPhone) {
+export function installFaults(simulation: Simulation, phone: SyncPhone) {
   phone.services.network.addInterceptor((request, send) => {
     const response = sendWithFault({simulation, phone, request, send});
     simulation.activeRequests.set(response, phone);

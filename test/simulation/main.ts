@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {parseArgs} from 'node:util';
 import {pino} from 'pino';
-import {startTestServer} from '../server';
+import {startTestServer} from '../support/server';
 import {runSimulation} from './runSimulation';
 
 const PROGRESS_INTERVAL = 50;

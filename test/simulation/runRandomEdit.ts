@@ -1,11 +1,11 @@
 import {toTimestamp} from '@chartwren/domain';
 import {readCheckpoint} from '../../src/services/database/syncCheckpoint';
-import type {TestPhone} from '../phone/TestPhone';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 import {EDITS} from './edits';
 import {addTrace, type Simulation} from './simulationState';
 
 /** Makes one edit on `phone`, and logs the changes that it queued. */
-export async function runRandomEdit(simulation: Simulation, phone: TestPhone) {
+export async function runRandomEdit(simulation: Simulation, phone: SyncPhone) {
   const {random, server, writeLog, violations} = simulation;
   const [name, edit] = random.pickWeighted(EDITS);
   addTrace(simulation, phone, name);

@@ -1,6 +1,6 @@
 import {inspect} from 'node:util';
 import {SECOND_MS} from '@chartwren/domain';
-import type {TestServer} from '../server';
+import type {TestServer} from '../support/server';
 import {checkFiles} from './checkFiles';
 import {checkMergeRules} from './checkMergeRules';
 import {checkPhone} from './checkPhone';

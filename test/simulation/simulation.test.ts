@@ -1,6 +1,6 @@
 import {addMinutes} from '@chartwren/domain';
 import {AttachmentApi} from '../../src/services/api/AttachmentApi';
-import {setUpTestServer} from '../server';
+import {setUpTestServer} from '../support/server';
 import {runSimulation} from './runSimulation';
 
 const SAMPLE_SEEDS = [1, 2, 3];

@@ -5,15 +5,15 @@ import {
   interceptNextRequest,
   interceptRequests,
   respondWithApiError,
-} from '../phone/networkFaults';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+} from '../support/phone/networkFaults';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
 const {startPhone, seedRows, seedChart, listServerRows, advanceClocks} =
-  setUpPhones();
+  setUpSyncTests();
 
 let chart: RelatedRows;
-let phones: Record<string, TestPhone>;
+let phones: Record<string, SyncPhone>;
 
 beforeEach(async () => {
   chart = await seedChart();
@@ -26,7 +26,7 @@ async function syncInOrder(phoneNames: string) {
   }
 }
 
-function editPhoneNumber(phone: TestPhone, phoneNumber: string) {
+function editPhoneNumber(phone: SyncPhone, phoneNumber: string) {
   return phone.updateRow('patients', chart.patients.id, {phone: phoneNumber});
 }
 

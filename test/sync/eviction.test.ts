@@ -8,13 +8,13 @@ import {
   buildAttachment,
   type RelatedRows,
 } from '../factories';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
-const {startPhone, seedRows, seedChart, advanceClocks} = setUpPhones();
+const {startPhone, seedRows, seedChart, advanceClocks} = setUpSyncTests();
 
 let chart: RelatedRows;
-let phone: TestPhone;
+let phone: SyncPhone;
 
 async function syncAfterDays(dayCount: number) {
   advanceClocks(dayCount * DAY_MS);

@@ -13,13 +13,13 @@ import {
   interceptNextRequest,
   interceptRequests,
   respondWithApiError,
-} from '../phone/networkFaults';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+} from '../support/phone/networkFaults';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
-const {startPhone, seedRows, seedChart, listServerRows} = setUpPhones();
+const {startPhone, seedRows, seedChart, listServerRows} = setUpSyncTests();
 
-async function repeatSync(phone: TestPhone, syncCount: number) {
+async function repeatSync(phone: SyncPhone, syncCount: number) {
   for (let index = 0; index < syncCount; index++) {
     await phone.sync.syncNow();
   }
@@ -169,7 +169,7 @@ describe('attempts', () => {
 });
 
 describe('a note that timed out 5 times before a restart', () => {
-  let phone: TestPhone;
+  let phone: SyncPhone;
   let stopTimeouts: () => void;
 
   beforeEach(async () => {

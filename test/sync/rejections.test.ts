@@ -3,20 +3,20 @@ import {
   interceptNextRequest,
   interceptRequests,
   respondWithApiError,
-} from '../phone/networkFaults';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+} from '../support/phone/networkFaults';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
-const {startPhone, seedChart, listServerRows} = setUpPhones();
+const {startPhone, seedChart, listServerRows} = setUpSyncTests();
 
-function refuseNextPush(phone: TestPhone) {
+function refuseNextPush(phone: SyncPhone) {
   interceptNextRequest(phone, '/sync/push', request =>
     respondWithApiError(request, 400),
   );
   return phone.sync.syncNow();
 }
 
-async function discardFirstChange(phone: TestPhone) {
+async function discardFirstChange(phone: SyncPhone) {
   const [change] = await phone.listChanges();
   await phone.repositories.pendingChanges.discardChange(change.id);
 }

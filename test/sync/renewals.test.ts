@@ -1,6 +1,6 @@
-import {setUpPhones} from '../phone/setUpPhones';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
 
-const {startPhone, seedChart} = setUpPhones();
+const {startPhone, seedChart} = setUpSyncTests();
 
 it('reactivates a prescription when another phone marks its renewal', async () => {
   const {prescriptions: prior} = await seedChart();

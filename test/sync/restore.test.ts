@@ -1,16 +1,16 @@
 import {MINUTE_MS, WRITABLE_TABLES} from '@chartwren/domain';
 import {buildMeasurement, buildPatient, type RelatedRows} from '../factories';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
 const BACKUP_TABLES = [...WRITABLE_TABLES, 'change_log'];
 
 const {server, startPhone, seedChart, listServerRows, advanceClocks} =
-  setUpPhones();
+  setUpSyncTests();
 
 let chart: RelatedRows;
-let phoneA: TestPhone;
-let phoneB: TestPhone;
+let phoneA: SyncPhone;
+let phoneB: SyncPhone;
 
 async function createBackup() {
   await server.pool.query(

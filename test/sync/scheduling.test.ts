@@ -1,20 +1,20 @@
-import {buildPatient} from '../factories';
+import {flushPromises} from '../../dev/fakes';
+import {SyncEngine} from '../../src/services/sync/SyncEngine';
 import {
   SYNC_AFTER_WRITE_MS,
   SYNC_INTERVAL_MS,
 } from '../../src/services/sync/SyncScheduler';
-import {SyncEngine} from '../../src/services/sync/SyncEngine';
-import {flushPromises} from '../../dev/fakes';
+import {buildPatient} from '../factories';
 import {
   interceptNextRequest,
   respondWithApiError,
-} from '../phone/networkFaults';
-import {setUpPhones} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+} from '../support/phone/networkFaults';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
-const {startPhone} = setUpPhones();
+const {startPhone} = setUpSyncTests();
 
-let phone: TestPhone;
+let phone: SyncPhone;
 
 beforeEach(async () => {
   phone = await startPhone();

@@ -9,7 +9,7 @@ import {
   setUpTestServer,
   waitUntil,
   type TestClient,
-} from '../../../test/server';
+} from '../../../test/support/server';
 import {DiskFileStore} from './DiskFileStore';
 
 const server = setUpTestServer();

@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {buildRestore} from '../../../test/factories';
-import {pushRelatedRows, setUpTestServer} from '../../../test/server';
+import {pushRelatedRows, setUpTestServer} from '../../../test/support/server';
 
 const server = setUpTestServer();
 

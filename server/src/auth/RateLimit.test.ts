@@ -3,12 +3,10 @@ import {MINUTE_MS} from '@chartwren/domain';
 import {
   describeReplies,
   describeReply,
-} from '../../../test/access/describeReply';
-import {
   generateCredentials,
   setUpTestServer,
   TestClient,
-} from '../../../test/server';
+} from '../../../test/support/server';
 import {createApp} from '../app';
 import {startHttpServer} from '../httpServer';
 import {RATE_LIMITS} from './RateLimit';

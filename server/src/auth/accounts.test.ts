@@ -3,13 +3,11 @@ import {MINUTE_MS} from '@chartwren/domain';
 import {
   describeReplies,
   describeReply,
-} from '../../../test/access/describeReply';
-import {
   generateCredentials,
+  getLatestCode,
   setUpTestServer,
   TestClient,
-} from '../../../test/server';
-import {getLatestCode} from '../../../test/smtp/getLatestCode';
+} from '../../../test/support/server';
 
 const server = setUpTestServer();
 

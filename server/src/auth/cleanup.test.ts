@@ -1,10 +1,10 @@
 import {DAY_MS, MINUTE_MS} from '@chartwren/domain';
-import {describeReply} from '../../../test/access/describeReply';
 import {
+  describeReply,
   generateCredentials,
   setUpTestServer,
   type TestMember,
-} from '../../../test/server';
+} from '../../../test/support/server';
 import {CLEANUP_INTERVAL_MS, deleteExpiredRows, startCleanup} from './cleanup';
 import {revokeSessions} from './sessions';
 

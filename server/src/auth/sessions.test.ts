@@ -1,14 +1,11 @@
 import {DAY_MS, MINUTE_MS, type TokenPair} from '@chartwren/domain';
-import {addSession} from '../../../test/access/callers';
 import {
   describeReplies,
   describeReply,
-} from '../../../test/access/describeReply';
-import {
   setUpTestServer,
   TestClient,
   type TestMember,
-} from '../../../test/server';
+} from '../../../test/support/server';
 import {endSessions} from './sessions';
 
 const server = setUpTestServer();
@@ -112,7 +109,7 @@ describe('logout', () => {
   });
 
   it('leaves another phone signed in', async () => {
-    const otherPhone = await addSession(server, member);
+    const otherPhone = await server.addSession(member);
 
     await postLogout(member.tokens);
 
@@ -122,7 +119,7 @@ describe('logout', () => {
 
 describe('revoking other devices', () => {
   async function revokeFromNewPhone() {
-    const newPhone = await addSession(server, member);
+    const newPhone = await server.addSession(member);
     await newPhone.client.post('/auth/revoke-other-devices');
     return newPhone;
   }

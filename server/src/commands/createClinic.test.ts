@@ -1,14 +1,14 @@
 import {
   createEmptyDatabase,
+  executeCommand,
   generateCredentials,
+  getLatestCode,
   setUpTestServer,
-} from '../../../test/server';
-import {executeCommand} from '../../../test/server/executeCommand';
-import {getLatestCode} from '../../../test/smtp/getLatestCode';
+} from '../../../test/support/server';
 import {
   startSmtpServer,
   type TestSmtpServer,
-} from '../../../test/smtp/startSmtpServer';
+} from '../../../test/support/server/startSmtpServer';
 
 const server = setUpTestServer();
 let smtpServer: TestSmtpServer;

@@ -1,6 +1,5 @@
 import path from 'node:path';
-import {setUpTestServer} from '../../../test/server';
-import {executeCommand} from '../../../test/server/executeCommand';
+import {executeCommand, setUpTestServer} from '../../../test/support/server';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../../test/fixtures');
 

@@ -1,5 +1,8 @@
-import {setUpTestServer, type TestMember} from '../../../test/server';
-import {executeCommand} from '../../../test/server/executeCommand';
+import {
+  executeCommand,
+  setUpTestServer,
+  type TestMember,
+} from '../../../test/support/server';
 
 const server = setUpTestServer();
 let head: TestMember;

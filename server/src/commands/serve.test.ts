@@ -7,9 +7,9 @@ import {
   setUpTestServer,
   TestClient,
   type TestMember,
-} from '../../../test/server';
-import {ServerProcess} from '../../../test/server/ServerProcess';
-import {startSmtpServer} from '../../../test/smtp/startSmtpServer';
+} from '../../../test/support/server';
+import {ServerProcess} from '../../../test/support/server/ServerProcess';
+import {startSmtpServer} from '../../../test/support/server/startSmtpServer';
 
 const server = setUpTestServer();
 const processes: ServerProcess[] = [];

@@ -9,7 +9,7 @@ import {
   setUpTestServer,
   waitUntil,
   type TestMember,
-} from '../../../test/server';
+} from '../../../test/support/server';
 
 const server = setUpTestServer();
 let head: TestMember;

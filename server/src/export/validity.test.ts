@@ -1,6 +1,9 @@
 import {appointmentStatusSchema, MAX_NOTE_LENGTH} from '@chartwren/domain';
-import {setUpExport, type ChartOverrides} from '../../../test/fhir/setUpExport';
-import {loadValidator} from '../../../test/fhir/validator';
+import {
+  setUpExport,
+  type ChartOverrides,
+} from '../../../test/support/fhir/setUpExport';
+import {loadValidator} from '../../../test/support/fhir/validator';
 
 const RESOURCE_TYPES = [
   'Organization',

@@ -2,9 +2,9 @@ import {createHash, randomBytes} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {buildPatient, buildUpdate} from '../../../test/factories';
-import {readExport, readJsonLines} from '../../../test/fhir/readExport';
-import {setUpExport} from '../../../test/fhir/setUpExport';
-import {executeCommand} from '../../../test/server/executeCommand';
+import {readExport, readJsonLines} from '../../../test/support/fhir/readExport';
+import {setUpExport} from '../../../test/support/fhir/setUpExport';
+import {executeCommand} from '../../../test/support/server';
 import {BATCH_ROW_COUNT} from './ClinicReader';
 
 const FILE_BYTES = randomBytes(100_000);

@@ -1,5 +1,5 @@
 import {buildDelete, buildUpdate} from '../../../test/factories';
-import {setUpTestServer, type TestMember} from '../../../test/server';
+import {setUpTestServer, type TestMember} from '../../../test/support/server';
 import {parsePatientList} from './patientList';
 import {storePatients, type StoreOptions} from './storePatients';
 

@@ -1,7 +1,7 @@
 import {
   startSmtpServer,
   type TestSmtpServer,
-} from '../../../test/smtp/startSmtpServer';
+} from '../../../test/support/server/startSmtpServer';
 import {createLogger} from '../logging';
 import type {MailMessage} from './Mailer';
 import {buildInvitationMessage, buildVerificationMessage} from './messages';

@@ -1,9 +1,9 @@
-import {addSession} from '../../../test/access/callers';
 import {
   describeReplies,
   describeReply,
-} from '../../../test/access/describeReply';
-import {setUpTestServer, type TestMember} from '../../../test/server';
+  setUpTestServer,
+  type TestMember,
+} from '../../../test/support/server';
 
 const server = setUpTestServer();
 let head: TestMember;
@@ -81,7 +81,7 @@ describe('revoking a member', () => {
   beforeEach(() => postRevoke(doctor));
 
   it('shows the status to a new login', async () => {
-    const {client} = await addSession(server, doctor);
+    const {client} = await server.addSession(doctor);
 
     expect((await client.get('/me')).body.staff_member.status).toBe('revoked');
   });
@@ -93,7 +93,7 @@ describe('revoking a member', () => {
   });
 
   it('admits a new login after a new invitation', async () => {
-    const {client} = await addSession(server, doctor);
+    const {client} = await server.addSession(doctor);
 
     await addDoctor(head);
 
@@ -103,7 +103,7 @@ describe('revoking a member', () => {
   it('does not affect their next clinic when repeated', async () => {
     const nextClinic = await server.createClinic();
     await addDoctor(nextClinic.head);
-    const {client} = await addSession(server, doctor);
+    const {client} = await server.addSession(doctor);
 
     await postRevoke(doctor);
 

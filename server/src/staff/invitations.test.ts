@@ -1,15 +1,12 @@
 import {DAY_MS} from '@chartwren/domain';
-import {addSession} from '../../../test/access/callers';
 import {
   describeReplies,
   describeReply,
-} from '../../../test/access/describeReply';
-import {
+  getLatestCode,
   setUpTestServer,
   type TestAccount,
   type TestMember,
-} from '../../../test/server';
-import {getLatestCode} from '../../../test/smtp/getLatestCode';
+} from '../../../test/support/server';
 
 const server = setUpTestServer();
 let head: TestMember;
@@ -124,7 +121,7 @@ describe('by e-mail', () => {
     await head.client.post(`/staff/${doctor.staffId}/revoke`);
     const {code} = await inviteByEmail(doctor.email);
 
-    const reply = await acceptCode(code, await addSession(server, doctor));
+    const reply = await acceptCode(code, await server.addSession(doctor));
 
     expect(reply.body.staff_member).toMatchObject({
       id: doctor.staffId,
@@ -173,7 +170,7 @@ describe('code', () => {
     await server.clock.advance(ageMs);
 
     expect(
-      describeReply(await acceptCode(code, await addSession(server, invitee))),
+      describeReply(await acceptCode(code, await server.addSession(invitee))),
     ).toBe(expected);
   });
 

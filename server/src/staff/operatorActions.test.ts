@@ -1,7 +1,6 @@
 import {DAY_MS, INVITATION_LIFETIME_DAYS} from '@chartwren/domain';
 import {buildClinic} from '../../../test/factories';
-import {setUpTestServer} from '../../../test/server';
-import {executeCommand} from '../../../test/server/executeCommand';
+import {executeCommand, setUpTestServer} from '../../../test/support/server';
 import {withTransaction} from '../database/transaction';
 import {insertClinic} from './clinics';
 import {createHeadInvitation} from './operatorActions';

@@ -1,5 +1,8 @@
 import type {FakeServices} from '../../../dev/fakes';
-import {listStoredItems, setUpAccountTests} from '../../../test/account';
+import {
+  listStoredItems,
+  setUpAccountTests,
+} from '../../../test/support/phone/setUpAccountTests';
 
 const {startPhone, startDoctorPhone} = setUpAccountTests();
 

@@ -1,7 +1,10 @@
 import {DAY_MS, HOUR_MS} from '@chartwren/domain';
 import {createNetworkError} from '../../../dev/fakes';
-import {listStoredItems, setUpAccountTests} from '../../../test/account';
-import type {TestAccount} from '../../../test/server';
+import {
+  listStoredItems,
+  setUpAccountTests,
+} from '../../../test/support/phone/setUpAccountTests';
+import type {TestAccount} from '../../../test/support/server';
 
 const {server, startPhone, startDoctorPhone} = setUpAccountTests();
 

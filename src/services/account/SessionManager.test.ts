@@ -3,8 +3,11 @@ import {
   respondWithStatus,
   type FakeServices,
 } from '../../../dev/fakes';
-import {listStoredItems, setUpAccountTests} from '../../../test/account';
 import {buildPatient} from '../../../test/factories';
+import {
+  listStoredItems,
+  setUpAccountTests,
+} from '../../../test/support/phone/setUpAccountTests';
 import {createAppStore} from '../../shared/redux/store';
 
 const {server, startPhone, startDoctorPhone} = setUpAccountTests();

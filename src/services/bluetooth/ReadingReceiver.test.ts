@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@chartwren/domain';
 import {encodeMgPerDl} from '../../../dev/bluetooth/packets';
-import {createReceiverFixture} from '../../../test/bluetooth/createReceiverFixture';
+import {createReceiverFixture} from '../../../test/support/phone/createReceiverFixture';
 import {INACTIVITY_MS} from './BatchCollector';
 
 const PRESSURE = {systolic: 146, diastolic: 88, pulse: 72};

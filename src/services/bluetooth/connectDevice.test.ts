@@ -1,5 +1,5 @@
 import {HOUR_MS, MINUTE_MS} from '@chartwren/domain';
-import {createReceiverFixture} from '../../../test/bluetooth/createReceiverFixture';
+import {createReceiverFixture} from '../../../test/support/phone/createReceiverFixture';
 import {CURRENT_TIME_ADDRESS} from './profiles';
 
 let phone;

@@ -1,6 +1,6 @@
 import {DAY_MS} from '@chartwren/domain';
 import {encodeMgPerDl} from '../../../dev/bluetooth/packets';
-import {createReceiverFixture} from '../../../test/bluetooth/createReceiverFixture';
+import {createReceiverFixture} from '../../../test/support/phone/createReceiverFixture';
 import {RECORD_REQUEST_INTERVAL_MS} from './glucoseTransfer';
 
 const concentration = encodeMgPerDl(110);

@@ -2,7 +2,7 @@ import {DAY_MS} from '@chartwren/domain';
 import {
   createReceiverFixture,
   getDeviceIdentity,
-} from '../../../test/bluetooth/createReceiverFixture';
+} from '../../../test/support/phone/createReceiverFixture';
 import {BOND_TIMEOUT_MS} from './DeviceLink';
 import {pairDevice, PairingError} from './pairDevice';
 

@@ -1,4 +1,4 @@
-import {createTestStore} from '../../../test/phone/createTestStore';
+import {createTestStore} from '../../../test/support/phone/TestStore';
 import {DatabaseClosedError, type Database} from './Database';
 import {isStorageFullError} from './storageErrors';
 

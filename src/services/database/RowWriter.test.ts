@@ -10,7 +10,7 @@ import {
 import {
   createTestStore,
   type TestStore,
-} from '../../../test/phone/createTestStore';
+} from '../../../test/support/phone/TestStore';
 import {updateCheckpoint} from './syncCheckpoint';
 
 const patient = buildPatient({allergies: ['Latex']});

@@ -5,14 +5,14 @@ import {
   listContainerFileNames,
   setUpContainer,
   writeContainerFile,
-} from '../../../test/native/setUpContainer';
+} from '../../../test/support/native/setUpContainer';
 import {isStorageFullError} from '../database/storageErrors';
 import {createDatabaseAdapter} from './database';
 
 jest.mock('react-native', () => ({Platform: {}}));
 jest.mock(
   'react-native-blob-util',
-  () => require('../../../test/native/setUpContainer').blobUtil,
+  () => require('../../../test/support/native/setUpContainer').blobUtil,
 );
 jest.mock('@op-engineering/op-sqlite', () => {
   const {homeDirectory} = require('react-native-blob-util');

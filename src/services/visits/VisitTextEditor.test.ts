@@ -1,10 +1,10 @@
 import {MAX_NOTE_LENGTH} from '@chartwren/domain';
-import {FakeAppState} from '../../../dev/fakes/FakeAppState';
 import {flushPromises} from '../../../dev/fakes';
+import {FakeAppState} from '../../../dev/fakes/FakeAppState';
 import {
   createVisitStore,
   type VisitStore,
-} from '../../../test/visits/createVisitStore';
+} from '../../../test/support/phone/createVisitStore';
 import {
   MAX_SAVE_DELAY_MS,
   SAVE_DELAY_MS,

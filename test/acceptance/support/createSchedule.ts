@@ -1,6 +1,6 @@
 import type {Appointment} from '@chartwren/domain';
 import {buildPatient} from '../../factories';
-import type {TestServer} from '../../server';
+import type {TestServer} from '../../support/server';
 
 /** Creates a clinic whose head has one appointment for each named patient. */
 export async function createSchedule(

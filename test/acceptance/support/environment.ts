@@ -1,12 +1,12 @@
 import initSqlJs from 'sql.js';
 import {createFakeServices, FakeClock} from '../../../dev/fakes';
 import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
-import {setUpTestServer, type TestServer} from '../../server';
+import {setUpTestServer, type TestServer} from '../../support/server';
+import {AcceptancePhone} from './AcceptancePhone';
 import {ActivityMonitor} from './ActivityMonitor';
-import {TestPhone} from './TestPhone';
 
 /** The morning of the factories' default day. */
-export const TEST_START_TIME = '2027-02-10T08:00:00.000Z';
+const TEST_START_TIME = '2027-02-10T08:00:00.000Z';
 
 interface PhoneOptions {
   language?: string;
@@ -19,7 +19,7 @@ interface Credentials {
 
 // Module state, like Testing Library's `screen`. Jest gives each test file its own.
 const monitor = new ActivityMonitor();
-const phones: TestPhone[] = [];
+const phones: AcceptancePhone[] = [];
 let server: TestServer;
 
 export const {waitForIdle} = monitor;
@@ -51,7 +51,7 @@ export function createPhone({language}: PhoneOptions = {}) {
     language,
     DatePicker: FakeDatePicker,
   });
-  const phone = new TestPhone(services, monitor);
+  const phone = new AcceptancePhone(services, monitor);
   phones.push(phone);
   return phone;
 }

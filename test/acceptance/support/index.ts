@@ -1,3 +1,5 @@
+export type {AcceptancePhone} from './AcceptancePhone';
+export * from './createSchedule';
 export * from './environment';
 export * from './interactions';
-export type {TestPhone} from './TestPhone';
+export * from './openVisit';

@@ -3,7 +3,7 @@ import {
   buildRange,
   DEFAULT_DATE,
   formatRange,
-} from '../../../../test/factories/schedule';
+} from '../../../../test/factories';
 import {
   findNextFreeRange,
   findOverlaps,

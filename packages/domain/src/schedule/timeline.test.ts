@@ -1,10 +1,10 @@
-import {buildAppointment} from '../../../../test/factories';
 import {
+  buildAppointment,
   buildAppointmentAt,
   buildRange,
   DEFAULT_DATE,
   formatRange,
-} from '../../../../test/factories/schedule';
+} from '../../../../test/factories';
 import {toClinicTime} from '../time';
 import {buildDayTimeline, findGaps} from './timeline';
 import {containsInstant, getDurationMinutes} from './timeRange';

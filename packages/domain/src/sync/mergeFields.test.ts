@@ -2,15 +2,12 @@ import fc from 'fast-check';
 import {
   buildAppointment,
   buildPatient,
+  buildRange,
   buildTimestamp,
   createPushFixture,
 } from '../../../../test/factories';
 import {appointmentStatusSchema} from '../rows';
 import {applyPendingUpdate} from './mergeFields';
-
-function buildRange(start: string, end: string) {
-  return {starts_at: buildTimestamp(start), ends_at: buildTimestamp(end)};
-}
 
 describe('one field', () => {
   it.each([
@@ -106,13 +103,13 @@ describe('appointment status', () => {
 describe('appointment time', () => {
   it('loses the start and the end together', () => {
     const {pushUpdate} = createPushFixture();
-    pushUpdate('appointments', '08:30', buildRange('09:00', '10:00'));
+    pushUpdate('appointments', '08:30', buildRange('09:00-10:00'));
 
     expect(
-      pushUpdate('appointments', '08:00', buildRange('09:45', '10:00')),
+      pushUpdate('appointments', '08:00', buildRange('09:45-10:00')),
     ).toMatchObject({
       lost_fields: ['ends_at', 'starts_at'],
-      row: buildRange('09:00', '10:00'),
+      row: buildRange('09:00-10:00'),
     });
   });
 
@@ -121,8 +118,8 @@ describe('appointment time', () => {
     pushUpdate('appointments', '09:00', {status: 'in_progress'});
 
     expect(
-      pushUpdate('appointments', '09:10', buildRange('14:00', '14:30')),
-    ).toMatchObject({status: 'conflict', row: buildRange('09:00', '09:30')});
+      pushUpdate('appointments', '09:10', buildRange('14:00-14:30')),
+    ).toMatchObject({status: 'conflict', row: buildRange('09:00-09:30')});
   });
 });
 

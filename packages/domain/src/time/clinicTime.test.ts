@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {runInDeviceTimezone} from '../../../../test/phone/deviceTimezone';
+import {runInDeviceTimezone} from '../../../../test/support/deviceTimezone';
 import {addDays, listWeekDates} from './calendarDate';
 import {
   countMinutesBetween,

@@ -1,7 +1,9 @@
 import {FakeDatabaseAdapter} from '../../../../dev/fakes/FakeDatabaseAdapter';
 import {buildPatient} from '../../../../test/factories';
-import {createTestStore} from '../../../../test/phone/createTestStore';
-import {TEST_DATABASE_NAME} from '../../../../test/phone/TestStore';
+import {
+  createTestStore,
+  TEST_DATABASE_NAME,
+} from '../../../../test/support/phone/TestStore';
 import {MIGRATIONS} from '.';
 import {DatabaseTooNewError, migrateDatabase} from './migrateDatabase';
 

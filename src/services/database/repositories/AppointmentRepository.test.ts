@@ -1,7 +1,10 @@
 import {getDayBounds, type Appointment, type Patient} from '@chartwren/domain';
-import {buildAppointment, buildPatient} from '../../../../test/factories';
-import {buildRange} from '../../../../test/factories/schedule';
-import {createTestStore} from '../../../../test/phone/createTestStore';
+import {
+  buildAppointment,
+  buildPatient,
+  buildRange,
+} from '../../../../test/factories';
+import {createTestStore} from '../../../../test/support/phone/TestStore';
 import {AppointmentStatusError} from './AppointmentRepository';
 
 const DAY = getDayBounds('2027-02-10', 'UTC');

@@ -5,7 +5,7 @@ import {
   type Visit,
 } from '@chartwren/domain';
 import {buildMeasurement, buildVisit} from '../../../../test/factories';
-import {createTestStore} from '../../../../test/phone/createTestStore';
+import {createTestStore} from '../../../../test/support/phone/TestStore';
 import {updateCheckpoint} from '../syncCheckpoint';
 
 const visit = buildVisit();

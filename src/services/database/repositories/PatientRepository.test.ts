@@ -1,23 +1,15 @@
+import {type Patient} from '@chartwren/domain';
 import {
-  EDITABLE_FIELDS,
-  pickFields,
-  type Patient,
-  type PatientDetails,
-} from '@chartwren/domain';
-import {buildPatient, buildVisit} from '../../../../test/factories';
-import {createTestStore} from '../../../../test/phone/createTestStore';
+  buildPatient,
+  buildPatientDetails,
+  buildVisit,
+} from '../../../../test/factories';
+import {createTestStore} from '../../../../test/support/phone/TestStore';
 
 async function createStoreWith(...patients: Patient[]) {
   const store = await createTestStore();
   await store.storeRows('patients', patients);
   return {...store, patients: store.repositories.patients};
-}
-
-function buildPatientDetails() {
-  return pickFields(
-    {...buildPatient()},
-    EDITABLE_FIELDS.patients,
-  ) as PatientDetails;
 }
 
 describe('search', () => {

@@ -3,7 +3,7 @@ import {buildPrescription} from '../../../../test/factories';
 import {
   createVisitStore,
   type VisitStore,
-} from '../../../../test/visits/createVisitStore';
+} from '../../../../test/support/phone/createVisitStore';
 import type {PrescriptionRepository} from './PrescriptionRepository';
 
 let store: VisitStore;

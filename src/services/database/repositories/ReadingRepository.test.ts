@@ -1,5 +1,5 @@
 import {DAY_MS} from '@chartwren/domain';
-import {createReceiverFixture} from '../../../../test/bluetooth/createReceiverFixture';
+import {createReceiverFixture} from '../../../../test/support/phone/createReceiverFixture';
 import {updateCheckpoint} from '../syncCheckpoint';
 
 let phone;

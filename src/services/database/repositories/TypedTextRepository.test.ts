@@ -1,7 +1,7 @@
 import {
   createVisitStore,
   type VisitStore,
-} from '../../../../test/visits/createVisitStore';
+} from '../../../../test/support/phone/createVisitStore';
 import type {TypedTextRepository} from './TypedTextRepository';
 
 let store: VisitStore;

@@ -7,7 +7,7 @@ import {
 import {
   createVisitStore,
   type VisitStore,
-} from '../../../../test/visits/createVisitStore';
+} from '../../../../test/support/phone/createVisitStore';
 import {getRow} from '../readRows';
 import {updateCheckpoint} from '../syncCheckpoint';
 import {AppointmentStatusError} from './AppointmentRepository';

@@ -8,12 +8,12 @@ import {
   nativeEvents,
   resetBlePlxModule,
   SERVICE_UUID,
-} from '../../../../test/native/blePlxModule';
+} from '../../../../test/support/native/blePlxModule';
 import {NativeBluetoothAdapter} from './NativeBluetoothAdapter';
 
 jest.mock(
   'react-native',
-  () => require('../../../../test/native/blePlxModule').reactNativeMock,
+  () => require('../../../../test/support/native/blePlxModule').reactNativeMock,
 );
 // The package's entry point is Flow source, which this project does not compile.
 jest.mock('react-native-ble-plx', () =>

@@ -4,13 +4,13 @@ import {
   listContainerFileNames,
   setUpContainer,
   writeContainerFile,
-} from '../../../../test/native/setUpContainer';
+} from '../../../../test/support/native/setUpContainer';
 import {fileSystem} from './fileSystem';
 
 jest.mock('react-native', () => ({Platform: {OS: 'ios'}}));
 jest.mock(
   'react-native-blob-util',
-  () => require('../../../../test/native/setUpContainer').blobUtil,
+  () => require('../../../../test/support/native/setUpContainer').blobUtil,
 );
 
 const BYTES = Uint8Array.of(0, 1, 128, 254, 255);

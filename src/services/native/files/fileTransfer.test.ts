@@ -4,13 +4,13 @@ import {
   listContainerFileNames,
   setUpContainer,
   writeContainerFile,
-} from '../../../../test/native/setUpContainer';
+} from '../../../../test/support/native/setUpContainer';
 import {fileTransfer} from './fileTransfer';
 
 jest.mock('react-native', () => ({Platform: {OS: 'ios'}}));
 jest.mock(
   'react-native-blob-util',
-  () => require('../../../../test/native/setUpContainer').blobUtil,
+  () => require('../../../../test/support/native/setUpContainer').blobUtil,
 );
 
 let controller;

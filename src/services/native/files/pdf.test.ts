@@ -4,13 +4,13 @@ import {
   listContainerFileNames,
   setUpContainer,
   writeContainerFile,
-} from '../../../../test/native/setUpContainer';
+} from '../../../../test/support/native/setUpContainer';
 import {createPdfAdapter, PDF_TIMEOUT_MS} from './pdf';
 
 jest.mock('react-native', () => ({Platform: {OS: 'ios'}}));
 jest.mock(
   'react-native-blob-util',
-  () => require('../../../../test/native/setUpContainer').blobUtil,
+  () => require('../../../../test/support/native/setUpContainer').blobUtil,
 );
 jest.mock('react-native-html-to-pdf', () => ({generatePDF: jest.fn()}));
 
@@ -22,11 +22,9 @@ let pdf;
 setUpContainer();
 
 beforeEach(() => {
-  generatePDF
-    .mockReset()
-    .mockImplementation(async () => ({
-      filePath: writeContainerFile('tmp/6F9619FF.pdf'),
-    }));
+  generatePDF.mockReset().mockImplementation(async () => ({
+    filePath: writeContainerFile('tmp/6F9619FF.pdf'),
+  }));
   clock = new FakeClock();
   pdf = createPdfAdapter(clock);
 });
