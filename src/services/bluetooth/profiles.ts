@@ -28,7 +28,7 @@ export function expandUuid(shortUuid: string): string {
   return `0000${shortUuid}-0000-1000-8000-00805f9b34fb`;
 }
 
-export function createAddress(
+function createAddress(
   service: string,
   characteristic: string,
 ): CharacteristicAddress {

@@ -41,13 +41,13 @@ export const acceptInvitationRequestSchema = z.object({
   code: groupedCodeSchema,
 });
 
-export const inviteByAccountRequestSchema = z.object({
+const inviteByAccountRequestSchema = z.object({
   role: staffRoleSchema,
   account_id: groupedCodeSchema,
   email: z.never().optional(),
 });
 
-export const inviteByEmailRequestSchema = z.object({
+const inviteByEmailRequestSchema = z.object({
   role: staffRoleSchema,
   email: emailSchema,
   language: languageSchema,

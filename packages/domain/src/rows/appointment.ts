@@ -26,7 +26,7 @@ export interface TimeRange {
   ends_at: Timestamp;
 }
 
-export function hasValidDuration(range: TimeRange): boolean {
+function hasValidDuration(range: TimeRange): boolean {
   const minutes = countMinutesBetween(range.starts_at, range.ends_at);
   return (
     minutes >= MIN_APPOINTMENT_MINUTES && minutes <= MAX_APPOINTMENT_MINUTES

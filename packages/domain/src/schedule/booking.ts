@@ -18,7 +18,7 @@ import {
   getDurationMinutes,
 } from './timeRange';
 
-export const DEFAULT_APPOINTMENT_MINUTES = 30;
+const DEFAULT_APPOINTMENT_MINUTES = 30;
 
 const DEFAULT_START_TIME: WallTime = '09:00';
 const START_STEP_MS = 5 * MINUTE_MS;

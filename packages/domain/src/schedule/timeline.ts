@@ -10,7 +10,7 @@ import {
 } from '../time';
 import {clipRange, doRangesOverlap, getDurationMinutes} from './timeRange';
 
-export const MIN_GAP_MINUTES = 5;
+const MIN_GAP_MINUTES = 5;
 
 const MIN_SPAN_START: WallTime = '08:00';
 const MIN_SPAN_END: WallTime = '18:00';

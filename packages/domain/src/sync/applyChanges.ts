@@ -132,9 +132,7 @@ export function applyChanges(
 }
 
 /** Returns the table that `change` names, if it names a writable one. */
-export function findChangeTable(
-  change: UnvalidatedChange,
-): WritableTable | undefined {
+function findChangeTable(change: UnvalidatedChange): WritableTable | undefined {
   return WRITABLE_TABLES.find(table => table === change.table);
 }
 

@@ -31,7 +31,7 @@ interface FieldResolution {
 
 const TIME_RANGE_FIELDS = ['starts_at', 'ends_at'];
 
-export function isFinalStatus(status: AppointmentStatus): boolean {
+function isFinalStatus(status: AppointmentStatus): boolean {
   return status === 'done' || status === 'cancelled';
 }
 

@@ -39,19 +39,16 @@ export interface PushRequest {
   sync_generation?: string;
 }
 
-export const PUSH_ERROR_REASONS = [
-  'invalid_change',
-  'invalid_value',
-  'unknown_field',
-  'immutable_field',
-  'duplicate_id',
-  'row_not_found',
-  'reference_not_found',
-  'patient_mismatch',
-  'wrong_clinic',
-] as const;
-
-export type PushErrorReason = (typeof PUSH_ERROR_REASONS)[number];
+export type PushErrorReason =
+  | 'invalid_change'
+  | 'invalid_value'
+  | 'unknown_field'
+  | 'immutable_field'
+  | 'duplicate_id'
+  | 'row_not_found'
+  | 'reference_not_found'
+  | 'patient_mismatch'
+  | 'wrong_clinic';
 
 export interface PushResult {
   id: string;
