@@ -10,19 +10,20 @@ import {
   isChartDownloaded,
   isDayDownloaded,
 } from '../../src/services/database/downloadMarks';
+import {MAX_BATCH_CHART_COUNT} from '../../src/services/sync/ChartDownloader';
 import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
 import {
   exceedTimeout,
   interceptNextRequest,
   interceptRequests,
-} from '../phone/networkFaults';
-import {setUpPhones, START_TIME} from '../phone/setUpPhones';
-import type {TestPhone} from '../phone/TestPhone';
+} from '../support/phone/networkFaults';
+import {setUpSyncTests, START_TIME} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
 
 const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
 
 const {createPhone, startPhone, seedRows, seedChart, advanceClocks} =
-  setUpPhones();
+  setUpSyncTests();
 
 const limitPageSize: RequestInterceptor = (request, send) => {
   request.params.limit = 2;
@@ -37,7 +38,7 @@ const dropLaterPages: RequestInterceptor = (request, send) =>
     ? dropRequest(request, send)
     : limitPageSize(request, send);
 
-async function measureEveryPatient(phone: TestPhone) {
+async function measureEveryPatient(phone: SyncPhone) {
   await phone.sync.syncNow();
   for (const {id} of await phone.listRows('patients')) {
     await phone.insertRow('measurements', buildMeasurement({patient_id: id}));
@@ -46,7 +47,7 @@ async function measureEveryPatient(phone: TestPhone) {
 }
 
 function seedBookedPatients(
-  phone: TestPhone,
+  phone: SyncPhone,
   patientCount: number,
   startsAt: string,
 ) {
@@ -141,7 +142,7 @@ describe('first sync', () => {
 
   it('reports the progress of the charts', async () => {
     const phone = await createPhone();
-    await seedBookedPatients(phone, MAX_CHART_PATIENT_COUNT + 1, START_TIME);
+    await seedBookedPatients(phone, MAX_BATCH_CHART_COUNT + 1, START_TIME);
     let progress;
     interceptRequests(phone, '/charts', async (_request, send) => {
       const response = await send();
@@ -153,8 +154,8 @@ describe('first sync', () => {
 
     expect(progress).toEqual({
       phase: 'charts',
-      completedCount: 100,
-      totalCount: 101,
+      completedCount: 300,
+      totalCount: 301,
     });
   });
 });
@@ -238,9 +239,9 @@ describe('pull', () => {
 
   it('requests fewer charts at a time after a timeout', async () => {
     const phone = await startPhone();
-    await seedBookedPatients(phone, 40, START_TIME);
+    await seedBookedPatients(phone, 90, START_TIME);
     interceptRequests(phone, '/charts', (request, send) =>
-      request.params.patient_ids.split(',').length > 30
+      request.params.patient_ids.split(',').length > 80
         ? exceedTimeout(phone, request)
         : send(),
     );
@@ -250,7 +251,7 @@ describe('pull', () => {
 
     expect(
       await phone.database.query('SELECT 1 FROM downloaded_charts'),
-    ).toHaveLength(40);
+    ).toHaveLength(90);
   });
 
   it('ignores a column that the phone does not know', async () => {

@@ -3,11 +3,13 @@ import type {Queryable} from '../database/pool';
 import {buildRowJsonSql} from './columns';
 import {serializeRowsReply, type SerializedRow} from './rowsReply';
 
+/** Joins a table's rows in PostgreSQL, because pg spends time on each result row. */
 function buildChartRowsSql(table: ChartTable): string {
   return `
-    SELECT '${table}', ${buildRowJsonSql(table)}::text
+    SELECT '${table}', string_agg(${buildRowJsonSql(table)}::text, ',')
     FROM ${table}
-    WHERE clinic_id = $1 AND patient_id = ANY($2)`;
+    WHERE clinic_id = $1 AND patient_id = ANY($2)
+    HAVING count(*) > 0`;
 }
 
 // One statement reads one snapshot.

@@ -1,6 +1,6 @@
 import type {SyncedTable} from '@chartwren/domain';
 
-/** A row that PostgreSQL has already serialized. */
+/** One row, or several separated by commas, that PostgreSQL has serialized. */
 export interface SerializedRow {
   table_name: SyncedTable;
   json: string;

@@ -14,7 +14,20 @@ import type {SyncContext} from './syncContext';
 
 interface ChartBatch {
   patientIds: string[];
-  reply: ChartsReply;
+  replies: ChartsReply[];
+}
+
+/** The requests of a batch run in parallel, and their replies share one commit. */
+export const MAX_BATCH_CHART_COUNT = 3 * MAX_CHART_PATIENT_COUNT;
+
+function splitIntoRequests(patientIds: string[]): string[][] {
+  const length = Math.ceil(patientIds.length / MAX_CHART_PATIENT_COUNT);
+  return Array.from({length}, (_, index) =>
+    patientIds.slice(
+      index * MAX_CHART_PATIENT_COUNT,
+      (index + 1) * MAX_CHART_PATIENT_COUNT,
+    ),
+  );
 }
 
 /** Downloads the charts that the user opened and those of booked patients. */
@@ -28,7 +41,7 @@ export class ChartDownloader {
   constructor(private readonly context: SyncContext) {
     this.batchSize = new AdaptiveBatchSize(
       context.clock,
-      MAX_CHART_PATIENT_COUNT,
+      MAX_BATCH_CHART_COUNT,
     );
     context.database.subscribe(changedTables => {
       if (
@@ -107,21 +120,26 @@ export class ChartDownloader {
     if (patientIds.length === 0) {
       return null;
     }
-    const reply = await this.batchSize.measureRequest(() =>
-      this.context.api.fetchCharts(patientIds),
+    const {api} = this.context;
+    const replies = await this.batchSize.measureRequest(() =>
+      Promise.all(
+        splitIntoRequests(patientIds).map(ids => api.fetchCharts(ids)),
+      ),
     );
-    return {patientIds, reply};
+    return {patientIds, replies};
   }
 
-  private async storeBatch({patientIds, reply}: ChartBatch): Promise<void> {
+  private async storeBatch({patientIds, replies}: ChartBatch): Promise<void> {
     const {database, clock} = this.context;
     await database.transaction(async transaction => {
       const now = estimateServerTime(
         await readCheckpoint(transaction),
         clock.now(),
       );
-      await storeServerRows(transaction, reply);
-      await markChartsDownloaded(transaction, reply.patient_ids, now);
+      for (const reply of replies) {
+        await storeServerRows(transaction, reply);
+        await markChartsDownloaded(transaction, reply.patient_ids, now);
+      }
     });
     patientIds.forEach(id => this.queuedPatientIds.delete(id));
   }
