@@ -1,10 +1,23 @@
 import type {FileSystemAdapter} from '../../../src/services/interfaces';
 
+function joinChunks(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(
+    chunks.reduce((sum, chunk) => sum + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** The phone's temporary directory, in memory. */
 export class FakeFileSystem implements FileSystemAdapter {
   /** While true, `appendChunk` rejects. */
   isDiskFull = false;
-  private readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
+  /** A file's chunks are joined when it is read, so an append copies only its own bytes. */
+  private readonly files = new Map<string, Uint8Array<ArrayBuffer>[]>();
   private pathCount = 0;
 
   async createTemporaryPath(fileName: string): Promise<string> {
@@ -28,11 +41,10 @@ export class FakeFileSystem implements FileSystemAdapter {
     if (this.isDiskFull) {
       throw new Error(`ENOSPC: no space left on device: ${path}`);
     }
-    const existing = this.files.get(path) ?? new Uint8Array();
-    const combined = new Uint8Array(existing.length + bytes.length);
-    combined.set(existing);
-    combined.set(bytes, existing.length);
-    this.files.set(path, combined);
+    this.files.set(path, [
+      ...(this.files.get(path) ?? []),
+      new Uint8Array(bytes),
+    ]);
   }
 
   async deleteFile(path: string): Promise<void> {
@@ -51,10 +63,12 @@ export class FakeFileSystem implements FileSystemAdapter {
   }
 
   readFile(path: string): Uint8Array<ArrayBuffer> {
-    const bytes = this.files.get(path);
-    if (!bytes) {
+    const chunks = this.files.get(path);
+    if (!chunks) {
       throw new Error(`ENOENT: no such file: ${path}`);
     }
+    const bytes = chunks.length === 1 ? chunks[0] : joinChunks(chunks);
+    this.files.set(path, [bytes]);
     return bytes;
   }
 
