@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
-import {runInDeviceTimezone} from '../phone/deviceTimezone';
+import {
+  buildAppointment,
+  buildMeasurement,
+  buildPatient,
+  buildRestore,
+} from '../factories';
+import {runInDeviceTimezone} from '../support/deviceTimezone';
 import {
   advanceTime,
   doubleTap,
@@ -289,5 +294,22 @@ describe('history', () => {
     expect(screen.getByText(/^Lena Voss · 10 Feb 2027/)).toBeOnTheScreen();
     expect(screen.getByText('555 0111')).toBeOnTheScreen();
     expect(screen.getByText('Was: 555 0100')).toBeOnTheScreen();
+  });
+
+  it('does not name the member who resent a row as its author', async () => {
+    const {head, patient} = await startOnChart();
+    await head.client.pushChange(
+      buildRestore('patients', {
+        ...patient,
+        clinic_id: head.clinicId,
+        phone: '555 0111',
+      }),
+    );
+
+    await chooseChartAction('History');
+
+    expect(
+      screen.getByText(/^Recovered from the phone of Dr. Noor Haddad/),
+    ).toBeOnTheScreen();
   });
 });

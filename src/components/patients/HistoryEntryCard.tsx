@@ -45,6 +45,16 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
   const {table, new_values, replaced_values, lost_values} = entry;
   const fields = listShownFields(entry);
 
+  /** A member whose phone resent a row after a server restore is not its author. */
+  function formatSource(): string {
+    if (entry.staff_name === null) {
+      return t('history.imported');
+    }
+    return entry.op === 'restore'
+      ? t('history.recovered', {name: isolateText(entry.staff_name)})
+      : entry.staff_name;
+  }
+
   function renderField(field: ChangedField): ReactElement {
     return (
       <View key={field}>
@@ -80,10 +90,7 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
     <Card>
       <View accessible>
         <AppText variant="caption" color="textSecondary">
-          {formatDetails([
-            entry.staff_name ?? t('history.imported'),
-            formatDateTime(entry.updated_at),
-          ])}
+          {formatDetails([formatSource(), formatDateTime(entry.updated_at)])}
         </AppText>
         <AppText variant="heading">
           {t(`history.${isRowCreation(entry) ? 'insert' : 'update'}.${table}`)}

@@ -31,6 +31,7 @@ export const history: Translation<typeof english> = {
   },
   values: {yes: 'نعم', no: 'لا', empty: '(فارغ)'},
   imported: 'استيراد من قائمة مرضى',
+  recovered: 'استعادة من هاتف {{name}}',
   replacedValue: 'القيمة السابقة: {{value}}',
   lostValue: 'لم تُعتمد هذه القيمة لأن هاتفًا آخر عدّلها أيضًا',
   restoredPatient: 'أعاد هذا التغيير المريض المحذوف.',

@@ -28,6 +28,7 @@ export const history = {
   },
   values: {yes: 'Yes', no: 'No', empty: '(empty)'},
   imported: 'Imported from a patient list',
+  recovered: 'Recovered from the phone of {{name}}',
   replacedValue: 'Was: {{value}}',
   lostValue: 'Not kept, because another phone also changed this',
   restoredPatient: 'This change restored the deleted patient.',
