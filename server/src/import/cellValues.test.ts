@@ -27,7 +27,7 @@ describe('parseList', () => {
     expect(parseList(cell)).toEqual({items: [], isKnownEmpty: true});
   });
 
-  it.each(['', '-', '?', 'N/A', '\\N', 'Unknown', 'None recorded'])(
+  it.each(['', '-', '?', 'N/A', '\\N', 'Unknown', 'None recorded', 'NKFA'])(
     'reads %j as not recorded',
     cell => {
       expect(parseList(cell)).toEqual({items: [], isKnownEmpty: false});

@@ -56,10 +56,11 @@ export const SEX_KEYWORDS: Record<Sex, string[]> = {
   ),
 };
 
-/** What exports write in place of an empty cell. */
+/** What exports write in place of an empty cell. NKFA says nothing about drugs. */
 export const MISSING_VALUE_KEYWORDS = toKeywords(
   `N/A, null, NaN, 0, unknown, unk, not known, not recorded, not asked, not assessed,
-  not documented, not reviewed, none documented, none recorded, unable to assess, غير معروف`,
+  not documented, not reviewed, none documented, none recorded, unable to assess,
+  NKFA, no known food allergies, غير معروف`,
 );
 
 /** What people write for a list that is known to be empty, besides a phrase. */
