@@ -151,7 +151,8 @@ describe('the timeline', () => {
     layOutTimeline();
 
     await phone.setAppState('background');
-    server.clock.setTime(buildRange(`${time}-18:00`).starts_at);
+    server.clock.setTime(`2027-02-10T${time}:00.000Z`);
+    phone.services.clock.setTime(server.clock.now());
     await phone.setAppState('active');
 
     expect(layOutTimeline()).toEqual(expected);
