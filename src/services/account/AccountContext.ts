@@ -24,7 +24,7 @@ export interface AccountContext {
   abortController: AbortController;
 }
 
-export interface AccountOptions {
+interface AccountOptions {
   services: AppServices;
   membership: Membership;
   database: Database;

@@ -8,7 +8,7 @@ import {SecureEntry} from './SecureEntry';
 import {SecureUserList} from './SecureUserList';
 import {StartupError} from './StartupError';
 
-export interface StoredSession {
+interface StoredSession {
   identity: AccountIdentity;
   membership: Membership;
   tokens: TokenPair;

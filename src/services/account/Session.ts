@@ -5,7 +5,7 @@ import {createApi, type Api} from '../api/createApi';
 import {HttpClient, type HttpServices} from '../api/HttpClient';
 import type {AccountStorage} from './AccountStorage';
 
-export interface SessionOptions {
+interface SessionOptions {
   services: HttpServices;
   storage: AccountStorage;
   profile: Profile;

@@ -19,7 +19,7 @@ export interface ApiCredentials {
   onSessionEnd: (reason: SessionEndReason) => void;
 }
 
-export interface TransferTarget {
+interface TransferTarget {
   url: string;
   headers: Record<string, string>;
 }

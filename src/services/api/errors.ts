@@ -1,7 +1,7 @@
 import type {ApiErrorCode} from '@chartwren/domain';
 
 /** `invalid_reply`: something other than the API answered, such as a captive portal. */
-export type NetworkFailureReason = 'unreachable' | 'timeout' | 'invalid_reply';
+type NetworkFailureReason = 'unreachable' | 'timeout' | 'invalid_reply';
 
 /** No reply came from the API. The server may still have applied the request. */
 export class NetworkError extends Error {

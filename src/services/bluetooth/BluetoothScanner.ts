@@ -13,7 +13,7 @@ import {SERVICE_UUIDS} from './profiles';
 /** Android ignores an app that starts more than 5 scans in 30 seconds. */
 export const SCAN_RETRY_MS = 10 * SECOND_MS;
 
-export type ScanProblem =
+type ScanProblem =
   | 'permission_denied'
   | 'powered_off'
   | 'unsupported'
@@ -35,7 +35,7 @@ export type ScannerServices = Pick<
   'bluetooth' | 'permissions' | 'appState' | 'clock'
 >;
 
-export interface ScanListener {
+interface ScanListener {
   onStatusChange(status: ScanStatus): void;
   onAdvertisement(advertisement: Advertisement): void;
 }

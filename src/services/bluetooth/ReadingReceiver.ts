@@ -22,7 +22,7 @@ const RECONNECT_DELAY_MS = SECOND_MS;
 
 export type ConnectionState = 'waiting' | 'connecting' | 'connected';
 
-export interface ReadingReceiverOptions {
+interface ReadingReceiverOptions {
   services: ScannerServices;
   repositories: Pick<Repositories, 'devices' | 'readings'>;
   timezone: string;

@@ -15,7 +15,7 @@ const DECODERS = {
   '2a18': decodeGlucose,
 };
 
-export interface MeasurementPacket {
+interface MeasurementPacket {
   characteristic: MeasurementCharacteristic;
   bytes: Uint8Array;
   /** The advertised name, not the name that the user gave the device. */

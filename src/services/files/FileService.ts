@@ -24,7 +24,7 @@ import {
 import {TransferProgress} from './TransferProgress';
 import {uploadFiles} from './uploadFiles';
 
-export interface FileServiceOptions
+interface FileServiceOptions
   extends Pick<FileContext, 'services' | 'database' | 'clinicId'> {
   client: ApiClient;
   attachments: AttachmentRepository;

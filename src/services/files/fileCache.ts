@@ -15,7 +15,7 @@ export const MAX_CACHE_BYTES = 500 * MEGABYTE_BYTES;
 /** Leaves the rest of the cache to files opened on demand. */
 export const MAX_PREFETCH_BYTES = 400 * MEGABYTE_BYTES;
 
-export type PrefetchFile = FileReference & {is_local: 0 | 1};
+type PrefetchFile = FileReference & {is_local: 0 | 1};
 
 /** The unary plus keeps SQLite on the `starts_at` index instead of the patient index. */
 const PREFETCH_FILES_SQL = `

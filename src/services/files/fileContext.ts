@@ -4,7 +4,7 @@ import type {AppServices} from '../interfaces';
 import type {ChunkStore} from './ChunkStore';
 import type {TransferProgress} from './TransferProgress';
 
-export type FileDependencies = Pick<
+type FileDependencies = Pick<
   AppServices,
   'clock' | 'network' | 'appState' | 'files'
 >;

@@ -20,7 +20,7 @@ export interface PrescriptionDocument {
   staffMembers: StaffMember[];
 }
 
-export interface DocumentLocale {
+interface DocumentLocale {
   language: Language;
   t: TFunction;
   formatter: Formatter;

@@ -13,7 +13,7 @@ import {toSyncFailure} from './syncErrors';
 import {SyncScheduler, type SchedulerServices} from './SyncScheduler';
 import {INITIAL_SYNC_STATE, type SyncState} from './syncState';
 
-export interface SyncServiceOptions {
+interface SyncServiceOptions {
   client: ApiClient;
   database: Database;
   services: SchedulerServices;

@@ -4,7 +4,7 @@ import type {SyncState} from './syncState';
 const STALE_AFTER_MS = 3 * MINUTE_MS;
 const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
-export type SyncTimes = Pick<SyncState, 'lastSyncedAt' | 'clockOffsetMs'>;
+type SyncTimes = Pick<SyncState, 'lastSyncedAt' | 'clockOffsetMs'>;
 
 export function isSyncStale(
   {lastSyncedAt, clockOffsetMs}: SyncTimes,

@@ -21,7 +21,7 @@ export const MAX_SAVE_DELAY_MS = 5 * SECOND_MS;
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
-export interface TextDraft {
+interface TextDraft {
   text: string;
   /** The stored text that `text` was edited from. Equals `text` once saved. */
   baseText: string;

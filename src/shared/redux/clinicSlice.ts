@@ -1,7 +1,7 @@
 import type {Clinic, StaffMember} from '@chartwren/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface ClinicState {
+interface ClinicState {
   /** Null only while no account is open. */
   clinic: Clinic | null;
   staffMembers: StaffMember[];

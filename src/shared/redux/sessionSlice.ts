@@ -2,7 +2,7 @@ import type {AccountIdentity} from '@chartwren/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {StartupFailure} from '../../services/account/StartupError';
 
-export type SignOutNotice = 'expired' | 'revoked';
+type SignOutNotice = 'expired' | 'revoked';
 
 export type SessionState =
   | {status: 'loading'}

@@ -2,7 +2,7 @@ import type {CalendarDate} from '@chartwren/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {AppointmentWithPatient} from '../../services/database/repositories/AppointmentRepository';
 
-export interface TimelineState {
+interface TimelineState {
   /** Null until the Today screen mounts. */
   selectedDate: CalendarDate | null;
   /** The member whose appointments are shown, or null for everyone's. */

@@ -31,7 +31,7 @@ export const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const DETAIL_SEPARATOR = ' · ';
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /**
  * Formats values in the app's language and the clinic's timezone. Digits are

@@ -3,9 +3,9 @@ import type {Measurement, MeasurementValues} from '../rows';
 import {toClinicDate, type CalendarDate} from '../time';
 import {fromGlucoseMmol} from './units';
 
-export type RangeLevel = 'low' | 'high';
+type RangeLevel = 'low' | 'high';
 
-export interface RangeFlag {
+interface RangeFlag {
   vital: 'bp' | 'pulse' | 'glucose';
   level: RangeLevel;
 }

@@ -2,7 +2,7 @@ import {addMonths, countDaysBetween, type CalendarDate} from '../time';
 
 const ADULT_AGE_YEARS = 18;
 
-export interface Age {
+interface Age {
   unit: 'days' | 'months' | 'years';
   count: number;
 }

@@ -1,6 +1,6 @@
 import type {Patient} from '../rows';
 
-export type AllergyState = 'listed' | 'none_known' | 'not_recorded';
+type AllergyState = 'listed' | 'none_known' | 'not_recorded';
 
 /** An empty list alone never means that the patient has no allergies. */
 export function getAllergyState(

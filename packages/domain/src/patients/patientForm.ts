@@ -23,7 +23,7 @@ export interface BirthDateInput {
 }
 
 /** `draft` is typed text not yet added to `items`. Saving adds it. */
-export interface ListInput {
+interface ListInput {
   items: string[];
   draft: string;
 }

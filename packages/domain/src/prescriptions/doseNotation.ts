@@ -13,7 +13,7 @@ const MISREAD_NOTATIONS = [
   {code: 'abbreviated_daily', pattern: /\bq\.?(?:o\.?)?d\b/i},
 ] as const;
 
-export type NotationHint = (typeof MISREAD_NOTATIONS)[number]['code'];
+type NotationHint = (typeof MISREAD_NOTATIONS)[number]['code'];
 
 /** Returns a code for each kind of easily misread dose notation in `text`. */
 export function findNotationHints(text: string): NotationHint[] {

@@ -3,7 +3,7 @@ import {normalizeSearchText} from '../text';
 const MAX_COMPLETION_COUNT = 4;
 
 /** Drug names by their normalized text, in order of preference. */
-export type DrugNameIndex = Map<string, string>;
+type DrugNameIndex = Map<string, string>;
 
 /** Of `names` that differ only in case or accents, the first one is kept. */
 export function buildDrugNameIndex(names: string[]): DrugNameIndex {

@@ -16,7 +16,7 @@ export const FOLLOW_UP_INTERVALS = [
   {unit: 'month', count: 3},
 ] as const;
 
-export type FollowUpInterval = (typeof FOLLOW_UP_INTERVALS)[number];
+type FollowUpInterval = (typeof FOLLOW_UP_INTERVALS)[number];
 
 export function getFollowUpDate(
   date: CalendarDate,

@@ -67,7 +67,7 @@ export function listHourStarts(span: TimeRange): Timestamp[] {
   );
 }
 
-export interface TimelinePosition {
+interface TimelinePosition {
   segmentIndex: number;
   /** 0 at the top of the segment, 1 at its bottom. */
   fraction: number;

@@ -21,7 +21,7 @@ import {
 import {resolveChange} from './resolveChange';
 import {ChangeError} from './validateChange';
 
-export interface PushOutcome {
+interface PushOutcome {
   /** One per change, in request order, without `row`. */
   results: PushResult[];
   changedRows: RowMaps;

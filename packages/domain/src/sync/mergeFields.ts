@@ -6,7 +6,7 @@ import type {FieldValues, UpdatePayload} from './push';
 /** The `updated_at` of the latest write to each field. */
 export type FieldTimestamps = Record<string, Timestamp>;
 
-export interface FieldMerge {
+interface FieldMerge {
   /** The merged value of each field that the update affects. */
   values: FieldValues;
   fieldTimestamps: FieldTimestamps;

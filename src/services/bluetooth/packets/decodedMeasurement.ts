@@ -16,12 +16,12 @@ export type DiscardReason =
 
 export type PacketTime = DeviceTime | 'invalid' | 'absent';
 
-export type DecodedReading = MeasurementValues & {
+type DecodedReading = MeasurementValues & {
   outcome: 'reading';
   time: PacketTime;
 };
 
-export interface DiscardedMeasurement {
+interface DiscardedMeasurement {
   outcome: 'discarded';
   reason: DiscardReason;
   time: PacketTime;

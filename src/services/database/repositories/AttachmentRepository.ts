@@ -7,13 +7,13 @@ import {CHANGE_STATUS_SQL} from '../queue/pendingChange';
 import {findRow, getRow, queryRows} from '../readRows';
 import {Repository} from './Repository';
 
-export type NewAttachment = Pick<
+type NewAttachment = Pick<
   Attachment,
   'id' | 'visit_id' | 'file_name' | 'mime' | 'size_bytes'
 >;
 
 /** Where an attachment's bytes are. `not_uploaded`: only on another phone. */
-export type FileStatus =
+type FileStatus =
   | 'upload_pending'
   | 'upload_failed'
   | 'downloaded'

@@ -8,7 +8,7 @@ import type {Transaction} from '../Database';
 import {findRow, getRow, LIMIT_CLAUSE, selectRows} from '../readRows';
 import {Repository} from './Repository';
 
-export type NewMeasurement = MeasurementValues &
+type NewMeasurement = MeasurementValues &
   Pick<
     Measurement,
     'patient_id' | 'visit_id' | 'measured_at' | 'source' | 'device_name'

@@ -9,7 +9,7 @@ import {findRow, selectRows} from '../readRows';
 import {Repository} from './Repository';
 import {searchPatients, type PatientListItem} from './searchPatients';
 
-export type DeletionBlocker = 'has_visits' | 'chart_not_downloaded';
+type DeletionBlocker = 'has_visits' | 'chart_not_downloaded';
 
 async function findDeletionBlocker(
   reader: SqlReader,

@@ -8,7 +8,7 @@ import type {Transaction} from '../Database';
 import {getRow} from '../readRows';
 import {Repository} from './Repository';
 
-export interface TextEdit {
+interface TextEdit {
   field: VisitTextField;
   text: string;
   /** The stored text that the member saw and edited into `text`. */

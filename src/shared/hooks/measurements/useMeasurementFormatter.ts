@@ -14,7 +14,7 @@ import {useToday} from '../useToday';
 
 type Values = Pick<MeasurementValues, 'type'> & Partial<MeasurementValues>;
 
-export interface MeasurementFormatter {
+interface MeasurementFormatter {
   /** `Blood pressure` */
   formatType(type: MeasurementType): string;
   /** `146/88` */

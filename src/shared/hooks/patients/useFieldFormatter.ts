@@ -40,7 +40,7 @@ const FIELD_NAME_KEYS = {
 /** Every field that a change can set, in display order. */
 export const CHANGED_FIELDS = Object.keys(FIELD_NAME_KEYS) as ChangedField[];
 
-export interface FieldFormatter {
+interface FieldFormatter {
   formatFieldName(field: ChangedField): string;
   formatFieldValue(field: ChangedField, value: unknown): string;
   /** Returns a short text that tells `row` apart from the table's other rows. */

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../useFormatter';
 import {useToday} from '../useToday';
 
-export interface PatientFormatter {
+interface PatientFormatter {
   /** Returns the age, sex and birth date, as in `67 y · Female · 14 Jul 1959`. */
   formatDemographics(patient: Pick<Patient, 'birth_date' | 'sex'>): string;
   formatNameAndBirthDate(

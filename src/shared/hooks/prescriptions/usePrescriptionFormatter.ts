@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../useFormatter';
 import {useToday} from '../useToday';
 
-export interface PrescriptionFormatter {
+interface PrescriptionFormatter {
   /** "Metformin 500 mg" */
   formatName(prescription: Prescription): string;
   /** "Twice daily · 30 days" */

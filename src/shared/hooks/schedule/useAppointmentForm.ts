@@ -20,7 +20,7 @@ export type AppointmentFormControl = Control<
 
 type SaveDetails = (details: AppointmentDetails) => Promise<void>;
 
-export interface AppointmentForm {
+interface AppointmentForm {
   control: AppointmentFormControl;
   isDirty: boolean;
   isSaving: boolean;

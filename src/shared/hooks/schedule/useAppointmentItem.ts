@@ -9,7 +9,7 @@ import {useClinicians} from './useClinicians';
 import {useTimelineFilter} from './useTimelineFilter';
 
 /** What a timeline block or a stack's tile shows of one appointment. */
-export interface AppointmentItem {
+interface AppointmentItem {
   patientName: string;
   timeRange: string;
   /** Null unless the timeline mixes several clinicians. */

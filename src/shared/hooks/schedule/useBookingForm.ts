@@ -14,7 +14,7 @@ import {useBookAppointment} from './useBookAppointment';
 import {BOOKING_CLINICIAN_SETTING} from './useBookingDefaults';
 import {useSelectDate} from './useSelectDate';
 
-export interface BookingFormState {
+interface BookingFormState {
   control: AppointmentFormControl;
   isSaving: boolean;
   submitBooking(patientId: string): Promise<void>;

@@ -1,7 +1,7 @@
 import type {StaffMember} from '@chartwren/domain';
 import {useStaffMembers} from '../account/useStaffMembers';
 
-export interface Clinicians {
+interface Clinicians {
   /** The members who can be given an appointment. */
   clinicians: StaffMember[];
   hasSeveralClinicians: boolean;

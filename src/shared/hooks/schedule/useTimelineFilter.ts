@@ -4,7 +4,7 @@ import {useAccount} from '../account/useAccount';
 import {useErrorToast} from '../useErrorToast';
 import {useClinicians} from './useClinicians';
 
-export interface TimelineFilter {
+interface TimelineFilter {
   /** Null for everyone, also when the remembered member has been revoked. */
   filterStaffId: string | null;
   setFilterStaffId(staffId: string | null): Promise<void>;

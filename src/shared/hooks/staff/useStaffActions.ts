@@ -15,7 +15,7 @@ import {useToast} from '../useToast';
 import {STAFF_QUERY_KEY} from './useStaffRefresh';
 
 /** Each function announces its success, and rejects with the API's error. */
-export interface StaffActions {
+interface StaffActions {
   inviteMember(request: InviteRequest): Promise<void>;
   setRole(member: StaffMember, role: StaffRole): Promise<void>;
   revokeMember(member: StaffMember): Promise<void>;

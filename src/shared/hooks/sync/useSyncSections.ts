@@ -8,7 +8,7 @@ import {useLocalQuery} from '../useLocalQuery';
 
 export type SyncItem = PendingItem | UploadItem | ConflictItem;
 
-export interface SyncSection {
+interface SyncSection {
   key: 'failed' | 'conflicts' | 'pending';
   data: SyncItem[];
 }

@@ -4,7 +4,7 @@ import type {AppNavigation} from '../../../routes/types';
 import {useAccount} from '../account/useAccount';
 
 /** Each function starts a visit, or finds the one just started, and opens it. */
-export interface StartVisitActions {
+interface StartVisitActions {
   startAppointmentVisit(appointmentId: string): Promise<void>;
   startWalkInVisit(patientId: string, reason?: string): Promise<void>;
   startUnscheduledVisit(patientId: string): Promise<void>;
