@@ -1,7 +1,7 @@
 import {idSchema, WRITABLE_TABLES, type WritableTable} from '../rows';
+import {getLaterTimestamp} from '../time/clinicTime';
 import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
-import {getLaterTimestamp} from './mergeFields';
 import {mergeIntoRow} from './mergeRow';
 import type {ServerRow} from './pull';
 import {

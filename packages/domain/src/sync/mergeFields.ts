@@ -1,5 +1,6 @@
 import type {AppointmentStatus, RowByTable, WritableTable} from '../rows';
 import type {Timestamp} from '../time';
+import {getLaterTimestamp} from '../time/clinicTime';
 import {isListField, type ListField} from './editableFields';
 import type {FieldValues, UpdatePayload} from './push';
 
@@ -33,13 +34,6 @@ const TIME_RANGE_FIELDS = ['starts_at', 'ends_at'];
 
 function isFinalStatus(status: AppointmentStatus): boolean {
   return status === 'done' || status === 'cancelled';
-}
-
-export function getLaterTimestamp(
-  first: Timestamp,
-  second: Timestamp,
-): Timestamp {
-  return first > second ? first : second;
 }
 
 export function listChangedFields(payload: FieldValues): string[] {

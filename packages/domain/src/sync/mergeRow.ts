@@ -1,12 +1,9 @@
 import type {WritableTable} from '../rows';
 import type {Timestamp} from '../time';
+import {getLaterTimestamp} from '../time/clinicTime';
 import {EDITABLE_FIELDS} from './editableFields';
 import {filterFields, isEqualValue, pickFields} from './fieldValues';
-import {
-  getLaterTimestamp,
-  mergeFields,
-  type FieldTimestamps,
-} from './mergeFields';
+import {mergeFields, type FieldTimestamps} from './mergeFields';
 import type {FieldValues, UpdatePayload} from './push';
 import type {StoredRow} from './pushState';
 

@@ -15,6 +15,13 @@ export function toTimestamp(instant: Instant): Timestamp {
   return new Date(instant).toISOString();
 }
 
+export function getLaterTimestamp(
+  first: Timestamp,
+  second: Timestamp,
+): Timestamp {
+  return first > second ? first : second;
+}
+
 export function addMinutes(timestamp: Timestamp, minutes: number): Timestamp {
   return toTimestamp(Date.parse(timestamp) + minutes * MINUTE_MS);
 }
