@@ -12,7 +12,12 @@ import {
   tapPatient,
   type Scenario,
 } from './scenarios/steps';
-import {MONITOR, pairDevice, typeVisitText} from './scenarios/visit';
+import {
+  MONITOR,
+  pairDevice,
+  takeReading,
+  typeVisitText,
+} from './scenarios/visit';
 
 const OVERVIEW_IMAGE_NAMES = ['today', 'appointment', 'chart', 'reading'];
 
@@ -41,8 +46,7 @@ const captureGuide: Scenario = async context => {
   await phone.tap(t('devices.none.action'));
   await pairDevice(context, MONITOR);
   await goBack(context);
-  await phone.pressButton(MONITOR, 'Reading');
-  await phone.waitForText(t('common.undo'));
+  await takeReading(context);
   await captureScreen('reading');
   await goBack(context);
   await captureScreen('visit');

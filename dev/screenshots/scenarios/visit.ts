@@ -1,4 +1,4 @@
-import {DAY_MS} from '@chartwren/domain';
+import {DAY_MS, SECOND_MS} from '@chartwren/domain';
 import {FEATURED_PATIENTS} from '../../seed/patients';
 import {
   captureAfterTap,
@@ -45,6 +45,19 @@ export async function pairDevice(
   await phone.tap(t('devices.nearby.pairDevice', {name}));
   // Dismisses the toast.
   await phone.tap(new RegExp(t('devices.nearby.paired', {name: '.+'})));
+}
+
+/** Starts on Take reading, with MONITOR paired. */
+export async function takeReading({
+  page,
+  phone,
+  t,
+}: ScenarioContext): Promise<void> {
+  await phone.waitForText(t('devices.ready.title'));
+  // A device's timestamp has whole seconds, and must follow the screen's opening.
+  await page.clock.fastForward(5 * SECOND_MS);
+  await phone.pressButton(MONITOR, 'Reading');
+  await phone.waitForText(t('common.undo'));
 }
 
 async function capturePrescriptionForm(
@@ -139,8 +152,7 @@ export const captureReadings: Scenario = async context => {
   );
   await captureDevices(context);
   await captureScreen('reading-ready');
-  await phone.pressButton(MONITOR, 'Reading');
-  await phone.waitForText(t('common.undo'));
+  await takeReading(context);
   await captureScreen('reading-saved');
   await phone.pressButton(METER, 'Faulty reading');
   await phone.waitForText(t('devices.discarded.too_high'));
