@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import path from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import type {
   DatabaseAdapter,
@@ -53,8 +54,11 @@ export class CipherDatabaseAdapter implements DatabaseAdapter {
       throw error;
     }
     return {
-      execute: async (sql, parameters = []) =>
-        executeStatement(database, sql, parameters),
+      execute: async (sql, parameters = []) => {
+        // op-sqlite uses another thread, so requests proceed between statements.
+        await setImmediate();
+        return executeStatement(database, sql, parameters);
+      },
       close: async () => {
         database.close();
       },

@@ -16,7 +16,10 @@ export function isFilledValue(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }
 
-export function pickFields(values: FieldValues, fields: string[]): FieldValues {
+export function pickFields(
+  values: FieldValues,
+  fields: readonly string[],
+): FieldValues {
   const picked: FieldValues = {};
   for (const field of fields) {
     picked[field] = values[field];
