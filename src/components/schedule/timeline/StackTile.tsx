@@ -43,7 +43,7 @@ export function StackTile({appointment, isExpanded}: Props): ReactElement {
     return (
       <View style={tileStyle}>
         <Detail text={formatTime(starts_at)} />
-        <AppText variant="small" numberOfLines={1}>
+        <AppText variant="small" numberOfLines={2}>
           {abbreviateName(item.patientName)}
         </AppText>
         {statusRow}
