@@ -1,15 +1,14 @@
 const os = require('node:os');
 
-const ESM_PACKAGES = [
+/** Packages that publish ES modules, Flow or TypeScript. */
+const TRANSFORMED_PACKAGES = [
   'react-native',
   'react-native-.*',
   '@react-native(-community)?',
   '@react-navigation',
   'lucide-react-native',
-  '@reduxjs/toolkit',
   'immer',
   'react-redux',
-  'react-error-boundary',
   'uuid',
 ];
 
@@ -19,12 +18,17 @@ const sharedProjectOptions = {
   ),
   // test/encryption is a separate package with its own command.
   modulePathIgnorePatterns: ['<rootDir>/test/encryption/'],
-  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+    // A CommonJS build within those packages runs as it is.
+    'node_modules/.+/(cjs|commonjs)/.+\\.js$',
+  ],
 };
 
 module.exports = {
   globalSetup: '<rootDir>/test/setup/globalSetup.ts',
   globalTeardown: '<rootDir>/test/setup/globalTeardown.ts',
+  testSequencer: '<rootDir>/test/setup/SlowestFirstSequencer.js',
   testTimeout: 120_000,
   // Jest's default leaves one core idle, which halves a two-core machine.
   maxWorkers: Math.min(os.availableParallelism(), 8),

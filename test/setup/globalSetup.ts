@@ -1,6 +1,6 @@
-import {createDatabaseName} from '../support/server/testDatabase';
+import {createMigratedDatabase} from '../support/server/testDatabase';
 
-/** Gives this Jest run a prefix of its own for the databases that it creates. */
-export default function assignDatabasePrefix() {
-  process.env.TEST_DATABASE_PREFIX = createDatabaseName('chartwren_test');
+/** Creates the database that this run's tests copy. Without PostgreSQL, the run ends here. */
+export default async function createTemplateDatabase() {
+  process.env.TEST_DATABASE_TEMPLATE = (await createMigratedDatabase()).name;
 }
