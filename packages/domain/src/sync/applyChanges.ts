@@ -1,5 +1,5 @@
 import {idSchema, WRITABLE_TABLES, type WritableTable} from '../rows';
-import {getLaterTimestamp} from '../time/clinicTime';
+import {getLaterTimestamp} from '../time';
 import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
 import {mergeIntoRow} from './mergeRow';

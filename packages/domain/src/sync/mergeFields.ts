@@ -1,6 +1,5 @@
 import type {AppointmentStatus, RowByTable, WritableTable} from '../rows';
-import type {Timestamp} from '../time';
-import {getLaterTimestamp} from '../time/clinicTime';
+import {getLaterTimestamp, type Timestamp} from '../time';
 import {isListField, type ListField} from './editableFields';
 import type {FieldValues, UpdatePayload} from './push';
 

@@ -1,6 +1,5 @@
 import type {WritableTable} from '../rows';
-import type {Timestamp} from '../time';
-import {getLaterTimestamp} from '../time/clinicTime';
+import {getLaterTimestamp, type Timestamp} from '../time';
 import {EDITABLE_FIELDS} from './editableFields';
 import {filterFields, isEqualValue, pickFields} from './fieldValues';
 import {mergeFields, type FieldTimestamps} from './mergeFields';
