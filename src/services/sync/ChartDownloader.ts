@@ -1,6 +1,6 @@
 import {MAX_CHART_PATIENT_COUNT, type ChartsReply} from '@chartwren/domain';
 import {markChartsDownloaded} from '../database/downloadMarks';
-import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {
   getOverlapParameters,
@@ -132,10 +132,7 @@ export class ChartDownloader {
   private async storeBatch({patientIds, replies}: ChartBatch): Promise<void> {
     const {database, clock} = this.context;
     await database.transaction(async transaction => {
-      const now = estimateServerTime(
-        await readCheckpoint(transaction),
-        clock.now(),
-      );
+      const now = await readServerTime(transaction, clock);
       for (const reply of replies) {
         await storeServerRows(transaction, reply);
         await markChartsDownloaded(transaction, reply.patient_ids, now);
