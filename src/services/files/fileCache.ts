@@ -1,12 +1,16 @@
 import {addDays, MEGABYTE_BYTES, toClinicDate} from '@chartwren/domain';
 import {
+  getOverlapParameters,
+  OVERLAP_CONDITION,
+} from '../database/appointmentOverlap';
+import {
   deleteLocalFile,
   listCachedFiles,
   type FileReference,
 } from '../database/files/localFiles';
 import {getRow} from '../database/readRows';
 import {readServerTime} from '../database/syncCheckpoint';
-import {getOverlapParameters, OVERLAP_CONDITION} from '../sync/dateWindows';
+import {toTimeRange} from '../sync/dateWindows';
 import type {FileContext} from './fileContext';
 
 /** Counts only files that the server also has. */
@@ -48,7 +52,9 @@ export async function listPrefetchFiles({
   const now = await readServerTime(database, services.clock);
   const today = toClinicDate(now, timezone);
   return database.query(PREFETCH_FILES_SQL, [
-    ...getOverlapParameters({from: today, to: addDays(today, 1)}, timezone),
+    ...getOverlapParameters(
+      toTimeRange({from: today, to: addDays(today, 1)}, timezone),
+    ),
     MAX_PREFETCH_BYTES,
   ]);
 }

@@ -1,13 +1,12 @@
 import {MAX_CHART_PATIENT_COUNT, type ChartsReply} from '@chartwren/domain';
+import {
+  getOverlapParameters,
+  OVERLAP_CONDITION,
+} from '../database/appointmentOverlap';
 import {markChartsDownloaded} from '../database/downloadMarks';
 import {readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
-import {
-  getOverlapParameters,
-  getWindow,
-  OVERLAP_CONDITION,
-  type DownloadScope,
-} from './dateWindows';
+import {getWindow, toTimeRange, type DownloadScope} from './dateWindows';
 import {downloadBatches} from './downloadBatches';
 import {storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
@@ -103,7 +102,7 @@ export class ChartDownloader {
            WHERE ${OVERLAP_CONDITION}
              AND patient_id NOT IN (SELECT patient_id FROM downloaded_charts)
            ORDER BY ${order}`,
-          getOverlapParameters(range, scope.timezone),
+          getOverlapParameters(toTimeRange(range, scope.timezone)),
         );
         rows.forEach(row => this.queuedPatientIds.add(row.patient_id));
       }

@@ -1,10 +1,8 @@
 import {
   addDays,
-  addMinutes,
   getDayBounds,
-  MAX_APPOINTMENT_MINUTES,
   type CalendarDate,
-  type Timestamp,
+  type TimeRange,
 } from '@chartwren/domain';
 
 const WINDOW_RADIUS_DAYS = 7;
@@ -29,16 +27,10 @@ export function getWindow(date: CalendarDate): DateRange {
   };
 }
 
-/** The first comparison bounds the scan of the `starts_at` index. */
-export const OVERLAP_CONDITION =
-  'starts_at >= ? AND starts_at < ? AND ends_at > ?';
-
-/** Returns the parameters that match the appointments overlapping `range`. */
-export function getOverlapParameters(
-  range: DateRange,
-  timezone: string,
-): Timestamp[] {
-  const startsAt = getDayBounds(range.from, timezone).starts_at;
-  const endsAt = getDayBounds(range.to, timezone).ends_at;
-  return [addMinutes(startsAt, -MAX_APPOINTMENT_MINUTES), endsAt, startsAt];
+/** Returns the first instant of `range` and the first instant after it. */
+export function toTimeRange(range: DateRange, timezone: string): TimeRange {
+  return {
+    starts_at: getDayBounds(range.from, timezone).starts_at,
+    ends_at: getDayBounds(range.to, timezone).ends_at,
+  };
 }

@@ -5,15 +5,15 @@ import {
   toTimestamp,
   type Timestamp,
 } from '@chartwren/domain';
+import {
+  getOverlapParameters,
+  OVERLAP_CONDITION,
+} from '../database/appointmentOverlap';
 import type {Transaction} from '../database/Database';
 import {getRow} from '../database/readRows';
 import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
 import type {TableName} from '../database/tableName';
-import {
-  getOverlapParameters,
-  getWindow,
-  OVERLAP_CONDITION,
-} from './dateWindows';
+import {getWindow, toTimeRange} from './dateWindows';
 import type {SyncContext} from './syncContext';
 
 const CHART_RETENTION_MS = 30 * DAY_MS;
@@ -86,7 +86,7 @@ export function evictCharts(context: SyncContext): Promise<void> {
     const rows = await transaction.query<{patient_id: string}>(
       EVICTABLE_PATIENTS_SQL,
       [
-        ...getOverlapParameters({from, to}, timezone),
+        ...getOverlapParameters(toTimeRange({from, to}, timezone)),
         toTimestamp(Date.parse(lastPulledAt) - CHART_RETENTION_MS),
         staffId,
       ],

@@ -1,13 +1,12 @@
 import {
-  addMinutes,
   canChangeStatus,
   canReschedule,
-  MAX_APPOINTMENT_MINUTES,
   type Appointment,
   type AppointmentDetails,
   type AppointmentStatus,
   type TimeRange,
 } from '@chartwren/domain';
+import {getOverlapParameters, OVERLAP_CONDITION} from '../appointmentOverlap';
 import {findRow, getRow, queryRows} from '../readRows';
 import type {RowChanges} from '../rowFields';
 import {Repository} from './Repository';
@@ -33,17 +32,15 @@ export class AppointmentRepository extends Repository {
 
   /** Returns the appointments that overlap `range`, except those of deleted patients. */
   listInRange(range: TimeRange): Promise<AppointmentWithPatient[]> {
-    // The maximum length gives the index on starts_at a lower bound.
-    const earliestStart = addMinutes(range.starts_at, -MAX_APPOINTMENT_MINUTES);
     return queryRows(
       this.database,
       `SELECT appointments.*, patients.full_name AS patient_name, patients.allergies
        FROM appointments
        LEFT JOIN patients ON patients.id = appointments.patient_id
-       WHERE starts_at > ? AND starts_at < ? AND ends_at > ?
+       WHERE ${OVERLAP_CONDITION}
          AND patients.deleted IS NOT 1
        ORDER BY starts_at`,
-      [earliestStart, range.ends_at, range.starts_at],
+      getOverlapParameters(range),
     );
   }
 
