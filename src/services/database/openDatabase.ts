@@ -7,8 +7,8 @@ const SETUP_STATEMENTS = [
   // 32 MB, because a page that leaves the cache must be decrypted again.
   'PRAGMA cache_size = -32768',
   // A first sync rewrites the same index pages in every batch. With a longer
-  // log, here 32 MB, each is copied to the database file less often.
-  'PRAGMA wal_autocheckpoint = 8192',
+  // log, here 16 MB, each is copied to the database file less often.
+  'PRAGMA wal_autocheckpoint = 4096',
 ];
 
 /** Opens and migrates the database `name`. Leaves it closed on failure. */

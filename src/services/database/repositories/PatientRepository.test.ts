@@ -108,6 +108,10 @@ describe('search', () => {
     ]);
   });
 
+  it('finds the start of a word behind a full page of other matches', async () => {
+    expect(await searchNames('ma', 1)).toEqual(["Maeve O'Dwyer"]);
+  });
+
   it('lists patients by name for a blank query', async () => {
     expect(await searchNames(' ', 3)).toEqual([
       'Amanda Bell',
