@@ -10,12 +10,12 @@ let server: TestServer;
 
 beforeEach(async () => {
   server = await startTestServer();
-  await seedAt(MORNING);
+  await seedDatabaseAt(MORNING);
 });
 
 afterEach(() => server.stop());
 
-function seedAt(time: string) {
+function seedDatabaseAt(time: string) {
   server.clock.setTime(time);
   return seedDatabase(server.dependencies, 'UTC');
 }
@@ -39,7 +39,7 @@ describe('seedDatabase', () => {
   it('duplicates nothing when it runs again', async () => {
     const expected = await countRows();
 
-    await seedAt(MORNING);
+    await seedDatabaseAt(MORNING);
 
     expect(await countRows()).toEqual(expected);
   });
@@ -47,7 +47,7 @@ describe('seedDatabase', () => {
   it('completes an appointment only once it has ended', async () => {
     expect(await getStatus(CURRENT_APPOINTMENT_START)).toBe('scheduled');
 
-    await seedAt(EVENING);
+    await seedDatabaseAt(EVENING);
 
     expect(await getStatus(CURRENT_APPOINTMENT_START)).toBe('done');
   });
@@ -58,13 +58,13 @@ describe('seedDatabase', () => {
       [CURRENT_APPOINTMENT_START, MORNING],
     );
 
-    await seedAt(EVENING);
+    await seedDatabaseAt(EVENING);
 
     expect(await getStatus(CURRENT_APPOINTMENT_START)).toBe('in_progress');
   });
 
   it('fills the current day a month later', async () => {
-    await seedAt('2027-03-10T08:00:00.000Z');
+    await seedDatabaseAt('2027-03-10T08:00:00.000Z');
 
     expect(await getStatus('2027-03-10T09:00:00.000Z')).toBe('scheduled');
   });

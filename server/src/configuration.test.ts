@@ -8,7 +8,7 @@ const VALID_ENVIRONMENT = {
   ATTACHMENT_DIRECTORY: '/srv/attachments',
 };
 
-function readWith(name: string, value: string | undefined) {
+function readWithVariable(name: string, value: string | undefined) {
   return readConfiguration(configurationSchema, {
     ...VALID_ENVIRONMENT,
     [name]: value,
@@ -16,11 +16,11 @@ function readWith(name: string, value: string | undefined) {
 }
 
 it.each(Object.keys(VALID_ENVIRONMENT))('names a missing %s', name => {
-  expect(() => readWith(name, undefined)).toThrow(`${name} is not set`);
+  expect(() => readWithVariable(name, undefined)).toThrow(`${name} is not set`);
 });
 
 it('treats an empty variable as missing', () => {
-  expect(() => readWith('PORT', ' ')).toThrow('PORT is not set');
+  expect(() => readWithVariable('PORT', ' ')).toThrow('PORT is not set');
 });
 
 it.each([
@@ -31,12 +31,12 @@ it.each([
   ['MAIL_FROM', 'Chartwren'],
   ['TRUST_PROXY', 'true'],
 ])('names an invalid %s of %s', (name, value) => {
-  expect(() => readWith(name, value)).toThrow(`${name} must`);
+  expect(() => readWithVariable(name, value)).toThrow(`${name} must`);
 });
 
 it.each([
   ['1', 1],
   ['loopback, 10.0.0.0/8', 'loopback, 10.0.0.0/8'],
 ])('accepts a TRUST_PROXY of %s', (value, expected) => {
-  expect(readWith('TRUST_PROXY', value).TRUST_PROXY).toBe(expected);
+  expect(readWithVariable('TRUST_PROXY', value).TRUST_PROXY).toBe(expected);
 });

@@ -123,7 +123,7 @@ describe('a new clinic', () => {
 });
 
 describe('signing in', () => {
-  it('shows Access not granted and the identifier without a membership', async () => {
+  it('[acceptance check 10: No access] shows Access not granted and the identifier without a membership', async () => {
     const account = await server.createAccount();
     await launchSignedOutPhone();
 
@@ -165,7 +165,7 @@ describe('signing in', () => {
 });
 
 describe('Staff', () => {
-  it('revokes a doctor, whose phone erases and returns to Sign-in at its next sync', async () => {
+  it('[acceptance check 11: Revoke] revokes a doctor, whose phone erases and returns to Sign-in at its next sync', async () => {
     const {clinic, head} = await server.createClinic();
     const doctorPhone = await startHeadlessPhone(
       await server.addMember(clinic.id, 'doctor', 'Dr Samir Aziz'),

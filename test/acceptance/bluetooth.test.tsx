@@ -68,7 +68,7 @@ async function listServerMeasurements() {
 }
 
 describe('with a visit open', () => {
-  it('pairs a blood pressure monitor and saves its reading to the chart', async () => {
+  it('[acceptance check 7: Blood pressure device] pairs a blood pressure monitor and saves its reading to the chart', async () => {
     await startVisit();
     await tap('Take reading');
     await tap('Pair a device');
@@ -117,10 +117,15 @@ describe('on Take reading', () => {
     await tap('Take reading');
   });
 
-  it('confirms a saved reading for 2 seconds, with haptic feedback', async () => {
+  it('confirms a saved reading with haptic feedback', async () => {
+    await takeMeasurement(bluetooth.monitor, PRESSURE);
+
+    expect(phone.services.haptics.feedbackTypes).toEqual(['success']);
+  });
+
+  it('confirms a saved reading for 2 seconds', async () => {
     await takeMeasurement(bluetooth.monitor, PRESSURE);
     expect(screen.getByText('Saved to chart')).toBeVisible();
-    expect(phone.services.haptics.feedbackTypes).toEqual(['success']);
 
     await advanceTime(2_000);
 
@@ -231,7 +236,7 @@ describe('without the Bluetooth permission', () => {
     await tap('Take reading');
   });
 
-  it('explains why and offers Settings', async () => {
+  it('[acceptance check 9: Bluetooth denied] explains why and offers Settings', async () => {
     expect(screen.getByText('Bluetooth is not allowed')).toBeVisible();
 
     await tap('Open Settings');

@@ -118,16 +118,23 @@ it('remembers the clinician of the last booking', async () => {
   expect(screen.getByLabelText('Clinician: Dr Aziz')).toBeOnTheScreen();
 });
 
-it('shows an overlap before saving, and allows it', async () => {
-  await startDayWithGap();
-  await openBookingForm();
+describe('an overlap', () => {
+  beforeEach(async () => {
+    await startDayWithGap();
+    await openBookingForm();
+    await tap(/^Time:/);
+    await pickValue('10:00');
+  });
 
-  await tap(/^Time:/);
-  await pickValue('10:00');
-  expect(screen.getByText('09:50–10:20 · Elena Rossi')).toBeOnTheScreen();
-  await tap('Book appointment');
+  it('is shown before saving', () => {
+    expect(screen.getByText('09:50–10:20 · Elena Rossi')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('2 at 09:50')).toBeOnTheScreen();
+  it('does not prevent the booking', async () => {
+    await tap('Book appointment');
+
+    expect(screen.getByText('2 at 09:50')).toBeOnTheScreen();
+  });
 });
 
 it('asks before discarding a half-filled booking', async () => {

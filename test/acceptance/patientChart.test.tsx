@@ -49,7 +49,7 @@ async function openChart(name = /Maryam Okafor/) {
   await tap(name);
 }
 
-async function startOnChart() {
+async function startPhoneOnChart() {
   const {head, patient} = await createClinic();
   const phone = await startPhone(head);
   await openChart();
@@ -86,7 +86,7 @@ async function readServerPatient(id: string) {
 }
 
 describe('new patient', () => {
-  it('goes from a new patient through booking to a visit in the chart', async () => {
+  it('[acceptance check 4: New patient flow] goes from a new patient through booking to a visit in the chart', async () => {
     const {head} = await server.createClinic();
     const phone = await startPhone(head);
     await fillNewPatient('Ada Lund');
@@ -143,7 +143,7 @@ describe('edit patient', () => {
     'keeps the birth date on a phone in %s',
     timezone =>
       runInDeviceTimezone(timezone, async () => {
-        const {patient, phone} = await startOnChart();
+        const {patient, phone} = await startPhoneOnChart();
         await chooseChartAction('Edit patient');
 
         await tap('Pick the birth date');
@@ -166,7 +166,7 @@ describe('edit patient', () => {
   );
 
   it('keeps an allergy that a sync adds while the form is open', async () => {
-    const {head, patient, phone} = await startOnChart();
+    const {head, patient, phone} = await startPhoneOnChart();
     await chooseChartAction('Edit patient');
     const allergies = ['Penicillin', 'Latex'];
     await server.insertRows(head.clinicId, {
@@ -186,20 +186,25 @@ describe('edit patient', () => {
 });
 
 describe('delete patient', () => {
-  it('hides the patient and their appointment', async () => {
-    await startOnChart();
-
+  beforeEach(async () => {
+    await startPhoneOnChart();
     await chooseChartAction('Delete patient');
     await tap('Delete');
+  });
 
+  it('hides the patient', () => {
     expect(screen.queryByText('Maryam Okafor')).toBeNull();
+  });
+
+  it("hides the patient's appointment", async () => {
     await tap('Back');
+
     expect(screen.getAllByText('No appointments')).not.toHaveLength(0);
   });
 });
 
 describe('offline', () => {
-  it('loads Today and a chart from the local store', async () => {
+  it('[acceptance check 6: Offline reading] loads Today and a chart from the local store', async () => {
     const phone = await startHeadlessPhone((await createClinic()).head);
     await phone.setAirplaneMode(true);
     await phone.launchApp();
@@ -225,8 +230,8 @@ describe('offline', () => {
 });
 
 describe('manual measurement', () => {
-  it('rejects a glucose of 50 mmol/L with a range message', async () => {
-    const {patient, phone} = await startOnChart();
+  it('[acceptance check 8: Out-of-range entry] rejects a glucose of 50 mmol/L with a range message', async () => {
+    const {patient, phone} = await startPhoneOnChart();
 
     await typeMeasurement('Glucose', '50');
     await tap('Save measurement');
@@ -244,7 +249,7 @@ describe('manual measurement', () => {
   });
 
   it('keeps a typed weight while the glucose is saved', async () => {
-    await startOnChart();
+    await startPhoneOnChart();
     await typeMeasurement('Weight', '٦٨٫٥');
     await tap('Glucose');
     await typeText('Glucose', '2,9');
@@ -257,7 +262,7 @@ describe('manual measurement', () => {
   });
 
   it('strikes through a measurement entered in error', async () => {
-    await startOnChart();
+    await startPhoneOnChart();
     await tap(/Blood pressure/);
 
     await tap(/152\/94/);
@@ -272,7 +277,7 @@ describe('manual measurement', () => {
 
 describe('history', () => {
   it('shows the author, the replaced value and the value that lost a conflict', async () => {
-    const {head, patient, phone} = await startOnChart();
+    const {head, patient, phone} = await startPhoneOnChart();
     const nursePhone = await startHeadlessPhone(
       await server.addMember(head.clinicId, 'staff', 'Lena Voss'),
     );
@@ -297,7 +302,7 @@ describe('history', () => {
   });
 
   it('does not name the member who resent a row as its author', async () => {
-    const {head, patient} = await startOnChart();
+    const {head, patient} = await startPhoneOnChart();
     await head.client.pushChange(
       buildRestore('patients', {
         ...patient,

@@ -34,7 +34,7 @@ async function listServerPrescriptions(patientId: string) {
   return rows;
 }
 
-it('shows an offline prescription in the chart and uploads it on reconnect', async () => {
+it('[acceptance check 5: Offline prescription] shows an offline prescription in the chart and uploads it on reconnect', async () => {
   const {phone, visit} = await openVisit(server);
   await phone.setAirplaneMode(true);
 
@@ -171,11 +171,18 @@ it('asks for confirmation when a completed name is already prescribed', async ()
   expect(screen.getByText(/already has Amlodipine 10 mg/)).toBeOnTheScreen();
 });
 
-it('points out a missing leading zero and saves the dose as typed', async () => {
+it('points out a missing leading zero', async () => {
   await openVisit(server);
 
   await fillPrescription('Lorazepam', '.5 mg');
+
   expect(screen.getByText(/zero before the decimal point/)).toBeOnTheScreen();
+});
+
+it('saves a dose without a leading zero as typed', async () => {
+  await openVisit(server);
+  await fillPrescription('Lorazepam', '.5 mg');
+
   await tap('Save prescription');
 
   expect(screen.getByText('Lorazepam .5 mg')).toBeOnTheScreen();

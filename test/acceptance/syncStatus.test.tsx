@@ -1,12 +1,13 @@
 import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
-import {buildAppointment, buildPatient} from '../factories';
+import {buildAppointment} from '../factories';
 import {
   interceptRequests,
   respondWithApiError,
 } from '../support/phone/networkFaults';
 import {
   advanceTime,
+  createSchedule,
   setUpAcceptanceTests,
   startHeadlessPhone,
   startPhone,
@@ -16,17 +17,11 @@ import {
 
 const server = setUpAcceptanceTests();
 
-async function startClinic() {
-  const {clinic, head} = await server.createClinic();
-  const patient = buildPatient();
-  const appointment = buildAppointment({
-    patient_id: patient.id,
-    staff_id: head.staffId,
+async function startTwoPhones() {
+  const {clinic, head, appointments} = await createSchedule(server, {
+    'Mara Lindqvist': buildAppointment(),
   });
-  await server.insertRows(clinic.id, {
-    patients: [patient],
-    appointments: [appointment],
-  });
+  const [appointment] = appointments;
   const otherPhone = await startHeadlessPhone(
     await server.addMember(clinic.id),
   );
@@ -47,7 +42,7 @@ async function openSyncStatus() {
 
 /** Opens Sync status on an edit whose push the server refused once. */
 async function showRejectedEdit() {
-  const {phone} = await startClinic();
+  const {phone} = await startTwoPhones();
   const stopRefusing = interceptRequests(phone, '/sync/push', request =>
     respondWithApiError(request, 400),
   );
@@ -58,8 +53,8 @@ async function showRejectedEdit() {
 }
 
 describe('two phones', () => {
-  it('keeps the done status and the reason that was edited offline', async () => {
-    const {phone, otherPhone, appointment} = await startClinic();
+  it('[acceptance check 12: Final status kept] keeps the done status and the reason that was edited offline', async () => {
+    const {phone, otherPhone, appointment} = await startTwoPhones();
     await phone.setAirplaneMode(true);
     const {visits} = otherPhone.account.repositories;
     await visits.startForAppointment(appointment.id);
@@ -68,19 +63,25 @@ describe('two phones', () => {
     await editReason('Cough');
 
     await phone.setAirplaneMode(false);
+    await otherPhone.syncNow();
 
     const {rows} = await server.pool.query(
       'SELECT status, reason FROM appointments WHERE id = $1',
       [appointment.id],
     );
     expect(rows).toEqual([{status: 'done', reason: 'Cough'}]);
+    for (const {account} of [phone, otherPhone]) {
+      expect(
+        await account.repositories.appointments.findById(appointment.id),
+      ).toMatchObject(rows[0]);
+    }
     expect(screen.getByText('Done')).toBeOnTheScreen();
   });
 });
 
 describe('Sync status', () => {
   it('lists an offline edit as waiting to upload', async () => {
-    const {phone} = await startClinic();
+    const {phone} = await startTwoPhones();
     await phone.setAirplaneMode(true);
     await editReason('Cough');
 
@@ -114,7 +115,7 @@ describe('Sync status', () => {
   });
 
   it('shows a value that lost a conflict until it is dismissed', async () => {
-    const {phone, otherPhone, appointment} = await startClinic();
+    const {phone, otherPhone, appointment} = await startTwoPhones();
     await phone.setAirplaneMode(true);
     await editReason('Cough');
     await advanceTime(MINUTE_MS);
@@ -135,7 +136,7 @@ describe('Sync status', () => {
 
 describe('notices on Today', () => {
   it('shows the last sync after 3 minutes offline', async () => {
-    const {phone} = await startClinic();
+    const {phone} = await startTwoPhones();
     await phone.setAirplaneMode(true);
 
     await advanceTime(3 * MINUTE_MS);
@@ -144,7 +145,7 @@ describe('notices on Today', () => {
   });
 
   it("says that the phone's date is wrong after a restart in the year 2000", async () => {
-    const {phone} = await startClinic();
+    const {phone} = await startTwoPhones();
     await phone.setAirplaneMode(true);
     phone.services.clock.setTime('2000-01-01T00:00:00.000Z');
 

@@ -48,14 +48,14 @@ function layOutTimeline() {
 }
 
 describe('the timeline', () => {
-  it('shows "No appointments" and the add button in an empty clinic', async () => {
+  it('[acceptance check 1: Empty day] shows "No appointments" and the add button in an empty clinic', async () => {
     await startEmptyDay();
 
     expect(screen.getByText('No appointments')).toBeOnTheScreen();
     expect(screen.getByLabelText('Add appointment')).toBeOnTheScreen();
   });
 
-  it('labels a gap and the end of the day', async () => {
+  it('[acceptance check 2: Gap] labels a gap and the end of the day', async () => {
     const {head} = await createSchedule(server, {
       'Jonas Weber': buildAppointmentAt('09:00-09:30'),
       'Elena Rossi': buildAppointmentAt('10:10-10:40'),
@@ -67,7 +67,7 @@ describe('the timeline', () => {
     expect(screen.getByText('Ends at 10:40 · 1 gap')).toBeOnTheScreen();
   });
 
-  it('expands a stack into a tile for each appointment', async () => {
+  it('[acceptance check 3: Stack] expands a stack into a tile for each appointment', async () => {
     const {head, patients} = await createSchedule(server, {
       'Lina Haddad': buildAppointmentAt('10:00-10:30'),
       'Priya Nair': buildAppointmentAt('10:15-10:45'),
@@ -82,7 +82,7 @@ describe('the timeline', () => {
     }
   });
 
-  it('shows all seven tiles of a stack, and opens the one that is tapped', async () => {
+  async function showStackOfSeven() {
     const names = [...'ABCDEFG'].map(initial => `${initial}na Berg`);
     const {head} = await createSchedule(
       server,
@@ -91,7 +91,16 @@ describe('the timeline', () => {
       ),
     );
     await startPhone(head);
+  }
+
+  it('shows all seven tiles of a stack', async () => {
+    await showStackOfSeven();
+
     expect(screen.getAllByText(/^[A-G]\. Berg$/)).toHaveLength(7);
+  });
+
+  it('opens the tapped tile of a stack', async () => {
+    await showStackOfSeven();
 
     await tap('7 at 14:00');
     await tap('Gna Berg');
@@ -191,12 +200,19 @@ describe('the timeline', () => {
 });
 
 describe('the selected date', () => {
-  it('moves to tomorrow, which has no now-line, on a swipe to the left', async () => {
+  it('moves to tomorrow on a swipe to the left', async () => {
     await startEmptyDay();
 
     await swipeTimeline(-120);
 
     expect(screen.getByText('Thu 11 Feb')).toBeOnTheScreen();
+  });
+
+  it('has no now-line unless it is today', async () => {
+    await startEmptyDay();
+
+    await swipeTimeline(-120);
+
     expect(screen.queryByLabelText(/Current time/)).toBeNull();
   });
 

@@ -10,7 +10,7 @@ import {
 import {pushRelatedRows, type TestMember} from '../support/server';
 import {listRowIds, type ContractServer} from './support';
 
-const EVERYTHING = {
+const ALL_ROWS_QUERY = {
   since: '1970-01-01T00:00:00.000Z',
   from: '2027-02-10',
   to: '2027-02-10',
@@ -40,7 +40,7 @@ export function defineIsolationTests(server: ContractServer) {
   }
 
   it('is absent from a pull', async () => {
-    const reply = await member.client.pullRows(EVERYTHING);
+    const reply = await member.client.pullRows(ALL_ROWS_QUERY);
 
     expect(listRowIds(reply)).toEqual([
       member.clinicId,
@@ -135,7 +135,7 @@ export function defineIsolationTests(server: ContractServer) {
     });
 
     it('is unaffected by an insert with the same id', async () => {
-      const before = await foreignMember.client.pullRows(EVERYTHING);
+      const expected = await foreignMember.client.pullRows(ALL_ROWS_QUERY);
 
       const result = await member.client.pushChange(
         buildInsert(table, {...ownRows[table], id: foreignRows[table].id}),
@@ -145,7 +145,9 @@ export function defineIsolationTests(server: ContractServer) {
         status: 'ok',
         row: {clinic_id: member.clinicId},
       });
-      expect(await foreignMember.client.pullRows(EVERYTHING)).toEqual(before);
+      expect(await foreignMember.client.pullRows(ALL_ROWS_QUERY)).toEqual(
+        expected,
+      );
     });
   });
 

@@ -22,7 +22,7 @@ async function countRows(table: string) {
   return (await server.pool.query(`SELECT FROM ${table}`)).rowCount;
 }
 
-async function cleanUpAfter(durationMs: number) {
+async function runCleanupAfter(durationMs: number) {
   await server.clock.advance(durationMs);
   await deleteExpiredRows(server.pool, server.clock.now());
 }
@@ -36,10 +36,10 @@ it.each([
   await head.client.post('/auth/verification-code', {email});
   await head.client.post('/staff', {email, role: 'doctor'});
 
-  await cleanUpAfter(lifetimeMs - 1);
+  await runCleanupAfter(lifetimeMs - 1);
   expect(await countRows(table)).toBe(1);
 
-  await cleanUpAfter(1);
+  await runCleanupAfter(1);
   expect(await countRows(table)).toBe(0);
 });
 
@@ -50,7 +50,7 @@ it('keeps only the pairs that a session can still use', async () => {
   );
   await server.client.post('/auth/refresh', secondPair);
 
-  await cleanUpAfter(15 * MINUTE_MS);
+  await runCleanupAfter(15 * MINUTE_MS);
 
   const {rows} = await server.pool.query(
     'SELECT generation FROM tokens ORDER BY generation',
@@ -61,7 +61,7 @@ it('keeps only the pairs that a session can still use', async () => {
 it('keeps answering 403 to an expired token that was revoked', async () => {
   await revokeSessions(server.pool, head.userId);
 
-  await cleanUpAfter(365 * DAY_MS);
+  await runCleanupAfter(365 * DAY_MS);
 
   expect(describeReply(await head.client.get('/sync'))).toBe('403 revoked');
 });
@@ -71,7 +71,7 @@ describe.each([
   ['refresh', () => server.client.post('/auth/refresh', head.tokens)],
 ])('a deleted %s token', (_kind, sendToken) => {
   it('gets 403 if its session is revoked a year later', async () => {
-    await cleanUpAfter(365 * DAY_MS);
+    await runCleanupAfter(365 * DAY_MS);
 
     await revokeSessions(server.pool, head.userId);
 

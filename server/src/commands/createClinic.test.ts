@@ -36,6 +36,8 @@ function createClinic({
 }
 
 it('e-mails a code that makes its recipient the head', async () => {
+  // The command stamps the code's expiry from the system clock.
+  server.clock.setTime(Date.now());
   const {client, email} = await server.createAccount();
 
   await createClinic({email});

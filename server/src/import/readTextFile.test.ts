@@ -1,4 +1,4 @@
-import {mkdtempSync} from 'node:fs';
+import {randomUUID} from 'node:crypto';
 import {rm, truncate, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -6,10 +6,9 @@ import {MAX_IMPORT_BYTES, readTextFile} from './readTextFile';
 
 const WINDOWS_1252_BYTES = Buffer.from('Zo\xeb O\x92Shea', 'latin1');
 
-const directory = mkdtempSync(path.join(tmpdir(), 'chartwren-import-'));
-const filePath = path.join(directory, 'patients.csv');
+const filePath = path.join(tmpdir(), `chartwren-import-${randomUUID()}.csv`);
 
-afterAll(() => rm(directory, {recursive: true}));
+afterEach(() => rm(filePath));
 
 it.each([
   ['utf-8', Buffer.from('\ufeffZoë O’Shea')],

@@ -17,7 +17,7 @@ function buildErrorBody(code: string) {
   return JSON.stringify({code, message: code});
 }
 
-function replyWith(status: number, text: string): AxiosAdapter {
+function createResponder(status: number, text: string): AxiosAdapter {
   return request => respondWithStatus(request, status, text);
 }
 
@@ -31,7 +31,7 @@ const waitForAbort: AxiosAdapter = request =>
 
 /** Returns a transport that accepts only NEW_TOKENS. */
 function requireRefresh(
-  refresh = replyWith(200, JSON.stringify(NEW_TOKENS)),
+  refresh = createResponder(200, JSON.stringify(NEW_TOKENS)),
 ): AxiosAdapter {
   return request => {
     if (request.url === '/auth/refresh') {
@@ -63,7 +63,9 @@ function createClient(transport: AxiosAdapter) {
 
 describe('a request', () => {
   it('rejects with the status and code of an API error', async () => {
-    const {client} = createClient(replyWith(409, buildErrorBody('last_head')));
+    const {client} = createClient(
+      createResponder(409, buildErrorBody('last_head')),
+    );
 
     await expect(client.get('/staff')).rejects.toMatchObject({
       name: 'ApiError',
@@ -104,7 +106,9 @@ describe('a request', () => {
   ])(
     'treats status %i with body "%s" as a network failure',
     async (status, text) => {
-      const {client, onSessionEnd} = createClient(replyWith(status, text));
+      const {client, onSessionEnd} = createClient(
+        createResponder(status, text),
+      );
 
       await expect(client.get('/sync')).rejects.toMatchObject({
         reason: 'invalid_reply',
@@ -117,7 +121,7 @@ describe('a request', () => {
     'ends the session on 403 %s',
     async code => {
       const {client, onSessionEnd} = createClient(
-        replyWith(403, buildErrorBody(code)),
+        createResponder(403, buildErrorBody(code)),
       );
 
       await expect(client.get('/sync')).rejects.toThrow(RequestAbortedError);
@@ -167,7 +171,7 @@ describe('token refresh', () => {
     'ends the session when refused with %i %s',
     async (status, code, reason) => {
       const {client, onSessionEnd} = createClient(
-        requireRefresh(replyWith(status, buildErrorBody(code))),
+        requireRefresh(createResponder(status, buildErrorBody(code))),
       );
 
       await expect(client.get('/sync')).rejects.toThrow(RequestAbortedError);
@@ -177,9 +181,9 @@ describe('token refresh', () => {
 
   it.each([
     ['a network failure', failRequest],
-    ['a server error', replyWith(500, buildErrorBody('internal_error'))],
-    ["a captive portal's 401", replyWith(401, PORTAL_PAGE)],
-    ['JSON without tokens', replyWith(200, '{"captive":true}')],
+    ['a server error', createResponder(500, buildErrorBody('internal_error'))],
+    ["a captive portal's 401", createResponder(401, PORTAL_PAGE)],
+    ['JSON without tokens', createResponder(200, '{"captive":true}')],
   ])('keeps the session and its tokens after %s', async (_name, refresh) => {
     const {client, onSessionEnd, saveTokens} = createClient(
       requireRefresh(refresh),

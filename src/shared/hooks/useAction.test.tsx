@@ -8,7 +8,7 @@ import {ToastContext} from './useToast';
 
 const i18n = createI18n('en');
 
-function renderAction(perform) {
+function renderAction(performAction) {
   const services = {clock: new FakeClock()};
   const showToast = jest.fn();
   const wrapper = ({children}) => (
@@ -20,16 +20,16 @@ function renderAction(perform) {
       </ServicesProvider>
     </I18nextProvider>
   );
-  const {result} = renderHook(() => useAction(perform), {wrapper});
+  const {result} = renderHook(() => useAction(performAction), {wrapper});
 
-  async function runAfter(delayMs: number) {
+  async function runActionAfter(delayMs: number) {
     await services.clock.advance(delayMs);
     await act(async () => {
       result.current.run();
     });
   }
 
-  return {runAfter, showToast};
+  return {runActionAfter, showToast};
 }
 
 it.each([
@@ -38,30 +38,32 @@ it.each([
 ])(
   'for two calls %i ms apart, has a run count of %i',
   async (delayMs, expected) => {
-    const perform = jest.fn().mockResolvedValue(undefined);
-    const {runAfter} = renderAction(perform);
+    const performAction = jest.fn().mockResolvedValue(undefined);
+    const {runActionAfter} = renderAction(performAction);
 
-    await runAfter(0);
-    await runAfter(delayMs);
+    await runActionAfter(0);
+    await runActionAfter(delayMs);
 
-    expect(perform).toHaveBeenCalledTimes(expected);
+    expect(performAction).toHaveBeenCalledTimes(expected);
   },
 );
 
 it('ignores a call while an earlier one is running', async () => {
-  const perform = jest.fn(() => new Promise(() => {}));
-  const {runAfter} = renderAction(perform);
+  const performAction = jest.fn(() => new Promise(() => {}));
+  const {runActionAfter} = renderAction(performAction);
 
-  await runAfter(0);
-  await runAfter(DOUBLE_TAP_MS);
+  await runActionAfter(0);
+  await runActionAfter(DOUBLE_TAP_MS);
 
-  expect(perform).toHaveBeenCalledTimes(1);
+  expect(performAction).toHaveBeenCalledTimes(1);
 });
 
 it('shows a failure in a toast', async () => {
-  const {runAfter, showToast} = renderAction(() => Promise.reject(new Error()));
+  const {runActionAfter, showToast} = renderAction(() =>
+    Promise.reject(new Error()),
+  );
 
-  await runAfter(0);
+  await runActionAfter(0);
 
   expect(showToast).toHaveBeenCalledWith(
     i18n.t('common.errors.actionFailed'),

@@ -1,4 +1,5 @@
-import {existsSync, mkdirSync, mkdtempSync, rmSync} from 'node:fs';
+import {randomUUID} from 'node:crypto';
+import {existsSync, mkdirSync, rmSync} from 'node:fs';
 import * as nodeFs from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 
@@ -18,7 +19,7 @@ export interface FakeRequest {
 export class FakeBlobUtil {
   /** Resolves the HTTP status of `request`, or rejects as a network failure. */
   handleRequest: (request: FakeRequest) => Promise<number> = async () => 404;
-  readonly homeDirectory = mkdtempSync(`${tmpdir()}/chartwren-container-`);
+  readonly homeDirectory = `${tmpdir()}/chartwren-container-${randomUUID()}`;
   readonly ios = {excludeFromBackupKey: nodeFs.access};
 
   readonly fs = {
@@ -61,7 +62,7 @@ export class FakeBlobUtil {
   }
 
   deleteContainer(): void {
-    rmSync(this.homeDirectory, {recursive: true});
+    rmSync(this.homeDirectory, {recursive: true, force: true});
   }
 
   private startTask(

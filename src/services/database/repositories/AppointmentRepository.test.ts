@@ -9,7 +9,7 @@ import {AppointmentStatusError} from './AppointmentRepository';
 
 const DAY = getDayBounds('2027-02-10', 'UTC');
 
-async function setUp(
+async function createAppointmentStore(
   appointmentValues: Partial<Appointment> = {},
   patientValues: Partial<Patient> = {},
 ) {
@@ -26,7 +26,10 @@ async function setUp(
 
 describe('listInRange', () => {
   it('adds the name and allergies of the patient', async () => {
-    const {repository, appointment} = await setUp({}, {allergies: ['Latex']});
+    const {repository, appointment} = await createAppointmentStore(
+      {},
+      {allergies: ['Latex']},
+    );
 
     expect(await repository.listInRange(DAY)).toEqual([
       {...appointment, patient_name: 'Mara Lindqvist', allergies: ['Latex']},
@@ -39,19 +42,21 @@ describe('listInRange', () => {
     ['2027-02-10', '23:30-00:45', 1],
     ['2027-02-11', '00:00-00:30', 0],
   ])('counts %s %s on 10 February as %i', async (date, times, rowCount) => {
-    const {repository} = await setUp(buildRange(times, date));
+    const {repository} = await createAppointmentStore(buildRange(times, date));
 
     expect(await repository.listInRange(DAY)).toHaveLength(rowCount);
   });
 
   it('hides the appointments of a deleted patient', async () => {
-    const {repository} = await setUp({}, {deleted: true});
+    const {repository} = await createAppointmentStore({}, {deleted: true});
 
     expect(await repository.listInRange(DAY)).toEqual([]);
   });
 
   it('includes an appointment that was pulled before its patient', async () => {
-    const {repository} = await setUp({patient_id: buildPatient().id});
+    const {repository} = await createAppointmentStore({
+      patient_id: buildPatient().id,
+    });
 
     expect(await repository.listInRange(DAY)).toMatchObject([
       {patient_name: null},
@@ -59,7 +64,7 @@ describe('listInRange', () => {
   });
 
   it('reads a bounded range of an index', async () => {
-    const {store, repository} = await setUp();
+    const {store, repository} = await createAppointmentStore();
     const query = jest.spyOn(store.database, 'query');
     await repository.listInRange(DAY);
     const [sql, parameters] = query.mock.calls[0];
@@ -78,7 +83,7 @@ describe('listInRange', () => {
 
 describe('edits', () => {
   it('queues only the times of a rescheduled appointment', async () => {
-    const {store, repository, appointment} = await setUp();
+    const {store, repository, appointment} = await createAppointmentStore();
     const range = buildRange('11:00-11:20');
 
     await repository.reschedule(appointment.id, range);
@@ -88,7 +93,9 @@ describe('edits', () => {
   });
 
   it('refuses to reschedule an appointment in progress', async () => {
-    const {repository, appointment} = await setUp({status: 'in_progress'});
+    const {repository, appointment} = await createAppointmentStore({
+      status: 'in_progress',
+    });
 
     await expect(
       repository.reschedule(appointment.id, buildRange('11:00-11:20')),
@@ -96,7 +103,9 @@ describe('edits', () => {
   });
 
   it('refuses to reassign a cancelled appointment', async () => {
-    const {store, repository, appointment} = await setUp({status: 'cancelled'});
+    const {store, repository, appointment} = await createAppointmentStore({
+      status: 'cancelled',
+    });
 
     await expect(
       repository.reassign(appointment.id, store.staffId),
@@ -104,7 +113,9 @@ describe('edits', () => {
   });
 
   it('refuses to cancel an appointment that is done', async () => {
-    const {repository, appointment} = await setUp({status: 'done'});
+    const {repository, appointment} = await createAppointmentStore({
+      status: 'done',
+    });
 
     await expect(
       repository.changeStatus(appointment.id, 'cancelled'),
@@ -112,7 +123,9 @@ describe('edits', () => {
   });
 
   it('edits the reason of an appointment that is done', async () => {
-    const {repository, appointment} = await setUp({status: 'done'});
+    const {repository, appointment} = await createAppointmentStore({
+      status: 'done',
+    });
 
     await repository.updateReason(appointment.id, 'Cough');
 

@@ -19,7 +19,7 @@ function buildReading(date: string, overrides: Partial<Measurement> = {}) {
   });
 }
 
-async function createRepositoryWith(...measurements: Measurement[]) {
+async function createRepository(...measurements: Measurement[]) {
   const store = await createTestStore();
   await store.storeRows('visits', [visit]);
   await store.storeRows('measurements', measurements);
@@ -47,7 +47,7 @@ describe('MeasurementRepository', () => {
 
   it('lists the latest measurement of each type', async () => {
     const weight = buildReading('2025-05-01', {type: 'weight'});
-    const measurements = await createRepositoryWith(newer, older, weight);
+    const measurements = await createRepository(newer, older, weight);
 
     expect(await measurements.listLatest(patientId, 1)).toMatchObject({
       bp: [{id: newer.id}],
@@ -57,7 +57,7 @@ describe('MeasurementRepository', () => {
   });
 
   it('leaves a measurement entered in error out of the latest vitals', async () => {
-    const measurements = await createRepositoryWith(older, newer);
+    const measurements = await createRepository(older, newer);
 
     await measurements.markEnteredInError(newer.id);
 
@@ -67,7 +67,7 @@ describe('MeasurementRepository', () => {
   });
 
   it('keeps a measurement entered in error in the history', async () => {
-    const measurements = await createRepositoryWith(older, newer);
+    const measurements = await createRepository(older, newer);
 
     await measurements.markEnteredInError(newer.id);
 
@@ -79,7 +79,7 @@ describe('MeasurementRepository', () => {
 
   it('lists only the measurements linked to a visit', async () => {
     const linked = buildReading('2027-01-08', {visit_id: visit.id});
-    const measurements = await createRepositoryWith(older, linked);
+    const measurements = await createRepository(older, linked);
 
     expect(await measurements.listByVisit(visit.id)).toMatchObject([
       {id: linked.id},
@@ -92,7 +92,7 @@ describe('a measurement without a visit', () => {
     return buildVisit({patient_id: patientId, started_at});
   }
 
-  async function createWeightWith(...visits: Visit[]) {
+  async function createWeightDuringVisits(...visits: Visit[]) {
     const store = await createTestStore();
     await store.storeRows('visits', visits);
     return store.repositories.measurements.createManual({
@@ -105,11 +105,16 @@ describe('a measurement without a visit', () => {
   it("joins the patient's visit in progress", async () => {
     const openVisit = buildOpenVisit();
 
-    expect((await createWeightWith(openVisit)).visit_id).toBe(openVisit.id);
+    expect((await createWeightDuringVisits(openVisit)).visit_id).toBe(
+      openVisit.id,
+    );
   });
 
   it('joins neither of two visits in progress', async () => {
-    const weight = await createWeightWith(buildOpenVisit(), buildOpenVisit());
+    const weight = await createWeightDuringVisits(
+      buildOpenVisit(),
+      buildOpenVisit(),
+    );
 
     expect(weight.visit_id).toBeNull();
   });
@@ -117,6 +122,8 @@ describe('a measurement without a visit', () => {
   it('does not join an unfinished visit of an earlier day', async () => {
     const unfinishedVisit = buildOpenVisit('2027-01-07T16:00:00.000Z');
 
-    expect((await createWeightWith(unfinishedVisit)).visit_id).toBeNull();
+    expect(
+      (await createWeightDuringVisits(unfinishedVisit)).visit_id,
+    ).toBeNull();
   });
 });

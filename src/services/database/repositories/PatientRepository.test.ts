@@ -6,14 +6,14 @@ import {
 } from '../../../../test/factories';
 import {createTestStore} from '../../../../test/support/phone/TestStore';
 
-async function createStoreWith(...patients: Patient[]) {
+async function createPatientStore(...patients: Patient[]) {
   const store = await createTestStore();
   await store.storeRows('patients', patients);
   return {...store, patients: store.repositories.patients};
 }
 
 describe('search', () => {
-  let store: Awaited<ReturnType<typeof createStoreWith>>;
+  let store: Awaited<ReturnType<typeof createPatientStore>>;
 
   async function searchNames(query: string, limit = 50) {
     const patients = await store.patients.search(query, limit);
@@ -21,7 +21,7 @@ describe('search', () => {
   }
 
   beforeAll(async () => {
-    store = await createStoreWith(
+    store = await createPatientStore(
       buildPatient({full_name: 'Inés Ibáñez', birth_date: '1984-03-01'}),
       buildPatient({full_name: "Maeve O'Dwyer", phone: '+44 7700 900123'}),
       buildPatient({full_name: 'Tomas van Reek', record_number: 'MRN-00482'}),
@@ -135,7 +135,7 @@ describe('listPossibleDuplicates', () => {
       full_name: 'Mariam Okafor',
       birth_date: '1959-07-14',
     });
-    const {patients} = await createStoreWith(
+    const {patients} = await createPatientStore(
       similarPatient,
       buildPatient({full_name: 'Maryam Okafor', birth_date: '1990-07-14'}),
       buildPatient({full_name: 'Jonas Weber', birth_date: '1959-07-14'}),
@@ -153,7 +153,7 @@ describe('listPossibleDuplicates', () => {
 describe('update', () => {
   it('makes the new name searchable', async () => {
     const patient = buildPatient();
-    const {patients} = await createStoreWith(patient);
+    const {patients} = await createPatientStore(patient);
 
     await patients.update(patient, {...patient, full_name: 'Mara Okafor'});
 
@@ -164,7 +164,7 @@ describe('update', () => {
 
   it('never records no known allergies over an allergy that a sync stored', async () => {
     const patient = buildPatient();
-    const {patients} = await createStoreWith({
+    const {patients} = await createPatientStore({
       ...patient,
       allergies: ['Latex'],
     });
@@ -180,7 +180,7 @@ describe('update', () => {
 
 describe('delete', () => {
   it('hides a patient without visits', async () => {
-    const {patients} = await createStoreWith();
+    const {patients} = await createPatientStore();
     const {id} = await patients.create(buildPatientDetails());
 
     await patients.delete(id);
@@ -189,7 +189,7 @@ describe('delete', () => {
   });
 
   it('refuses a patient who has a visit', async () => {
-    const {patients, storeRows} = await createStoreWith();
+    const {patients, storeRows} = await createPatientStore();
     const {id} = await patients.create(buildPatientDetails());
     await storeRows('visits', [buildVisit({patient_id: id})]);
 
@@ -198,7 +198,7 @@ describe('delete', () => {
 
   it('refuses a patient whose chart is not downloaded', async () => {
     const patient = buildPatient();
-    const {patients} = await createStoreWith(patient);
+    const {patients} = await createPatientStore(patient);
 
     await expect(patients.delete(patient.id)).rejects.toThrow(
       'chart_not_downloaded',
