@@ -79,5 +79,5 @@ it('writes an Arabic document from right to left', () => {
   const html = buildHtml({}, 'ar');
 
   expect(html).toContain('<html lang="ar" dir="rtl">');
-  expect(html).toContain('7 أيام');
+  expect(html).toContain('7\u00a0أيام');
 });
