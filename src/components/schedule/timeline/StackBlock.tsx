@@ -8,11 +8,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Layers from 'lucide-react-native/icons/layers';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {AppointmentWithPatient} from '../../../services/database/repositories/AppointmentRepository';
 import {useClockValue} from '../../../shared/hooks/useClockValue';
 import {useFormatter} from '../../../shared/hooks/useFormatter';
-import {spacing, TOUCH_TARGET} from '../../../styles';
+import {createStyles, spacing, TOUCH_TARGET} from '../../../styles';
 import {AppText} from '../../common/AppText';
 import {Icon} from '../../common/Icon';
 import {Touchable} from '../../common/Touchable';
@@ -26,6 +26,7 @@ type Props = {block: TimelineBlock<AppointmentWithPatient>};
 
 export function StackBlock({block}: Props): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {formatTime} = useFormatter();
   const {starts_at, ends_at, appointments} = block;
   const autoExpandRange = {
@@ -61,10 +62,10 @@ export function StackBlock({block}: Props): ReactElement {
         onPress={() => setIsExpandedByUser(!isExpanded)}
         style={!isExpanded && styles.collapsedTarget}>
         <View style={styles.header}>
-          <Icon icon={Layers} color="primary" />
-          <AppText variant="heading" style={styles.title}>
-            {title}
-          </AppText>
+          <View style={styles.title}>
+            <Icon icon={Layers} color="primary" />
+            <AppText variant="heading">{title}</AppText>
+          </View>
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
         </View>
         {!isExpanded && tiles}
@@ -74,15 +75,24 @@ export function StackBlock({block}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   stack: {flexGrow: 1},
   collapsedTarget: {flexGrow: 1},
   header: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    justifyContent: 'space-between',
+    paddingStart: spacing.sm,
+    paddingEnd: spacing.md,
   },
-  title: {flex: 1},
-});
+  // The background hides the now-line behind the text.
+  title: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.primaryTintStrong,
+  },
+}));
