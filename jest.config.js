@@ -58,7 +58,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       transform: {'\\.mjs$': 'babel-jest'},
-      setupFiles: ['<rootDir>/test/setup/nativeModules.js'],
+      setupFiles: ['<rootDir>/test/setup/reactNative.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/testingLibrary.js'],
     },
   ],

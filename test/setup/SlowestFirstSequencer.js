@@ -1,7 +1,12 @@
 const path = require('node:path');
 const {default: Sequencer} = require('@jest/test-sequencer');
 
-const PRIORITY_BY_DIRECTORY = {smoke: 2, acceptance: 1};
+const PRIORITY_BY_DIRECTORY = {
+  smoke: 3,
+  acceptance: 2,
+  contract: 1,
+  simulation: 1,
+};
 
 function getPriority(test) {
   return PRIORITY_BY_DIRECTORY[path.basename(path.dirname(test.path))] ?? 0;
