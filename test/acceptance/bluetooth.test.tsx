@@ -86,6 +86,19 @@ describe('with a visit open', () => {
     ]);
   });
 
+  it('receives from a device whose pairing ends after Back', async () => {
+    await startVisit();
+    await tap('Take reading');
+    await tap('Pair a device');
+    bluetooth.monitor.startAdvertising();
+    await tap('Pair Demo monitor');
+    await tap('Back');
+
+    await takeMeasurement(bluetooth.monitor, PRESSURE);
+
+    expect(screen.getByText('Saved to chart')).toBeVisible();
+  });
+
   it.each([
     ['monitor', PRESSURE, '146/88'],
     ['scale', {weight: 71.4}, '71.4'],

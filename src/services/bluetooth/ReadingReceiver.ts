@@ -28,6 +28,8 @@ interface ReadingReceiverOptions {
   timezone: string;
   /** The visit from which Take reading was opened. */
   visitId?: string;
+  /** The list can grow after `start`, because a pairing outlasts the Devices screen. */
+  getPairedDevices(): DeviceIdentity[];
   onStatusChange(status: ScanStatus): void;
   onConnectionChange(deviceId: string, state: ConnectionState): void;
   onResult(result: ReadingResult): void;
@@ -40,7 +42,6 @@ export class ReadingReceiver {
   private readonly busyDeviceIds = new Set<string>();
   private readonly disconnectedAtMs = new Map<string, number>();
   private readonly deviceClocks = new Map<string, DeviceClock>();
-  private pairedDevices: DeviceIdentity[] = [];
   /** A monotonic time, or Infinity while the phone does not scan. */
   private scanStartedAtMs = Infinity;
 
@@ -51,12 +52,8 @@ export class ReadingReceiver {
     });
   }
 
-  async start(): Promise<void> {
+  start(): void {
     this.scanner.start();
-    // The screen's own query reports a failed read.
-    this.pairedDevices = await this.options.repositories.devices
-      .list()
-      .catch(() => []);
   }
 
   stop(): void {
@@ -72,8 +69,9 @@ export class ReadingReceiver {
   }
 
   private handleAdvertisement({deviceId}: Advertisement): void {
-    const device = this.pairedDevices.find(({id}) => id === deviceId);
-    const nowMs = this.options.services.clock.getMonotonicTime();
+    const {services, getPairedDevices} = this.options;
+    const device = getPairedDevices().find(({id}) => id === deviceId);
+    const nowMs = services.clock.getMonotonicTime();
     const disconnectedAtMs = this.disconnectedAtMs.get(deviceId) ?? -Infinity;
     if (
       device &&

@@ -25,20 +25,22 @@ export async function createReceiverFixture() {
 
   /** Pairs the devices and opens Take reading, then lets `elapsedMs` pass. */
   async function startReceiver({elapsedMs = 5_000, ...options} = {}) {
-    for (const device of services.bluetooth.devices) {
-      await repositories.devices.add(getDeviceIdentity(device));
+    const pairedDevices = services.bluetooth.devices.map(getDeviceIdentity);
+    for (const device of pairedDevices) {
+      await repositories.devices.add(device);
     }
     const receiver = new ReadingReceiver({
       services,
       repositories,
       timezone: 'UTC',
       visitId: visit.id,
+      getPairedDevices: () => pairedDevices,
       onStatusChange: jest.fn(),
       onConnectionChange: jest.fn(),
       onResult: result => (results = addResult(results, result)),
       ...options,
     });
-    await receiver.start();
+    receiver.start();
     await services.clock.advance(elapsedMs);
     return receiver;
   }

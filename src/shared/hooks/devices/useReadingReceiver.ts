@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {
   addResult,
   type ReadingResult,
@@ -12,6 +12,7 @@ import {useAccount} from '../account/useAccount';
 import {useClinic} from '../account/useClinic';
 import {useIsScreenVisible} from '../useIsScreenVisible';
 import {useServices} from '../useServices';
+import {useDevices} from './useDevices';
 
 export type ConnectionStates = Partial<Record<string, ConnectionState>>;
 
@@ -32,6 +33,8 @@ export function useReadingReceiver(
   const {repositories} = useAccount();
   const {timezone} = useClinic();
   const isVisible = useIsScreenVisible();
+  const {data: pairedDevices = []} = useDevices();
+  const getPairedDevices = useEffectEvent(() => pairedDevices);
   const [status, setStatus] = useState<ScanStatus>('idle');
   const [connectionStates, setConnectionStates] = useState<ConnectionStates>(
     {},
@@ -47,6 +50,7 @@ export function useReadingReceiver(
       repositories,
       timezone,
       visitId,
+      getPairedDevices: () => getPairedDevices(),
       onStatusChange: setStatus,
       onConnectionChange: (deviceId, state) =>
         setConnectionStates(previous => ({...previous, [deviceId]: state})),
