@@ -51,6 +51,15 @@ beforeEach(async () => {
   } = await openVisit(server));
 });
 
+it('dismisses the previous toast when a sheet opens', async () => {
+  await attachFile();
+  const toast = screen.getByText('File attached');
+
+  await tap('Attach file');
+
+  expect(toast).not.toBeOnTheScreen();
+});
+
 describe('a file attached offline', () => {
   it('opens byte for byte on a second phone that has since gone offline', async () => {
     await phone.setAirplaneMode(true);

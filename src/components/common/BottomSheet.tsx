@@ -1,9 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useConfirmDiscard} from '../../shared/hooks/useConfirmDiscard';
+import {useDismissToast} from '../../shared/hooks/useToast';
 import {createStyles, radius, spacing} from '../../styles';
 import {ModalLayer} from '../overlays/ModalLayer';
 import {Portal} from '../overlays/Portal';
@@ -36,6 +42,10 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const dismissToast = useDismissToast();
+
+  // An earlier toast would cover the sheet's controls.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@chartwren/domain';
 import {
-  useCallback,
   useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -10,7 +10,7 @@ import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../../shared/hooks/useServices';
 import {
   ToastContext,
-  type ShowToast,
+  type ToastActions,
   type ToastTone,
 } from '../../shared/hooks/useToast';
 import {ToastView} from './ToastView';
@@ -29,10 +29,16 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const {clock} = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
 
-  const showToast = useCallback<ShowToast>((message, tone = 'success') => {
-    setToast({message, tone});
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast(message, tone = 'success') {
+        setToast({message, tone});
+        AccessibilityInfo.announceForAccessibility(message);
+      },
+      dismissToast: () => setToast(null),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (toast) {
@@ -44,9 +50,9 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
   }, [clock, toast]);
 
   return (
-    <ToastContext.Provider value={showToast}>
+    <ToastContext.Provider value={actions}>
       {children}
-      {toast && <ToastView {...toast} onDismiss={() => setToast(null)} />}
+      {toast && <ToastView {...toast} onDismiss={actions.dismissToast} />}
     </ToastContext.Provider>
   );
 }

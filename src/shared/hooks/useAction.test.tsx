@@ -14,7 +14,7 @@ function renderAction(performAction) {
   const wrapper = ({children}) => (
     <I18nextProvider i18n={i18n}>
       <ServicesProvider value={services}>
-        <ToastContext.Provider value={showToast}>
+        <ToastContext.Provider value={{showToast}}>
           {children}
         </ToastContext.Provider>
       </ServicesProvider>

@@ -5,8 +5,17 @@ export type ToastTone = 'success' | 'danger';
 
 export type ShowToast = (message: string, tone?: ToastTone) => void;
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export interface ToastActions {
+  showToast: ShowToast;
+  dismissToast: () => void;
+}
+
+export const ToastContext = createContext<ToastActions | null>(null);
 
 export function useToast(): ShowToast {
-  return useRequiredContext(ToastContext, 'OverlayProvider');
+  return useRequiredContext(ToastContext, 'OverlayProvider').showToast;
+}
+
+export function useDismissToast(): () => void {
+  return useRequiredContext(ToastContext, 'OverlayProvider').dismissToast;
 }
