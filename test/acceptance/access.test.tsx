@@ -135,6 +135,16 @@ describe('signing in', () => {
     expect(screen.getByText(account.accountId)).toBeVisible();
   });
 
+  it('points to the invitation code if Check again finds no membership', async () => {
+    const account = await server.createAccount();
+    await launchSignedOutPhone();
+    await signIn(account);
+
+    await tap('Check again');
+
+    expect(screen.getByText(/enter the invitation code/)).toBeVisible();
+  });
+
   it('explains a wrong password', async () => {
     const {email} = await server.createAccount();
     await launchSignedOutPhone();

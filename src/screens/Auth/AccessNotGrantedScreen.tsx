@@ -8,11 +8,11 @@ import {InvitationCodeSheet} from '../../components/auth/InvitationCodeSheet';
 import {StatusMessage} from '../../components/auth/StatusMessage';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
+import {Notice} from '../../components/common/Notice';
 import {useRuntime} from '../../shared/hooks/account/useRuntime';
 import {useAction} from '../../shared/hooks/useAction';
 import {useRequestAction} from '../../shared/hooks/useRequestAction';
 import {useServices} from '../../shared/hooks/useServices';
-import {useToast} from '../../shared/hooks/useToast';
 import {createStyles, radius, spacing} from '../../styles';
 
 type Props = {identity: AccountIdentity};
@@ -20,13 +20,13 @@ type Props = {identity: AccountIdentity};
 export function AccessNotGrantedScreen({identity}: Props): ReactElement {
   const {t} = useTranslation();
   const {auth} = useRuntime();
-  const showToast = useToast();
+  const [isStillDenied, setIsStillDenied] = useState(false);
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   const signOut = useAction(() => auth.signOut());
   const checkAgain = useRequestAction(async () => {
-    if (!(await auth.checkMembership())) {
-      showToast(t('auth.noAccess.unchanged'), 'danger');
-    }
+    setIsStillDenied(false);
+    const isMember = await auth.checkMembership();
+    setIsStillDenied(!isMember);
   });
   const {email} = identity;
 
@@ -54,6 +54,9 @@ export function AccessNotGrantedScreen({identity}: Props): ReactElement {
         isLoading={checkAgain.isRunning}
         onPress={checkAgain.run}
       />
+      {isStillDenied && (
+        <Notice tone="warning" message={t('auth.noAccess.unchanged')} />
+      )}
       <Button
         variant="secondary"
         label={t('auth.noAccess.enterCode')}

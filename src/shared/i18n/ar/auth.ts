@@ -45,7 +45,8 @@ export const auth: Translation<typeof english> = {
     shareText:
       'أرجو إضافتي إلى عيادتنا في Chartwren. معرّف حسابي هو \u2066{{accountId}}\u2069',
     checkAgain: 'التحقق مجددًا',
-    unchanged: 'لم يضفك مدير العيادة بعد.',
+    unchanged:
+      'لم تُمنح الصلاحية بعد. إن وصلتك دعوة بالبريد الإلكتروني فأدخل رمزها.',
     enterCode: 'إدخال رمز الدعوة',
     invitationCode: 'رمز الدعوة',
     invitationHint: 'تجده في الدعوة المرسلة إلى \u2066{{email}}\u2069.',

@@ -43,7 +43,8 @@ export const auth = {
     shareText:
       'Please add me to our clinic in Chartwren. My account identifier is {{accountId}}',
     checkAgain: 'Check again',
-    unchanged: 'Your clinic head has not added you yet.',
+    unchanged:
+      'No access yet. If you were invited by e-mail, enter the invitation code.',
     enterCode: 'Enter invitation code',
     invitationCode: 'Invitation code',
     invitationHint: 'It is in the invitation sent to {{email}}.',
