@@ -6,16 +6,13 @@ import type {
 } from '@chartwren/domain';
 import {CLINIC_ID, getSeedId} from './seedIds';
 
-/** The `updated_at` of a seeded row that nothing has changed since. */
-export const SEED_UPDATED_AT = '2024-01-01T00:00:00.000Z';
-
 // The server applies a change id once, so fixed ids make the seed idempotent.
 
 export function buildInsert(
   table: WritableTable,
   id: string,
   values: FieldValues,
-  updatedAt: Timestamp = SEED_UPDATED_AT,
+  updatedAt: Timestamp,
 ): Change {
   return {
     id: getSeedId('insert', id),

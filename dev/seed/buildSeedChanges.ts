@@ -24,6 +24,10 @@ import type {
 
 const PAST_DAY_COUNT = 4;
 const FUTURE_DAY_COUNT = 7;
+const PATIENT_CREATED_AT = '2024-01-02T12:00:00.000Z';
+
+/** How long before its start an appointment is booked. No booking is in the future. */
+export const BOOKING_LEAD_MINUTES = (FUTURE_DAY_COUNT + 1) * 24 * 60;
 
 export interface SeedContext extends SeedClinic {
   now: Timestamp;
@@ -32,14 +36,20 @@ export interface SeedContext extends SeedClinic {
 }
 
 function buildPatientInsert(patient: SeedPatient, index: number): Change {
-  return buildInsert('patients', getPatientId(patient), {
+  const values = {
     // A range that is reserved for fiction.
     phone: `+44 7700 900${100 + index}`,
     record_number: `R-${1001 + index}`,
     allergies: [],
     conditions: [],
     ...patient,
-  });
+  };
+  return buildInsert(
+    'patients',
+    getPatientId(patient),
+    values,
+    PATIENT_CREATED_AT,
+  );
 }
 
 function buildPastVisitChanges(
@@ -74,16 +84,21 @@ function buildAppointmentChanges(
     patient_id: getPatientId(patient),
     staff_id: getStaffId(plan.clinician),
   };
-  const booking = buildInsert('appointments', id, {
-    ...participants,
-    starts_at,
-    ends_at,
-    reason: visit.complaint,
-    status: 'scheduled',
-  });
+  const booking = buildInsert(
+    'appointments',
+    id,
+    {
+      ...participants,
+      starts_at,
+      ends_at,
+      reason: visit.complaint,
+      status: 'scheduled',
+    },
+    addMinutes(starts_at, -BOOKING_LEAD_MINUTES),
+  );
 
-  const isOutcomeKnown = outcome === 'cancelled' || ends_at <= now;
-  if (!isOutcomeKnown || changedAppointmentIds.has(id)) {
+  const outcomeAt = outcome === 'cancelled' ? now : ends_at;
+  if (outcomeAt > now || changedAppointmentIds.has(id)) {
     return [booking];
   }
   const header = {
@@ -95,11 +110,12 @@ function buildAppointmentChanges(
   };
   return [
     booking,
-    buildUpdate('appointments', id, {status: outcome}, now),
+    buildUpdate('appointments', id, {status: outcome}, outcomeAt),
     ...(outcome === 'done' ? buildVisitChanges(header, visit, timezone) : []),
   ];
 }
 
+/** Returns the changes in time order, because History lists them in the order applied. */
 export function buildSeedChanges(context: SeedContext): Change[] {
   const today = toClinicDate(context.now, context.timezone);
   const dates = listDates(
@@ -114,5 +130,5 @@ export function buildSeedChanges(context: SeedContext): Change[] {
         buildAppointmentChanges(plan, date, context),
       ),
     ),
-  ];
+  ].sort((first, second) => first.created_at.localeCompare(second.created_at));
 }

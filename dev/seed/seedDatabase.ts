@@ -7,16 +7,16 @@ import {
 } from '../../server/src/attachments/attachments';
 import type {ServerDependencies} from '../../server/src/dependencies';
 import {pushChanges} from '../../server/src/sync/push';
-import {SEED_UPDATED_AT} from './buildChange';
-import {buildSeedChanges} from './buildSeedChanges';
+import {BOOKING_LEAD_MINUTES, buildSeedChanges} from './buildSeedChanges';
 import {readSeedFile} from './buildVisitChanges';
 import {seedAccounts} from './seedAccounts';
 import {CLINIC_ID, getStaffId} from './seedIds';
 
 async function listChangedAppointmentIds(pool: Pool): Promise<Set<string>> {
   const {rows} = await pool.query<{id: string}>(
-    'SELECT id FROM appointments WHERE clinic_id = $1 AND updated_at <> $2',
-    [CLINIC_ID, SEED_UPDATED_AT],
+    `SELECT id FROM appointments
+     WHERE clinic_id = $1 AND updated_at <> starts_at - make_interval(mins => $2)`,
+    [CLINIC_ID, BOOKING_LEAD_MINUTES],
   );
   return new Set(rows.map(row => row.id));
 }
