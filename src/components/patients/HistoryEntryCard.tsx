@@ -69,9 +69,7 @@ export function HistoryEntryCard({entry}: {entry: HistoryEntry}): ReactElement {
         {isFilledValue(replaced_values[field]) && (
           <AppText selectable variant="caption" color="textSecondary">
             {t('history.replacedValue', {
-              value: isolateText(
-                formatFieldValue(field, replaced_values[field]),
-              ),
+              value: formatFieldValue(field, replaced_values[field]),
             })}
           </AppText>
         )}

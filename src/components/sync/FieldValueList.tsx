@@ -6,7 +6,6 @@ import {
   CHANGED_FIELDS,
   useFieldFormatter,
 } from '../../shared/hooks/patients/useFieldFormatter';
-import {useFormatter} from '../../shared/hooks/useFormatter';
 import {createStyles, radius, spacing} from '../../styles';
 import {AppText} from '../common/AppText';
 
@@ -19,7 +18,6 @@ type Props = {
 export function FieldValueList({values, title}: Props): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isolateText} = useFormatter();
   const {formatFieldName, formatFieldValue} = useFieldFormatter();
   const fields = CHANGED_FIELDS.filter(field => field in values);
   if (fields.length === 0) {
@@ -32,7 +30,7 @@ export function FieldValueList({values, title}: Props): ReactElement | null {
         <AppText key={field} variant="caption" selectable>
           {t('sync.fieldValue', {
             field: formatFieldName(field),
-            value: isolateText(formatFieldValue(field, values[field])),
+            value: formatFieldValue(field, values[field]),
           })}
         </AppText>
       ))}

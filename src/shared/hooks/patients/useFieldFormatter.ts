@@ -58,6 +58,7 @@ export function useFieldFormatter(): FieldFormatter {
     formatDetails,
     formatList,
     isolateLeftToRight,
+    isolateText,
   } = useFormatter();
   const {formatMeasurement} = useMeasurementFormatter();
   const {formatName, formatRegimen} = usePrescriptionFormatter();
@@ -95,17 +96,21 @@ export function useFieldFormatter(): FieldFormatter {
       return t(value ? 'history.values.yes' : 'history.values.no');
     }
     const text = Array.isArray(value) ? formatList(value) : String(value ?? '');
-    return text === '' ? t('history.values.empty') : formatText(field, text);
+    return text === ''
+      ? t('history.values.empty')
+      : isolateText(formatText(field, text));
   }
 
   const describers: {
     [Table in WritableTable]: (row: RowByTable[Table]) => string;
   } = {
-    patients: row => row.full_name,
-    appointments: row => formatDateTime(row.starts_at),
-    visits: row => formatDateTime(row.started_at),
+    patients: row => isolateText(row.full_name),
+    appointments: row =>
+      t('history.appointmentTime', {time: formatDateTime(row.starts_at)}),
+    visits: row =>
+      t('history.visitTime', {time: formatDateTime(row.started_at)}),
     prescriptions: row => formatDetails([formatName(row), formatRegimen(row)]),
-    attachments: row => row.file_name,
+    attachments: row => isolateText(row.file_name),
     measurements: formatMeasurement,
   };
 

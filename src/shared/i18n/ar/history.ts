@@ -19,6 +19,8 @@ export const history: Translation<typeof english> = {
     attachments: 'عُدّل ملف مرفق',
     measurements: 'عُدّل قياس',
   },
+  appointmentTime: 'موعد بتاريخ {{time}}',
+  visitTime: 'زيارة بتاريخ {{time}}',
   fields: {
     deleted: 'محذوف',
     staff_id: 'مقدّم الرعاية',

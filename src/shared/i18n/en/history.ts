@@ -16,6 +16,8 @@ export const history = {
     attachments: 'File changed',
     measurements: 'Measurement changed',
   },
+  appointmentTime: 'Scheduled for {{time}}',
+  visitTime: 'Visit of {{time}}',
   fields: {
     deleted: 'Deleted',
     staff_id: 'Clinician',
