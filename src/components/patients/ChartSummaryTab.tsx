@@ -20,10 +20,11 @@ function BadgeList({
   labels: string[];
   tone: Tone;
 }): ReactElement {
+  const {isolateText} = useFormatter();
   return (
     <View style={styles.badges}>
       {labels.map(label => (
-        <Badge key={label} label={label} tone={tone} />
+        <Badge key={label} label={isolateText(label)} tone={tone} />
       ))}
     </View>
   );

@@ -10,6 +10,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PatientFormControl} from '../../shared/hooks/patients/usePatientForm';
+import {useFormatter} from '../../shared/hooks/useFormatter';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
 import {ListRow} from '../common/ListRow';
@@ -19,6 +20,7 @@ type Props = {control: PatientFormControl; name: ListField; label: string};
 
 /** Edits a patient's allergies or conditions, one entry at a time. */
 export function TextListField({control, name, label}: Props): ReactElement {
+  const {isolateText} = useFormatter();
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
   const {items, draft} = field.value;
@@ -36,7 +38,7 @@ export function TextListField({control, name, label}: Props): ReactElement {
       {items.map(item => (
         <ListRow
           key={item}
-          title={item}
+          title={isolateText(item)}
           trailing={
             <IconButton
               icon={X}

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useFormatter} from '../../shared/hooks/useFormatter';
 import {createStyles, radius, spacing, TOUCH_TARGET} from '../../styles';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
@@ -8,6 +9,7 @@ type Props = {suggestions: string[]; onSelect: (text: string) => void};
 
 /** One row of texts that fill the field above when pressed. */
 export function SuggestionChips({suggestions, onSelect}: Props): ReactElement {
+  const {isolateText} = useFormatter();
   const styles = useStyles();
   return (
     <ScrollView
@@ -22,7 +24,7 @@ export function SuggestionChips({suggestions, onSelect}: Props): ReactElement {
           style={styles.target}>
           <View style={styles.chip}>
             <AppText variant="label" color="primary">
-              {text}
+              {isolateText(text)}
             </AppText>
           </View>
         </Touchable>

@@ -21,7 +21,7 @@ type Props = {appointment: Appointment};
 export function AppointmentCard({appointment}: Props): ReactElement {
   const {t} = useTranslation();
   const {timezone} = useClinic();
-  const {formatDetails, formatTimeRange} = useFormatter();
+  const {formatDetails, formatTimeRange, isolateText} = useFormatter();
   const formatDay = useFormatDay();
   const {getMemberName} = useClinicians();
   const [isEditingReason, setIsEditingReason] = useState(false);
@@ -45,7 +45,7 @@ export function AppointmentCard({appointment}: Props): ReactElement {
       <Divider />
       <View style={[styles.row, styles.editableRow]}>
         <AppText color={reason ? 'text' : 'textSecondary'} style={styles.text}>
-          {reason || t('schedule.appointment.noReason')}
+          {isolateText(reason) || t('schedule.appointment.noReason')}
         </AppText>
         <IconButton
           icon={Pencil}

@@ -21,7 +21,7 @@ type Props = {appointment: AppointmentWithPatient; isExpanded: boolean};
 export function StackTile({appointment, isExpanded}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatTime} = useFormatter();
+  const {formatTime, isolateText} = useFormatter();
   const item = useAppointmentItem(appointment);
   const {starts_at, reason, status} = appointment;
   const isDue = item.isNow && status === 'scheduled';
@@ -57,7 +57,7 @@ export function StackTile({appointment, isExpanded}: Props): ReactElement {
       style={tileStyle}>
       <Detail text={item.timeRange} />
       <AppText variant="label">{item.patientName}</AppText>
-      <Detail text={reason} />
+      <Detail text={isolateText(reason)} />
       <Detail text={item.clinicianName} />
       {statusRow}
     </Touchable>
