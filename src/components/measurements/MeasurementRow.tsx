@@ -37,6 +37,8 @@ export function MeasurementRow({
         title={title}
         subtitle={formatDetails([
           !isValid && t('common.enteredInError'),
+          // Unlike mmHg and kg, a concentration's unit does not identify the type.
+          measurement.type === 'glucose' && t('measurements.types.glucose'),
           formatRecentTime(measurement.measured_at),
           measurement.device_name ??
             t(

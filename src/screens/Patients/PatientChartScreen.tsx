@@ -71,8 +71,8 @@ export function PatientChartScreen({
             <View>
               <PatientBanner patient={patient} />
               <HeaderNotices>
-                <LastSyncedNotice />
                 <DownloadNotice subject="chart" status={downloadStatus} />
+                <LastSyncedNotice />
               </HeaderNotices>
               <SegmentedControl
                 options={TABS.map(value => ({
