@@ -62,11 +62,13 @@ export function StackBlock({block}: Props): ReactElement {
         onPress={() => setIsExpandedByUser(!isExpanded)}
         style={!isExpanded && styles.collapsedTarget}>
         <View style={styles.header}>
-          <View style={styles.title}>
+          <View style={[styles.nowLineMask, styles.title]}>
             <Icon icon={Layers} color="primary" />
             <AppText variant="heading">{title}</AppText>
           </View>
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+          <View style={styles.nowLineMask}>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+          </View>
         </View>
         {!isExpanded && tiles}
       </Touchable>
@@ -83,15 +85,15 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingStart: spacing.sm,
-    paddingEnd: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
-  // The background hides the now-line behind the text.
   title: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.sm,
+  },
+  nowLineMask: {
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.primaryTintStrong,
   },
