@@ -60,6 +60,18 @@ export class PreviewPhone {
     return this.getFirstExposed(field).fill(text);
   }
 
+  /** Taps the control `name`, and answers the file dialog that it opens with `file`. */
+  async chooseFile(
+    name: TextMatch,
+    file: {name: string; mimeType: string; buffer: Buffer},
+  ): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.section.page().waitForEvent('filechooser'),
+      this.tap(name),
+    ]);
+    await fileChooser.setFiles(file);
+  }
+
   /** Drags from the centre of the screen towards the start of the line. */
   async swipeForward(): Promise<void> {
     const body = this.screen.locator('body');

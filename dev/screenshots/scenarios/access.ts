@@ -1,8 +1,10 @@
+import {randomInt} from 'node:crypto';
 import {
   captureAfterTap,
   captureSheet,
   goBack,
   openToday,
+  refuseRequests,
   type Scenario,
 } from './steps';
 
@@ -64,4 +66,29 @@ export const captureSettings: Scenario = async context => {
   await captureScreen('staff-offline');
   await goBack(context);
   await captureAfterTap(context, t('settings.erase.label'), 'erase-data');
+};
+
+export const captureMembership: Scenario = async context => {
+  const {phone, t, captureScreen} = context;
+  const email = `locum.${randomInt(100_000)}@clinic.test`;
+  await openToday(context);
+  await phone.tap(t('schedule.today.settings'));
+  await phone.tap(t('staff.title'));
+  await phone.tap(t('staff.invite.title'));
+  await phone.typeText(t('auth.email'), email);
+  await phone.tap(t('staff.invite.email.submit'));
+  // Dismisses the toast.
+  await phone.tap(new RegExp(t('staff.invite.sent', {name: '.+'})));
+  await captureScreen('staff-invited');
+  await captureAfterTap(context, new RegExp(email), 'invitation-actions');
+  await captureAfterTap(
+    context,
+    t('staff.revoke.invited.label'),
+    'revoke-invitation',
+  );
+
+  await refuseRequests(context, '/sync', {status: 403, code: 'revoked'});
+  await phone.restartApp();
+  await phone.waitForText(t('auth.signIn.revoked'));
+  await captureScreen('sign-in-revoked');
 };

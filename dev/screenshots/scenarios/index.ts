@@ -1,8 +1,13 @@
-import {captureLock, captureSettings, captureSignIn} from './access';
+import {
+  captureLock,
+  captureMembership,
+  captureSettings,
+  captureSignIn,
+} from './access';
 import {captureChart, captureChartStates, capturePatients} from './patients';
 import {captureAppointment, captureToday} from './schedule';
 import type {Scenario} from './steps';
-import {captureSync} from './sync';
+import {captureSync, captureSyncNotices, captureUpload} from './sync';
 import {captureReadings, captureVisit, captureVisitStates} from './visit';
 
 export const SCENARIOS: Record<string, Scenario> = {
@@ -15,7 +20,10 @@ export const SCENARIOS: Record<string, Scenario> = {
   chartStates: captureChartStates,
   patients: capturePatients,
   sync: captureSync,
+  syncNotices: captureSyncNotices,
+  upload: captureUpload,
   settings: captureSettings,
+  membership: captureMembership,
   signIn: captureSignIn,
   lock: captureLock,
 };

@@ -20,6 +20,18 @@ export async function openToday(context: ScenarioContext): Promise<void> {
   await waitForSync(context);
 }
 
+/** Answers every request to the API's `path` with an error, until `page.unrouteAll`. */
+export async function refuseRequests(
+  {page}: ScenarioContext,
+  path: string,
+  {status, code} = {status: 400, code: 'invalid_request'},
+): Promise<void> {
+  await page.route(
+    url => url.pathname === `/api${path}`,
+    route => route.fulfill({status, json: {code, message: 'refused'}}),
+  );
+}
+
 export function tapPatient(
   {phone}: ScenarioContext,
   patient: SeedPatient,

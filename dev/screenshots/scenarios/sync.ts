@@ -1,12 +1,14 @@
 import {randomInt} from 'node:crypto';
-import {MINUTE_MS} from '@chartwren/domain';
+import {DAY_MS, MINUTE_MS} from '@chartwren/domain';
 import {FEATURED_PATIENTS} from '../../seed/patients';
 import {
+  captureAfterTap,
   goBack,
   openChart,
   openSyncStatus,
   openToday,
-  waitForSync,
+  refuseRequests,
+  tapPatient,
   type Scenario,
   type ScenarioContext,
 } from './steps';
@@ -51,16 +53,18 @@ export const captureSync: Scenario = async context => {
   await page.getByLabel('Second phone').check();
   await openToday(secondContext);
   await editChart(secondContext);
-  await waitForSync(secondContext);
+  // The other language's run edits the same chart, so this push can conflict too.
+  await secondPhone
+    .getControl(
+      new RegExp(
+        `${t('sync.summary.synced')}|${t('sync.summary.needs_review')}`,
+      ),
+    )
+    .waitFor();
   await page.getByLabel('Second phone').uncheck();
 
   await openSyncStatus(context);
-  await page.route('**/api/sync/push', route =>
-    route.fulfill({
-      status: 400,
-      json: {code: 'invalid_request', message: 'refused'},
-    }),
-  );
+  await refuseRequests(context, '/sync/push');
   await phone.setAirplaneMode(false);
   await phone.getControl(t('common.retry')).scrollIntoViewIfNeeded();
   await captureScreen('sync-failed');
@@ -72,4 +76,68 @@ export const captureSync: Scenario = async context => {
     .getControl(t('visit.replacedText.append'))
     .scrollIntoViewIfNeeded();
   await captureScreen('sync-replaced-text');
+  await goBack(context);
+  await openChart(context, PATIENT);
+  await phone.tap(t('common.moreActions'));
+  await phone.tap(t('history.title'));
+  await phone.getText(t('history.lostValue')).scrollIntoViewIfNeeded();
+  await captureScreen('history-conflict');
+};
+
+export const captureSyncNotices: Scenario = async context => {
+  const {page, phone, t, captureScreen} = context;
+  await refuseRequests(context, '/charts', {status: 503, code: 'unavailable'});
+  await phone.signIn('head');
+  await tapPatient(context, FEATURED_PATIENTS.okafor);
+  await phone.setAirplaneMode(true);
+  await phone.waitForText(t('sync.download.chart.missingTitle'));
+  await captureScreen('appointment-not-downloaded');
+  await captureAfterTap(
+    context,
+    t('schedule.appointment.chart'),
+    'chart-not-downloaded',
+  );
+  await goBack(context, 2);
+
+  await page.unrouteAll();
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await phone.setAirplaneMode(false);
+  await phone.waitForText(t('sync.wrongDate.title'));
+  await captureScreen('wrong-clock');
+};
+
+export const captureUpload: Scenario = async context => {
+  const {page, phone, t, captureScreen} = context;
+  const attachFile = async (name: string, mimeType: string): Promise<void> => {
+    await phone.tap(t('files.attach'));
+    await phone.chooseFile(t('files.sources.documents'), {
+      name,
+      mimeType,
+      buffer: Buffer.alloc(50_000),
+    });
+    // Dismisses the toast.
+    await phone.tap(t('files.attached'));
+  };
+  await openToday(context);
+  await openChart(context, PATIENT);
+  await phone.tap(t('patients.chart.tabs.visits'));
+  await phone.tap(/at target/);
+
+  await refuseRequests(context, '/attachments');
+  await attachFile('Corrupt photo.png', 'image/png');
+  const failedStatus = new RegExp(t('files.status.upload_failed'));
+  await phone.getControl(failedStatus).scrollIntoViewIfNeeded();
+  await captureScreen('upload-failed');
+  await phone.tap(failedStatus);
+  await phone.waitForText(t('files.image.unsupportedTitle'));
+  await captureScreen('image-unsupported');
+  await goBack(context);
+
+  // A route that is never fulfilled stalls the upload.
+  await page.route('**/api/attachments', () => undefined);
+  await attachFile('Referral.pdf', 'application/pdf');
+  await phone
+    .getText(new RegExp(t('files.uploading', {percent: ''})))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('upload-progress');
 };
