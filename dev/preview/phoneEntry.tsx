@@ -5,7 +5,6 @@ import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
 import {BluetoothControls} from './controls/BluetoothControls';
 import {PhoneControls} from './controls/PhoneControls';
-import {emulateFontScale} from './emulateFontScale';
 import {getElement} from './getElement';
 import {
   createPreviewServices,
@@ -46,7 +45,7 @@ function renderControls(
 }
 
 async function startPhone(): Promise<void> {
-  const {phoneId, language, textSize} = Object.fromEntries(
+  const {phoneId, language} = Object.fromEntries(
     new URLSearchParams(window.location.search),
   );
   const storage = new PhoneStorage(phoneId);
@@ -54,7 +53,6 @@ async function startPhone(): Promise<void> {
   document.dir = services.locale.isRightToLeft() ? 'rtl' : 'ltr';
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(font => font.load()));
-  emulateFontScale(Number(textSize) / 100);
   AppRegistry.registerComponent(appName, () => PreviewApp);
   AppRegistry.runApplication(appName, {
     rootTag: getElement(document, 'root'),

@@ -15,7 +15,6 @@ async function captureScreenshots(): Promise<void> {
   const {values, positionals} = parseArgs({
     options: {
       dark: {type: 'boolean'},
-      'large-text': {type: 'boolean'},
       docs: {type: 'boolean'},
     },
     allowPositionals: true,
@@ -34,10 +33,7 @@ async function captureScreenshots(): Promise<void> {
     if (values.docs) {
       await captureDocsImages(openPhone);
     } else {
-      await runScenarios(openPhone, scenarios, {
-        colorScheme: values.dark ? 'dark' : 'light',
-        textSize: values['large-text'] ? '200' : '100',
-      });
+      await runScenarios(openPhone, scenarios, values.dark ? 'dark' : 'light');
     }
   } finally {
     await browser.close();

@@ -9,19 +9,13 @@ import type {Scenario} from './scenarios/steps';
 /** A scenario's steps run at the last width. */
 const WIDTHS = ['412', '320'] as const;
 
-type Appearance = Pick<PreviewSettings, 'colorScheme' | 'textSize'>;
-
 async function runScenario(
   openPhone: PreviewOpener,
   scenario: Scenario,
-  settings: Appearance & Pick<PreviewSettings, 'language'>,
+  settings: Pick<PreviewSettings, 'language' | 'colorScheme'>,
 ): Promise<void> {
-  const {language, colorScheme, textSize} = settings;
-  const outputDirectory = path.join(
-    DATA_DIRECTORY,
-    'screenshots',
-    `${colorScheme}-${textSize}`,
-  );
+  const {language, colorScheme} = settings;
+  const outputDirectory = path.join(DATA_DIRECTORY, 'screenshots', colorScheme);
   const preview = await openPhone({...settings, width: WIDTHS.at(-1)});
   await scenario({
     ...preview,
@@ -49,12 +43,12 @@ async function runScenario(
 export async function runScenarios(
   openPhone: PreviewOpener,
   scenarios: Scenario[],
-  appearance: Appearance,
+  colorScheme: PreviewSettings['colorScheme'],
 ): Promise<void> {
   for (const scenario of scenarios) {
     await Promise.all(
       LANGUAGES.map(language =>
-        runScenario(openPhone, scenario, {...appearance, language}),
+        runScenario(openPhone, scenario, {language, colorScheme}),
       ),
     );
   }

@@ -45,12 +45,6 @@ body > [style*='safe-area-inset-top'] {
   padding: 44px 0 24px !important;
 }
 
-/* emulateFontScale.ts sets this class and its properties. */
-.scaled-text {
-  font-size: calc(var(--font-size) * var(--font-scale)) !important;
-  line-height: calc(var(--line-height) * var(--font-scale)) !important;
-}
-
 .date-picker {
   margin: 16px;
   padding: 12px;

@@ -8,8 +8,8 @@ interface Props {
 
 /** The iframe keeps Modal, Dimensions and layout direction inside the frame. */
 export function PhoneFrame({phoneId, settings}: Props): ReactElement {
-  const {width, language, colorScheme, textSize} = settings;
-  const query = new URLSearchParams({phoneId, language, textSize});
+  const {width, language, colorScheme} = settings;
+  const query = new URLSearchParams({phoneId, language});
   return (
     <section className="phone" aria-label={`Phone ${phoneId}`}>
       <div className="bezel">

@@ -7,7 +7,6 @@ import {
   COLOR_SCHEMES,
   PHONE_WIDTHS,
   readSettings,
-  TEXT_SIZES,
   writeSettings,
   type PreviewSettings,
 } from './previewSettings';
@@ -42,12 +41,6 @@ export function PreviewShell(): ReactElement {
           options={COLOR_SCHEMES}
           defaultValue={settings.colorScheme}
           onChange={colorScheme => updateSettings({colorScheme})}
-        />
-        <SelectControl
-          label="Text size (%)"
-          options={TEXT_SIZES}
-          defaultValue={settings.textSize}
-          onChange={textSize => updateSettings({textSize})}
         />
         <CheckboxControl
           label="Second phone"

@@ -3,8 +3,6 @@ import {z} from 'zod';
 
 export const PHONE_WIDTHS = ['320', '360', '412'] as const;
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
-/** In percent. */
-export const TEXT_SIZES = ['100', '130', '200'] as const;
 
 /** In dp, like the widths. */
 export const PHONE_HEIGHT_BY_WIDTH = {320: 640, 360: 780, 412: 892};
@@ -13,7 +11,6 @@ const settingsSchema = z.object({
   width: z.enum(PHONE_WIDTHS).catch('360'),
   language: z.enum(LANGUAGES).catch('en'),
   colorScheme: z.enum(COLOR_SCHEMES).catch('light'),
-  textSize: z.enum(TEXT_SIZES).catch('100'),
   phoneCount: z.enum(['1', '2']).catch('1'),
 });
 
