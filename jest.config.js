@@ -18,6 +18,7 @@ const sharedProjectOptions = {
   ),
   // test/encryption is a separate package with its own command.
   modulePathIgnorePatterns: ['<rootDir>/test/encryption/'],
+  setupFiles: ['<rootDir>/test/setup/workerExit.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
     // A CommonJS build within those packages runs as it is.
@@ -58,7 +59,10 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.tsx'],
       transform: {'\\.mjs$': 'babel-jest'},
-      setupFiles: ['<rootDir>/test/setup/reactNative.js'],
+      setupFiles: [
+        ...sharedProjectOptions.setupFiles,
+        '<rootDir>/test/setup/reactNative.js',
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/setup/testingLibrary.js'],
     },
   ],
