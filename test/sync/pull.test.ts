@@ -2,7 +2,6 @@ import {
   addMinutes,
   CHART_TABLES,
   createRange,
-  MAX_CHART_PATIENT_COUNT,
   MINUTE_MS,
 } from '@chartwren/domain';
 import {createNetworkError, type RequestInterceptor} from '../../dev/fakes';
