@@ -27,13 +27,14 @@ interface ClinicFacts {
   lost_values_by_change_id: Record<string, FieldValues>;
 }
 
-// $1 is the clinic id, followed by one array of ids per table.
+// $1 is the clinic id, followed by one array of ids per table. With `= ANY`, a plan
+// cached while a table was small would compare each of its rows with each id.
 const ROWS_SQL = WRITABLE_TABLES.map(
   (table, index) => `
     SELECT '${table}' AS table_name, field_updated_at,
       ${buildRowJsonSql(table)} AS row
     FROM ${table}
-    WHERE clinic_id = $1 AND id = ANY($${index + 2})`,
+    WHERE clinic_id = $1 AND id IN (SELECT unnest($${index + 2}::uuid[]))`,
 ).join(' UNION ALL ');
 
 const CLINIC_FACTS_SQL = `
@@ -45,7 +46,7 @@ const CLINIC_FACTS_SQL = `
     ) AS patient_ids_with_visits,
     (
       SELECT coalesce(json_object_agg(id, lost_values), '{}') FROM change_log
-      WHERE clinic_id = $1 AND id = ANY($3)
+      WHERE clinic_id = $1 AND id IN (SELECT unnest($3::uuid[]))
     ) AS lost_values_by_change_id`;
 
 // The condition on patient_id lets the query use the history index.
