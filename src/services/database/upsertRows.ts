@@ -2,6 +2,7 @@ import {
   buildPatientSearchText,
   type Patient,
   type RowByTable,
+  type ServerRow,
   type SyncedTable,
 } from '@chartwren/domain';
 import {COLUMNS} from './columns';
@@ -48,4 +49,27 @@ export async function upsertRows<Table extends SyncedTable>(
   await transaction.execute(table, buildUpsertSql(table), [
     JSON.stringify(storedRows),
   ]);
+}
+
+/**
+ * Raises only the `synced_at` of stored `rows`. A following `upsertRows` then
+ * skips each row that has no other change, and leaves its index pages unwritten.
+ */
+export async function advanceSyncTimestamps(
+  transaction: Transaction,
+  table: SyncedTable,
+  rows: ServerRow[],
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  const timestampsById = Object.fromEntries(
+    rows.map(row => [row.id, row.synced_at]),
+  );
+  await transaction.execute(
+    table,
+    `UPDATE ${table} SET synced_at = value FROM json_each(?)
+     WHERE ${table}.id = key AND (synced_at IS NULL OR synced_at < value)`,
+    [JSON.stringify(timestampsById)],
+  );
 }

@@ -1,11 +1,13 @@
 import {
   pickFields,
   VISIT_TEXT_FIELDS,
+  WRITABLE_TABLES,
   type PushResult,
 } from '@chartwren/domain';
 import type {Transaction} from '../database/Database';
 import {deleteChanges, rejectChange} from '../database/queue/changeQueue';
 import type {PendingChange} from '../database/queue/pendingChange';
+import {advanceSyncTimestamps} from '../database/upsertRows';
 import {storeServerRows, type ServerRows} from './storeServerRows';
 
 /** Keeps the values that `change` lost. `typed_texts` keeps a visit's texts. */
@@ -66,5 +68,9 @@ export async function storePushResults(
   }
   // Delete first, so that only unanswered edits are applied on top of the rows.
   await deleteChanges(transaction, acceptedIds);
+  // Most pushed rows come back with no other difference.
+  for (const table of WRITABLE_TABLES) {
+    await advanceSyncTimestamps(transaction, table, serverRows[table] ?? []);
+  }
   await storeServerRows(transaction, serverRows);
 }
