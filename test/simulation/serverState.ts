@@ -1,11 +1,11 @@
 import {
+  SYNCED_COLUMNS,
   SYNCED_TABLES,
   toTimestamp,
   type ChangeLogEntry,
   type RowByTable,
   type SyncedTable,
 } from '@chartwren/domain';
-import {COLUMNS} from '../../src/services/database/columns';
 import type {Simulation} from './simulationState';
 
 export type ServerState = {[Table in SyncedTable]: RowByTable[Table][]} & {
@@ -21,7 +21,9 @@ export async function readServerState({
   const tableSelects = SYNCED_TABLES.map(
     table => `'${table}', ARRAY(
       SELECT to_json(selected) FROM (
-        SELECT ${COLUMNS[table].join(', ')} FROM ${table} WHERE clinic_id = $1
+        SELECT ${SYNCED_COLUMNS[table].join(
+          ', ',
+        )} FROM ${table} WHERE clinic_id = $1
       ) AS selected)`,
   );
   const {rows} = await server.pool.query(

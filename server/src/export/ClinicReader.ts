@@ -1,6 +1,10 @@
-import type {Appointment, RowByTable, SyncedTable} from '@chartwren/domain';
+import {
+  SYNCED_COLUMNS,
+  type Appointment,
+  type RowByTable,
+  type SyncedTable,
+} from '@chartwren/domain';
 import type {PoolClient, QueryResultRow} from 'pg';
-import {listColumns} from '../sync/columns';
 
 export const BATCH_ROW_COUNT = 200;
 
@@ -19,12 +23,12 @@ export class ClinicReader {
   readRows<Table extends SyncedTable>(
     table: Table,
   ): AsyncIterable<RowByTable[Table]> {
-    return this.streamTable(table, listColumns(table));
+    return this.streamTable(table, SYNCED_COLUMNS[table]);
   }
 
   readAppointments(): AsyncIterable<ExportedAppointment> {
     return this.streamTable('appointments', [
-      ...listColumns('appointments'),
+      ...SYNCED_COLUMNS.appointments,
       `(SELECT deleted FROM patients WHERE id = patient_id AND clinic_id = $1)
          AS is_patient_deleted`,
     ]);

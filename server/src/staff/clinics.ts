@@ -1,8 +1,7 @@
-import {toTimestamp, type Clinic} from '@chartwren/domain';
+import {SYNCED_COLUMNS, toTimestamp, type Clinic} from '@chartwren/domain';
 import type {Queryable} from '../database/pool';
-import {listColumns} from '../sync/columns';
 
-const CLINIC_COLUMNS = listColumns('clinics').join(', ');
+const CLINIC_COLUMNS = SYNCED_COLUMNS.clinics.join(', ');
 
 export async function getClinic(
   database: Queryable,

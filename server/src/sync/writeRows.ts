@@ -1,6 +1,9 @@
-import {WRITABLE_TABLES, type Timestamp} from '@chartwren/domain';
+import {
+  SYNCED_COLUMNS,
+  WRITABLE_TABLES,
+  type Timestamp,
+} from '@chartwren/domain';
 import type {Queryable} from '../database/pool';
-import {listColumns} from './columns';
 import {allocateSyncTimestamps} from './syncTimestamps';
 
 const TABLES_PARENTS_FIRST = ['staff_members', ...WRITABLE_TABLES] as const;
@@ -19,8 +22,8 @@ export type WrittenRows<Rows extends RowsToWrite> = {
 function buildUpsertSql(table: Table): string {
   const columns =
     table === 'staff_members'
-      ? listColumns(table)
-      : [...listColumns(table), 'field_updated_at'];
+      ? SYNCED_COLUMNS[table]
+      : [...SYNCED_COLUMNS[table], 'field_updated_at'];
   const assignments = columns
     .filter(column => column !== 'id' && column !== 'clinic_id')
     .map(column => `${column} = excluded.${column}`);

@@ -1,10 +1,11 @@
 import {
+  BOOLEAN_COLUMNS,
   LIST_FIELDS,
+  SYNCED_COLUMNS,
   type RowByTable,
   type SyncedTable,
 } from '@chartwren/domain';
 import type {SqlRow, SqlValue} from '../interfaces';
-import {BOOLEAN_COLUMNS, COLUMNS} from './columns';
 import type {SqlReader} from './Database';
 
 /** Without the plus, SQLite compiles the statement again for the bound value. */
@@ -47,7 +48,7 @@ export function selectRows<Table extends SyncedTable>(
   parameters?: SqlValue[],
 ): Promise<RowByTable[Table][]> {
   // `*` compiles faster than a column list, but `patients` also has `search_text`.
-  const columns = (table === 'patients' ? COLUMNS.patients : ['*']).map(
+  const columns = (table === 'patients' ? SYNCED_COLUMNS.patients : ['*']).map(
     column => `${table}.${column}`,
   );
   return queryRows(

@@ -1,18 +1,18 @@
 import {
   buildPatientSearchText,
+  SYNCED_COLUMNS,
   type Patient,
   type RowByTable,
   type ServerRow,
   type SyncedTable,
 } from '@chartwren/domain';
-import {COLUMNS} from './columns';
 import type {Transaction} from './Database';
 
 function buildUpsertSql(table: SyncedTable): string {
   const columns =
     table === 'patients'
-      ? [...COLUMNS.patients, 'search_text']
-      : COLUMNS[table];
+      ? [...SYNCED_COLUMNS.patients, 'search_text']
+      : SYNCED_COLUMNS[table];
   const values = columns.map(column => `value ->> '$.${column}'`);
   const updatedColumns = columns.filter(column => column !== 'id');
   const storedValues = `(${updatedColumns.join(', ')})`;

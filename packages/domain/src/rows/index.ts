@@ -1,6 +1,7 @@
 export * from './appointment';
 export * from './attachment';
 export * from './clinic';
+export * from './columns';
 export * from './fields';
 export * from './measurement';
 export * from './patient';

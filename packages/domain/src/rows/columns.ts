@@ -1,9 +1,6 @@
-import {
-  clinicSchema,
-  ROW_SCHEMAS,
-  staffMemberSchema,
-  type SyncedTable,
-} from '@chartwren/domain';
+import {clinicSchema} from './clinic';
+import {staffMemberSchema} from './staffMember';
+import {ROW_SCHEMAS, type SyncedTable} from './tables';
 
 function listColumns(
   schema: {shape: object},
@@ -12,8 +9,8 @@ function listColumns(
   return [...Object.keys(schema.shape), ...serverColumns, 'synced_at'];
 }
 
-/** The fields of each row type. Any other field in a server row is ignored. */
-export const COLUMNS: Record<SyncedTable, string[]> = {
+/** The columns that the server sends and the phone stores. The phone ignores any other. */
+export const SYNCED_COLUMNS: Record<SyncedTable, string[]> = {
   clinics: listColumns(clinicSchema),
   staff_members: listColumns(staffMemberSchema),
   patients: listColumns(ROW_SCHEMAS.patients, 'created_by'),
