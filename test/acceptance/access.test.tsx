@@ -1,7 +1,5 @@
-import {MINUTE_MS} from '@chartwren/domain';
 import {screen} from '@testing-library/react-native';
 import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
-import {buildPatientDetails} from '../factories';
 import {listStoredItems} from '../support/phone/setUpAccountTests';
 import {
   executeCommand,
@@ -13,46 +11,18 @@ import {
   type TestSmtpServer,
 } from '../support/server/startSmtpServer';
 import {
-  advanceTime,
-  createPhone,
+  EMPTY_TODAY,
   findControl,
-  findField,
+  inviteByEmail,
+  launchSignedOutPhone,
   setUpAcceptanceTests,
   signIn,
   startHeadlessPhone,
-  startPhone,
   tap,
   typeText,
-  type AcceptancePhone,
 } from './support';
 
-const EMPTY_TODAY = 'No appointments';
-
 const server = setUpAcceptanceTests();
-
-async function launchSignedOutPhone() {
-  const phone = createPhone();
-  await phone.launchApp();
-  return phone;
-}
-
-async function openSettings() {
-  const {head} = await server.createClinic();
-  const phone = await startPhone(head);
-  await tap('Settings');
-  return {head, phone};
-}
-
-async function openInviteSheet() {
-  await tap('Staff');
-  await tap('Invite a colleague');
-}
-
-async function inviteByEmail(email: string) {
-  await openInviteSheet();
-  await typeText('E-mail', email);
-  await tap('Send invitation');
-}
 
 describe('a new clinic', () => {
   const MAIL_FROM = 'chartwren@clinic.example';
@@ -171,163 +141,6 @@ describe('signing in', () => {
     await signIn({email, password});
 
     expect(screen.getByText(EMPTY_TODAY)).toBeVisible();
-  });
-});
-
-describe('Staff', () => {
-  it('[acceptance check 11: Revoke] revokes a doctor, whose phone erases and returns to Sign-in at its next sync', async () => {
-    const {clinic, head} = await server.createClinic();
-    const doctorPhone = await startHeadlessPhone(
-      await server.addMember(clinic.id, 'doctor', 'Dr Samir Aziz'),
-    );
-    await doctorPhone.setAirplaneMode(true);
-    await startPhone(head);
-    await tap('Settings');
-    await tap('Staff');
-
-    await tap('Dr Samir Aziz');
-    await tap('Revoke access');
-    await tap('Revoke access');
-    await doctorPhone.launchApp();
-    expect(screen.getByText(EMPTY_TODAY)).toBeVisible();
-    await doctorPhone.setAirplaneMode(false);
-
-    expect(await findControl('Sign in')).toBeVisible();
-    expect(listStoredItems(doctorPhone.services)).toEqual([]);
-  });
-
-  it('adds a member by an account identifier as it is typed', async () => {
-    const {accountId} = await server.createAccount('Dr Samir Aziz');
-    await openSettings();
-    await openInviteSheet();
-
-    await tap('By identifier');
-    await typeText('Account identifier', ` ${accountId.toLowerCase()} `);
-    await tap('Grant access');
-
-    expect(await findControl('Dr Samir Aziz')).toHaveTextContent(/Doctor/);
-  });
-
-  it("changes a member's role", async () => {
-    const {head} = await openSettings();
-    await server.addMember(head.clinicId, 'doctor', 'Dr Samir Aziz');
-    await tap('Staff');
-
-    await tap('Dr Samir Aziz');
-    await tap('Set role: Head');
-
-    expect(await findControl('Dr Samir Aziz')).toHaveTextContent(/Head/);
-  });
-
-  it('resends an invitation whose e-mail failed', async () => {
-    const {email} = generateCredentials();
-    await openSettings();
-    jest
-      .spyOn(server.mailer, 'send')
-      .mockRejectedValueOnce(new Error('connection refused'));
-    await inviteByEmail(email);
-    expect(screen.getByText(/its e-mail could not be sent/)).toBeVisible();
-
-    await tap('Resend invitation');
-
-    expect(server.mailer.findLastMessage(email)).toBeDefined();
-  });
-});
-
-describe('Settings', () => {
-  it.each([
-    ['Sign out', 'Sign out and lose them'],
-    ['Erase local data', 'Erase and lose them'],
-  ])(
-    '%s loses pending changes only after a confirmation that counts them',
-    async (label, confirmLabel) => {
-      const {phone} = await openSettings();
-      await phone.setAirplaneMode(true);
-      await phone.account.repositories.patients.create(buildPatientDetails());
-      await phone.account.repositories.patients.create(buildPatientDetails());
-
-      await tap(label);
-      await tap('Cancel');
-      await tap(label);
-      expect(screen.getByText(/2 pending changes/)).toBeVisible();
-      await tap(confirmLabel);
-
-      expect(await findControl('Sign in')).toBeVisible();
-      expect(listStoredItems(phone.services)).toEqual([]);
-    },
-  );
-
-  it('erases a lost phone at its next sync', async () => {
-    const {head} = await openSettings();
-    const lostPhone = await startHeadlessPhone(head);
-
-    await tap('Erase my other phones');
-    await tap('Erase other phones');
-    await lostPhone.syncNow();
-
-    expect(listStoredItems(lostPhone.services)).toEqual([]);
-  });
-
-  it('switches to Arabic at once, and says that the direction needs a restart', async () => {
-    await openSettings();
-
-    await tap('Language');
-    await tap('العربية');
-
-    expect(
-      screen.getByText(/يتغير اتجاه الواجهة عند التشغيل التالي/),
-    ).toBeVisible();
-  });
-});
-
-describe('the app lock', () => {
-  async function lockOverOpenSheet(phone: AcceptancePhone) {
-    const {deviceAuthentication} = phone.services;
-    await openInviteSheet();
-    await typeText('E-mail', 'half.typed@');
-    deviceAuthentication.result = 'cancelled';
-    await phone.setAppState('background');
-    await advanceTime(5 * MINUTE_MS);
-    await phone.setAppState('active');
-  }
-
-  it('hides the screen and its open sheet from screen readers', async () => {
-    const {phone} = await openSettings();
-
-    await lockOverOpenSheet(phone);
-
-    expect(screen.getByRole('button')).toHaveTextContent('Unlock');
-  });
-
-  it('covers the screen only while the app is in the background', async () => {
-    const {phone} = await openSettings();
-
-    await phone.setAppState('background');
-    expect(screen.getByTestId('background-cover')).toBeVisible();
-
-    await phone.setAppState('active');
-    expect(screen.queryByTestId('background-cover')).toBeNull();
-  });
-
-  it('keeps unsaved input', async () => {
-    const {phone} = await openSettings();
-    await lockOverOpenSheet(phone);
-    phone.services.deviceAuthentication.result = 'success';
-
-    await tap('Unlock');
-
-    expect(await findField('E-mail')).toHaveDisplayValue('half.typed@');
-  });
-
-  it('asks for a passcode on a phone without one', async () => {
-    const {head} = await server.createClinic();
-    const {services} = await launchSignedOutPhone();
-    services.deviceAuthentication.result = 'no_passcode';
-
-    await signIn(head);
-
-    expect(screen.getByText('Set a passcode on this phone')).toBeVisible();
-    expect(screen.queryByText(EMPTY_TODAY)).toBeNull();
   });
 });
 

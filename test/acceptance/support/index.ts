@@ -1,3 +1,4 @@
+export * from './accessSteps';
 export type {AcceptancePhone} from './AcceptancePhone';
 export * from './createSchedule';
 export * from './environment';
