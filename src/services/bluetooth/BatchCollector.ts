@@ -1,6 +1,6 @@
 import {SECOND_MS} from '@chartwren/domain';
 import {fromByteArray} from 'base64-js';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import type {CancelTimer, Clock} from '../interfaces';
 import {decodeMeasurement} from './decodeMeasurement';
 import type {BatchPhase, DeviceClock} from './DeviceClock';
@@ -118,7 +118,7 @@ export class BatchCollector {
         ? deviceClock.getAgeMs(decoded.time, phase)
         : null;
     return {
-      id: createUuid(),
+      id: generateUuid(),
       device,
       measurement: isKetone
         ? discardMeasurement('unsupported', decoded.time)
