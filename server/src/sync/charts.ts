@@ -3,18 +3,14 @@ import type {Queryable} from '../database/pool';
 import {buildRowJsonSql} from './columns';
 import {serializeRowsReply, type SerializedRow} from './rowsReply';
 
-/**
- * Joins a table's rows in PostgreSQL, because pg spends time on each result row.
- * The order puts a chart's rows on adjacent pages of the phone's database.
- */
+/** The order puts a chart's rows on adjacent pages of the phone's database. */
 function buildChartRowsSql(table: ChartTable): string {
-  return `
-    SELECT '${table}', string_agg(${buildRowJsonSql(
-    table,
-  )}::text, ',' ORDER BY patient_id)
+  return `(
+    SELECT '${table}', ${buildRowJsonSql(table)}::text
     FROM ${table}
     WHERE clinic_id = $1 AND patient_id = ANY($2)
-    HAVING count(*) > 0`;
+    ORDER BY patient_id
+  )`;
 }
 
 // One statement reads one snapshot.

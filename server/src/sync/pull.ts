@@ -4,6 +4,7 @@ import {
   getLaterTimestamp,
   MAX_APPOINTMENT_MINUTES,
   MAX_SYNC_PAGE_BYTES,
+  MAX_SYNC_PAGE_ROW_COUNT,
   SYNCED_TABLES,
   toTimestamp,
   type ParsedSyncQuery,
@@ -23,6 +24,10 @@ interface PulledRow extends SerializedRow {
   has_more: boolean;
 }
 
+/**
+ * The upper bound is always true. It makes the planner expect a short range for any
+ * `since`, so it keeps one index plan: planning takes longer than a typical page.
+ */
 function buildChangedRowsSql(table: SyncedTable): string {
   const isChartTable = CHART_TABLES.some(chartTable => chartTable === table);
   const lowerBound = isChartTable ? 'GREATEST($2, $3::timestamptz)' : '$2';
@@ -31,15 +36,17 @@ function buildChangedRowsSql(table: SyncedTable): string {
       ${buildRowJsonSql(table)}::text AS json
     FROM ${table}
     WHERE clinic_id = $1 AND synced_at > ${lowerBound}
+      AND synced_at <= (SELECT last_synced_at FROM clinic)
     ORDER BY synced_at
+    LIMIT ${MAX_SYNC_PAGE_ROW_COUNT + 1}
   )`;
 }
 
-// One statement reads one snapshot: the changed rows up to the page's row or byte
-// limit, then the window's appointments that are not already in that page.
-// $1 clinic id, $2 since, $3 baseline cursor, $4 row limit, $5 and $6 the window.
-const PULL_SQL = `
-  WITH changed AS (
+// The changed rows up to the page's row or byte limit.
+// $1 clinic id, $2 since, $3 baseline cursor, $4 row limit.
+const PAGE_SQL = `
+  WITH clinic AS (SELECT last_synced_at FROM clinics WHERE id = $1),
+  changed AS (
     ${SYNCED_TABLES.map(buildChangedRowsSql).join(' UNION ALL ')}
     ORDER BY synced_at
     LIMIT $4::integer + 1
@@ -52,7 +59,7 @@ const PULL_SQL = `
     FROM changed
     WINDOW running AS (ORDER BY synced_at ROWS UNBOUNDED PRECEDING)
   ),
-  page AS (
+  page AS MATERIALIZED (
     SELECT
       max(synced_at) FILTER (
         WHERE row_count <= $4 AND byte_offset < ${MAX_SYNC_PAGE_BYTES}
@@ -66,7 +73,11 @@ const PULL_SQL = `
     CASE WHEN synced_at = page_end THEN page_end END AS page_end,
     page_end < changed_end AS has_more
   FROM changed, page
-  WHERE synced_at <= page_end
+  WHERE synced_at <= page_end`;
+
+// One statement reads one snapshot: the page, then the appointments from $5 to $6
+// that are not already in it.
+const PAGE_AND_WINDOW_SQL = `${PAGE_SQL}
   UNION ALL
   SELECT 'appointments', ${buildRowJsonSql('appointments')}::text, NULL, false
   FROM appointments
@@ -90,18 +101,20 @@ async function selectRows(
   {since, from, to, limit}: ParsedSyncQuery,
   baselineCursor: Timestamp | null,
 ): Promise<PulledRow[]> {
-  const {rows} = await database.query<PulledRow>({
-    name: 'pull-rows',
-    text: PULL_SQL,
-    values: [
-      clinicId,
-      since ?? '-infinity',
-      baselineCursor,
-      limit,
-      from && getDayBounds(from, timezone).starts_at,
-      to && getDayBounds(to, timezone).ends_at,
-    ],
-  });
+  const values = [clinicId, since ?? '-infinity', baselineCursor, limit];
+  const {rows} = await database.query<PulledRow>(
+    from && to
+      ? {
+          name: 'pull-page-and-window',
+          text: PAGE_AND_WINDOW_SQL,
+          values: [
+            ...values,
+            getDayBounds(from, timezone).starts_at,
+            getDayBounds(to, timezone).ends_at,
+          ],
+        }
+      : {name: 'pull-page', text: PAGE_SQL, values},
+  );
   return rows;
 }
 

@@ -1,6 +1,6 @@
 import type {SyncedTable} from '@chartwren/domain';
 
-/** One row, or several separated by commas, that PostgreSQL has serialized. */
+/** A row that PostgreSQL has serialized. */
 export interface SerializedRow {
   table_name: SyncedTable;
   json: string;
