@@ -1,22 +1,12 @@
-import {
-  addMinutes,
-  CHART_TABLES,
-  createRange,
-  MINUTE_MS,
-} from '@chartwren/domain';
+import {MINUTE_MS} from '@chartwren/domain';
 import {createNetworkError, type RequestInterceptor} from '../../dev/fakes';
+import {isDayDownloaded} from '../../src/services/database/downloadMarks';
+import {buildMeasurement, buildPatient} from '../factories';
 import {
-  isChartDownloaded,
-  isDayDownloaded,
-} from '../../src/services/database/downloadMarks';
-import {MAX_BATCH_CHART_COUNT} from '../../src/services/sync/ChartDownloader';
-import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
-import {
-  exceedTimeout,
   interceptNextRequest,
   interceptRequests,
 } from '../support/phone/networkFaults';
-import {setUpSyncTests, START_TIME} from '../support/phone/setUpSyncTests';
+import {setUpSyncTests} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
 
 const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
@@ -43,22 +33,6 @@ async function measureEveryPatient(phone: SyncPhone) {
     await phone.insertRow('measurements', buildMeasurement({patient_id: id}));
   }
   await phone.sync.syncNow();
-}
-
-function seedBookedPatients(
-  phone: SyncPhone,
-  patientCount: number,
-  startsAt: string,
-) {
-  const patients = Array.from({length: patientCount}, () => buildPatient());
-  const appointments = patients.map(({id}) =>
-    buildAppointment({
-      patient_id: id,
-      staff_id: phone.staffId,
-      starts_at: startsAt,
-    }),
-  );
-  return seedRows({patients, appointments});
 }
 
 describe('first sync', () => {
@@ -96,6 +70,21 @@ describe('first sync', () => {
     expect(await isDayDownloaded(phone.database, '2027-02-10')).toBe(true);
   });
 
+  it('stores the coming week and its patients with the second page', async () => {
+    await seedRows({patients: Array.from({length: 5}, () => buildPatient())});
+    const {patients: patient} = await seedChart('2027-02-17T09:00:00.000Z');
+    const phone = await createPhone();
+    let pageCount = 0;
+    interceptRequests(phone, '/sync', (request, send) =>
+      (++pageCount > 2 ? dropRequest : limitPageSize)(request, send),
+    );
+
+    await phone.start();
+
+    expect(await isDayDownloaded(phone.database, '2027-02-17')).toBe(true);
+    expect(await phone.findRow('patients', patient.id)).not.toBeNull();
+  });
+
   it('misses nothing of a chart that the phone created before it', async () => {
     const phone = await createPhone();
     const otherPhone = await startPhone();
@@ -123,39 +112,6 @@ describe('first sync', () => {
     await phone.start();
 
     expect(await phone.listRows('patients')).toHaveLength(5);
-  });
-
-  it("requests today's charts first", async () => {
-    await seedChart('2027-02-09T09:00:00.000Z');
-    const {patients: patient} = await seedChart();
-    const phone = await createPhone();
-    const recordRequest = jest.fn((_request, send) => send());
-    interceptNextRequest(phone, '/charts', recordRequest);
-
-    await phone.start();
-
-    expect(
-      recordRequest.mock.calls[0][0].params.patient_ids.split(',')[0],
-    ).toBe(patient.id);
-  });
-
-  it('reports the progress of the charts', async () => {
-    const phone = await createPhone();
-    await seedBookedPatients(phone, MAX_BATCH_CHART_COUNT + 1, START_TIME);
-    let progress;
-    interceptRequests(phone, '/charts', async (_request, send) => {
-      const response = await send();
-      progress = phone.sync.getState().progress;
-      return response;
-    });
-
-    await phone.start();
-
-    expect(progress).toEqual({
-      phase: 'charts',
-      completedCount: 300,
-      totalCount: 301,
-    });
   });
 });
 
@@ -198,23 +154,6 @@ describe('pull', () => {
     ]);
   });
 
-  it('brings the whole old chart of a patient booked for tomorrow', async () => {
-    const chart = await seedChart(TWO_YEARS_AGO);
-    const [phoneA, phoneB] = [await startPhone(), await startPhone()];
-    await phoneA.repositories.appointments.book(chart.patients.id, {
-      ...createRange(addMinutes(START_TIME, 24 * 60), 30),
-      staff_id: phoneA.staffId,
-      reason: '',
-    });
-    await phoneA.sync.syncNow();
-
-    await phoneB.sync.syncNow();
-
-    for (const table of CHART_TABLES) {
-      expect(await phoneB.findRow(table, chart[table].id)).not.toBeNull();
-    }
-  });
-
   it('downloads the days and charts around a selected date', async () => {
     await seedChart(TWO_YEARS_AGO);
     const phone = await startPhone();
@@ -223,34 +162,6 @@ describe('pull', () => {
 
     expect(await isDayDownloaded(phone.database, '2025-02-10')).toBe(true);
     expect(await phone.listRows('prescriptions')).toHaveLength(1);
-  });
-
-  it('downloads on reconnect a chart that was opened offline', async () => {
-    const {patients: patient} = await seedChart(TWO_YEARS_AGO);
-    const phone = await startPhone();
-    phone.goOffline();
-    await phone.sync.openChart(patient.id);
-
-    await phone.goOnline();
-
-    expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
-  });
-
-  it('requests fewer charts at a time after a timeout', async () => {
-    const phone = await startPhone();
-    await seedBookedPatients(phone, 90, START_TIME);
-    interceptRequests(phone, '/charts', (request, send) =>
-      request.params.patient_ids.split(',').length > 80
-        ? exceedTimeout(phone, request)
-        : send(),
-    );
-    await phone.sync.syncNow();
-
-    await phone.sync.syncNow();
-
-    expect(
-      await phone.database.query('SELECT 1 FROM downloaded_charts'),
-    ).toHaveLength(90);
   });
 
   it('ignores a column that the phone does not know', async () => {

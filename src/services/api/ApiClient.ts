@@ -7,7 +7,7 @@ import {
   type HttpClient,
   type HttpRequest,
 } from './HttpClient';
-import {isSuccessStatus, parseReply} from './parseReply';
+import {assertSuccessStatus} from './parseReply';
 
 /** `expired`: the API refused the refresh token. */
 export type SessionEndReason = 'expired' | 'revoked' | 'no_membership';
@@ -40,6 +40,13 @@ export class ApiClient {
     return this.send({method: 'GET', path, params});
   }
 
+  /** Like `get`, but leaves parsing the reply to the caller. */
+  getText(path: string, params?: object): Promise<string> {
+    return this.runAuthorized(accessToken =>
+      this.http.fetchText({method: 'GET', path, params, accessToken}),
+    );
+  }
+
   post<Body>(path: string, body?: object): Promise<Body> {
     return this.send({method: 'POST', path, body});
   }
@@ -61,9 +68,8 @@ export class ApiClient {
         url: this.http.baseUrl + path,
         headers: createAuthorizationHeaders(accessToken),
       });
-      return isSuccessStatus(response.status)
-        ? response
-        : parseReply<never>(response.status, response.body);
+      assertSuccessStatus(response.status, response.body);
+      return response;
     });
   }
 

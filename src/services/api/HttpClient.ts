@@ -1,8 +1,8 @@
 import {SECOND_MS} from '@chartwren/domain';
-import axios, {type AxiosInstance} from 'axios';
+import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
 import type {AppServices, Clock} from '../interfaces';
 import {NetworkError, RequestAbortedError} from './errors';
-import {parseReply} from './parseReply';
+import {assertSuccessStatus, parseReply} from './parseReply';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -47,17 +47,15 @@ export class HttpClient {
   }
 
   async send<Body>(request: HttpRequest): Promise<Body> {
-    const response = await this.runWithTimeout(signal =>
-      this.instance.request<string>({
-        method: request.method,
-        url: request.path,
-        params: request.params,
-        data: request.body,
-        headers: createAuthorizationHeaders(request.accessToken),
-        signal,
-      }),
-    );
-    return parseReply(response.status, response.data);
+    const {status, data} = await this.fetchResponse(request);
+    return parseReply(status, data);
+  }
+
+  /** Like `send`, but returns the text of a successful reply without parsing it. */
+  async fetchText(request: HttpRequest): Promise<string> {
+    const {status, data} = await this.fetchResponse(request);
+    assertSuccessStatus(status, data);
+    return data;
   }
 
   /**
@@ -96,5 +94,18 @@ export class HttpClient {
     if (this.signal.aborted) {
       throw new RequestAbortedError();
     }
+  }
+
+  private fetchResponse(request: HttpRequest): Promise<AxiosResponse<string>> {
+    return this.runWithTimeout(signal =>
+      this.instance.request({
+        method: request.method,
+        url: request.path,
+        params: request.params,
+        data: request.body,
+        headers: createAuthorizationHeaders(request.accessToken),
+        signal,
+      }),
+    );
   }
 }

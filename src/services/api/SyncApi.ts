@@ -1,7 +1,5 @@
 import {
-  CHART_TABLES,
   SYNCED_TABLES,
-  type ChartsReply,
   type PushReply,
   type PushRequest,
   type PushResult,
@@ -29,14 +27,9 @@ export class SyncApi {
     return reply;
   }
 
-  async fetchCharts(patientIds: string[]): Promise<ChartsReply> {
-    const reply = await this.client.get<ChartsReply>('/charts', {
-      patient_ids: patientIds.join(','),
-    });
-    assertValidReply(
-      CHART_TABLES.every(table => Array.isArray(reply?.[table])),
-    );
-    return reply;
+  /** Returns the unchecked JSON text of a `ChartsReply`. */
+  fetchChartsText(patientIds: string[]): Promise<string> {
+    return this.client.getText('/charts', {patient_ids: patientIds.join(',')});
   }
 
   /** Returns one result per change, in request order. */

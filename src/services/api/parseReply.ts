@@ -3,10 +3,6 @@ import {ApiError, NetworkError} from './errors';
 
 const errorBodySchema = z.looseObject({code: z.string(), message: z.string()});
 
-export function isSuccessStatus(status: number): boolean {
-  return status >= 200 && status < 300;
-}
-
 function parseJson(status: number, text: string): unknown {
   try {
     return JSON.parse(text);
@@ -16,18 +12,23 @@ function parseJson(status: number, text: string): unknown {
 }
 
 /**
- * Returns the JSON of a successful reply, or undefined for status 204. Throws
- * `ApiError` for the API's error body and `NetworkError` for any other text.
+ * Unless `status` is 2xx, throws `ApiError` for the API's error body and
+ * `NetworkError` for any other `text`.
  */
-export function parseReply<Body>(status: number, text: string): Body {
-  const body = status === 204 ? undefined : parseJson(status, text);
-  if (isSuccessStatus(status)) {
-    return body as Body;
+export function assertSuccessStatus(status: number, text: string): void {
+  if (status >= 200 && status < 300) {
+    return;
   }
-  const errorBody = errorBodySchema.safeParse(body);
+  const errorBody = errorBodySchema.safeParse(parseJson(status, text));
   throw errorBody.success
     ? new ApiError(status, errorBody.data.code, errorBody.data)
     : new NetworkError('invalid_reply', status);
+}
+
+/** Returns the JSON of a successful reply, or undefined for status 204. */
+export function parseReply<Body>(status: number, text: string): Body {
+  assertSuccessStatus(status, text);
+  return (status === 204 ? undefined : parseJson(status, text)) as Body;
 }
 
 /** Returns `body` parsed by `schema`. Throws `NetworkError` for another shape. */

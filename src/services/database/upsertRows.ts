@@ -1,11 +1,13 @@
 import {
   buildPatientSearchText,
   SYNCED_COLUMNS,
+  type ChartTable,
   type Patient,
   type RowByTable,
   type ServerRow,
   type SyncedTable,
 } from '@chartwren/domain';
+import type {SqlValue} from '../interfaces';
 import type {Transaction} from './Database';
 
 function buildUpsertSql(table: SyncedTable): string {
@@ -49,6 +51,15 @@ export async function upsertRows<Table extends SyncedTable>(
   await transaction.execute(table, buildUpsertSql(table), [
     JSON.stringify(storedRows),
   ]);
+}
+
+/** Like `upsertRows`, for an array of rows in SQLite's JSONB format. */
+export async function upsertJsonbRows(
+  transaction: Transaction,
+  table: ChartTable,
+  jsonbRows: SqlValue,
+): Promise<void> {
+  await transaction.execute(table, buildUpsertSql(table), [jsonbRows]);
 }
 
 /**

@@ -1,4 +1,4 @@
-import {MAX_CHART_PATIENT_COUNT, type ChartsReply} from '@chartwren/domain';
+import {MAX_CHART_PATIENT_COUNT} from '@chartwren/domain';
 import {
   getOverlapParameters,
   OVERLAP_CONDITION,
@@ -7,13 +7,13 @@ import {markChartsDownloaded} from '../database/downloadMarks';
 import {readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {getWindow, toTimeRange, type DownloadScope} from './dateWindows';
-import {downloadBatches} from './downloadBatches';
-import {storeServerRows} from './storeServerRows';
+import type {FetchBatch} from './downloadBatches';
+import {storeChartsReply} from './storeChartsReply';
 import type {SyncContext} from './syncContext';
 
 interface ChartBatch {
   patientIds: string[];
-  replies: ChartsReply[];
+  replyTexts: string[];
 }
 
 /** The requests of a batch run in parallel, and their replies share one commit. */
@@ -56,32 +56,31 @@ export class ChartDownloader {
     this.queuedPatientIds = new Set([patientId, ...this.queuedPatientIds]);
   }
 
-  async downloadCharts(scope: DownloadScope): Promise<void> {
-    if (
-      scope.today !== this.scannedScope?.today ||
-      scope.selectedDate !== this.scannedScope.selectedDate
-    ) {
-      await this.enqueueMissingCharts(scope);
-    }
+  /** Returns a function that fetches the next queued charts on each call. */
+  createChartFetcher(): FetchBatch {
+    let previousIds = new Set<string>();
     let completedCount = 0;
-    await downloadBatches<ChartBatch>(
-      previous => this.fetchBatch(new Set(previous?.patientIds)),
-      async batch => {
+    return async () => {
+      const batch = await this.fetchBatch(previousIds);
+      previousIds = new Set(batch?.patientIds);
+      if (batch === null) {
+        return null;
+      }
+      return async () => {
         await this.storeBatch(batch);
         completedCount += batch.patientIds.length;
-        const totalCount = completedCount + this.queuedPatientIds.size;
-        if (completedCount < totalCount) {
-          this.context.reportProgress({
-            phase: 'charts',
-            completedCount,
-            totalCount,
-          });
-        }
-      },
-    );
+        this.reportProgress(completedCount);
+      };
+    };
   }
 
-  private enqueueMissingCharts(scope: DownloadScope): Promise<void> {
+  async enqueueMissingCharts(scope: DownloadScope): Promise<void> {
+    if (
+      scope.today === this.scannedScope?.today &&
+      scope.selectedDate === this.scannedScope.selectedDate
+    ) {
+      return;
+    }
     const centerDates = [...new Set([scope.today, scope.selectedDate])];
     const scansByPriority = [
       ...centerDates.map(date => ({
@@ -95,7 +94,7 @@ export class ChartDownloader {
       })),
     ];
     // The transaction keeps a booking from falling between the queries.
-    return this.context.database.transaction(async transaction => {
+    await this.context.database.transaction(async transaction => {
       for (const {range, order} of scansByPriority) {
         const rows = await transaction.query<{patient_id: string}>(
           `SELECT patient_id FROM appointments
@@ -120,23 +119,37 @@ export class ChartDownloader {
       return null;
     }
     const {api} = this.context;
-    const replies = await this.batchSize.measureRequest(() =>
+    const replyTexts = await this.batchSize.measureRequest(() =>
       Promise.all(
-        splitIntoRequests(patientIds).map(ids => api.fetchCharts(ids)),
+        splitIntoRequests(patientIds).map(ids => api.fetchChartsText(ids)),
       ),
     );
-    return {patientIds, replies};
+    return {patientIds, replyTexts};
   }
 
-  private async storeBatch({patientIds, replies}: ChartBatch): Promise<void> {
+  private async storeBatch({
+    patientIds,
+    replyTexts,
+  }: ChartBatch): Promise<void> {
     const {database, clock} = this.context;
     await database.transaction(async transaction => {
       const now = await readServerTime(transaction, clock);
-      for (const reply of replies) {
-        await storeServerRows(transaction, reply);
-        await markChartsDownloaded(transaction, reply.patient_ids, now);
+      for (const replyText of replyTexts) {
+        const storedIds = await storeChartsReply(transaction, replyText);
+        await markChartsDownloaded(transaction, storedIds, now);
       }
     });
     patientIds.forEach(id => this.queuedPatientIds.delete(id));
+  }
+
+  private reportProgress(completedCount: number): void {
+    const totalCount = completedCount + this.queuedPatientIds.size;
+    if (completedCount < totalCount) {
+      this.context.reportProgress({
+        phase: 'charts',
+        completedCount,
+        totalCount,
+      });
+    }
   }
 }

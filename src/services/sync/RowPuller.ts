@@ -13,7 +13,7 @@ import {
 } from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {getWindow, type DateRange, type DownloadScope} from './dateWindows';
-import {downloadBatches} from './downloadBatches';
+import type {FetchBatch} from './downloadBatches';
 import {listServerRows, storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
 
@@ -46,6 +46,17 @@ function estimateClockOffset(
   return serverTimeMs - phoneTimeMs;
 }
 
+/** Returns the windows. A new phone starts with today and the days after it. */
+function listRequiredRanges(
+  {today, selectedDate}: DownloadScope,
+  isNewPhone: boolean,
+): DateRange[] {
+  const windows = [...new Set([today, selectedDate])].map(getWindow);
+  return isNewPhone
+    ? [{from: today, to: today}, {...getWindow(today), from: today}, ...windows]
+    : windows;
+}
+
 /** Pulls the rows that changed after the cursor, and the missing days. */
 export class RowPuller {
   private readonly pageSize: AdaptiveBatchSize;
@@ -57,37 +68,39 @@ export class RowPuller {
     );
   }
 
-  async pullRows(start: PullPosition, scope: DownloadScope): Promise<void> {
-    const ranges = await this.listMissingRanges(scope);
-    if (start.cursor === null) {
-      ranges.unshift({from: scope.today, to: scope.today});
-    }
-    let completedCount = 0;
-    await downloadBatches<Page>(
-      async previous => {
-        // A range would bring patients that the remaining pages bring again.
-        if (previous?.reply.has_more) {
-          return this.fetchPage(previous.reply, undefined);
-        }
-        return previous === null || ranges.length > 0
-          ? this.fetchPage(previous?.reply ?? start, ranges.shift())
-          : null;
-      },
-      async page => {
-        await this.storePage(page);
-        if (page.reply.has_more) {
-          completedCount += listServerRows(page.reply).length;
-          this.context.reportProgress({phase: 'rows', completedCount});
-        }
-      },
+  /** Returns a function that fetches the next page after `start` on each call. */
+  async createPageFetcher(
+    start: PullPosition,
+    scope: DownloadScope,
+  ): Promise<FetchBatch> {
+    const ranges = await this.listMissingRanges(
+      listRequiredRanges(scope, start.cursor === null),
     );
+    let position = start;
+    let hasMore = true;
+    let rowCount = 0;
+    return async () => {
+      if (!hasMore && ranges.length === 0) {
+        return null;
+      }
+      const page = await this.fetchPage(position, ranges.shift());
+      const {cursor, baseline_cursor, sync_generation, has_more} = page.reply;
+      position = {cursor, baseline_cursor, sync_generation};
+      hasMore = has_more;
+      if (hasMore) {
+        rowCount += listServerRows(page.reply).length;
+        this.context.reportProgress({phase: 'rows', completedCount: rowCount});
+      }
+      return () => this.storePage(page);
+    };
   }
 
-  /** Returns, for each window, the range from its first to its last missing day. */
-  private async listMissingRanges(scope: DownloadScope): Promise<DateRange[]> {
+  /** Narrows each range to its days that are missing and not in an earlier range. */
+  private async listMissingRanges(
+    requiredRanges: DateRange[],
+  ): Promise<DateRange[]> {
     const ranges: DateRange[] = [];
-    for (const centerDate of new Set([scope.today, scope.selectedDate])) {
-      const {from, to} = getWindow(centerDate);
+    for (const {from, to} of requiredRanges) {
       const missingDates = await filterMissingDates(
         this.context.database,
         listDates(from, to),

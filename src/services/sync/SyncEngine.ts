@@ -7,6 +7,7 @@ import {getRow} from '../database/readRows';
 import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
 import {ChangePusher} from './ChangePusher';
 import {ChartDownloader} from './ChartDownloader';
+import {downloadBatches} from './downloadBatches';
 import {recoverFromRestore} from './recoverFromRestore';
 import {RowPuller} from './RowPuller';
 import type {SyncContext} from './syncContext';
@@ -75,7 +76,18 @@ export class SyncEngine {
       timezone,
     );
     const scope = {timezone, today, selectedDate: selectedDate ?? today};
-    await this.puller.pullRows(checkpoint, scope);
-    await this.charts.downloadCharts(scope);
+    const fetchPage = await this.puller.createPageFetcher(checkpoint, scope);
+    const fetchCharts = this.charts.createChartFetcher();
+    // The first charts are fetched while the last page is stored.
+    await downloadBatches(async () => {
+      const storePage = await fetchPage();
+      if (storePage === null) {
+        return fetchCharts();
+      }
+      return async () => {
+        await storePage();
+        await this.charts.enqueueMissingCharts(scope);
+      };
+    });
   }
 }

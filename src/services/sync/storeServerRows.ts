@@ -15,6 +15,8 @@ import {upsertRows} from '../database/upsertRows';
 
 export type ServerRows = Partial<Record<SyncedTable, ServerRow[]>>;
 
+const PENDING_EDIT_CONDITION = "op IN ('update', 'delete') AND NOT is_rejected";
+
 function reapplyChange(row: WritableRow, change: PendingChange): WritableRow {
   const payload = change.payload as UpdatePayload;
   return applyPendingUpdate(
@@ -32,7 +34,7 @@ async function readPendingEdits(
   // The plus makes SQLite scan the queue, which is usually empty, instead of `rows`.
   const changes = await selectChanges(
     transaction,
-    `op IN ('update', 'delete') AND NOT is_rejected
+    `${PENDING_EDIT_CONDITION}
      AND +row_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(rows.map(row => row.id))],
   );
@@ -42,6 +44,19 @@ async function readPendingEdits(
     editsByRowId.set(change.row_id, [...earlierEdits, change]);
   }
   return editsByRowId;
+}
+
+/** Returns true if `storeServerRows` could edit a row of one of `patientIds`. */
+export async function hasPendingEdits(
+  transaction: Transaction,
+  patientIds: string[],
+): Promise<boolean> {
+  const rows = await transaction.query(
+    `SELECT 1 FROM pending_changes WHERE ${PENDING_EDIT_CONDITION}
+     AND patient_id IN (SELECT value FROM json_each(?)) LIMIT 1`,
+    [JSON.stringify(patientIds)],
+  );
+  return rows.length > 0;
 }
 
 export function listServerRows(serverRows: ServerRows): ServerRow[] {

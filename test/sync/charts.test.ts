@@ -1,0 +1,182 @@
+import {addMinutes, CHART_TABLES, createRange} from '@chartwren/domain';
+import {respondWithStatus} from '../../dev/fakes';
+import {isChartDownloaded} from '../../src/services/database/downloadMarks';
+import {MAX_BATCH_CHART_COUNT} from '../../src/services/sync/ChartDownloader';
+import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
+import {
+  exceedTimeout,
+  interceptNextRequest,
+  interceptRequests,
+  respondWithApiError,
+} from '../support/phone/networkFaults';
+import {setUpSyncTests, START_TIME} from '../support/phone/setUpSyncTests';
+import type {SyncPhone} from '../support/phone/SyncPhone';
+
+const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
+
+const {createPhone, startPhone, seedRows, seedChart} = setUpSyncTests();
+
+function seedBookedPatients(
+  phone: SyncPhone,
+  patientCount: number,
+  startsAt: string,
+) {
+  const patients = Array.from({length: patientCount}, () => buildPatient());
+  const appointments = patients.map(({id}) =>
+    buildAppointment({
+      patient_id: id,
+      staff_id: phone.staffId,
+      starts_at: startsAt,
+    }),
+  );
+  return seedRows({patients, appointments});
+}
+
+/** Returns a function that lets requests to `path` succeed again. */
+function failRequests(phone: SyncPhone, path: string) {
+  return interceptRequests(phone, path, request =>
+    respondWithApiError(request, 503),
+  );
+}
+
+describe('chart download', () => {
+  it("requests today's charts first", async () => {
+    await seedChart('2027-02-09T09:00:00.000Z');
+    const {patients: patient} = await seedChart();
+    const phone = await createPhone();
+    const recordRequest = jest.fn((_request, send) => send());
+    interceptNextRequest(phone, '/charts', recordRequest);
+
+    await phone.start();
+
+    expect(
+      recordRequest.mock.calls[0][0].params.patient_ids.split(',')[0],
+    ).toBe(patient.id);
+  });
+
+  it('reports the progress of the charts', async () => {
+    const phone = await createPhone();
+    await seedBookedPatients(phone, MAX_BATCH_CHART_COUNT + 1, START_TIME);
+    let progress;
+    interceptRequests(phone, '/charts', async (_request, send) => {
+      const response = await send();
+      progress = phone.sync.getState().progress;
+      return response;
+    });
+
+    await phone.start();
+
+    expect(progress).toEqual({
+      phase: 'charts',
+      completedCount: 300,
+      totalCount: 301,
+    });
+  });
+
+  it('brings the whole old chart of a patient booked for tomorrow', async () => {
+    const chart = await seedChart(TWO_YEARS_AGO);
+    const [phoneA, phoneB] = [await startPhone(), await startPhone()];
+    await phoneA.repositories.appointments.book(chart.patients.id, {
+      ...createRange(addMinutes(START_TIME, 24 * 60), 30),
+      staff_id: phoneA.staffId,
+      reason: '',
+    });
+    await phoneA.sync.syncNow();
+
+    await phoneB.sync.syncNow();
+
+    for (const table of CHART_TABLES) {
+      expect(await phoneB.findRow(table, chart[table].id)).not.toBeNull();
+    }
+  });
+
+  it('downloads on reconnect a chart that was opened offline', async () => {
+    const {patients: patient} = await seedChart(TWO_YEARS_AGO);
+    const phone = await startPhone();
+    phone.goOffline();
+    await phone.sync.openChart(patient.id);
+
+    await phone.goOnline();
+
+    expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
+  });
+
+  it('requests fewer charts at a time after a timeout', async () => {
+    const phone = await startPhone();
+    await seedBookedPatients(phone, 90, START_TIME);
+    interceptRequests(phone, '/charts', (request, send) =>
+      request.params.patient_ids.split(',').length > 80
+        ? exceedTimeout(phone, request)
+        : send(),
+    );
+    await phone.sync.syncNow();
+
+    await phone.sync.syncNow();
+
+    expect(
+      await phone.database.query('SELECT 1 FROM downloaded_charts'),
+    ).toHaveLength(90);
+  });
+
+  it.each(['<html></html>', '', '{"patient_ids":[]}'])(
+    "reports a captive portal's reply '%s'",
+    async body => {
+      await seedChart();
+      const phone = await createPhone();
+      interceptRequests(phone, '/charts', request =>
+        respondWithStatus(request, 200, body),
+      );
+
+      await phone.start();
+
+      expect(phone.sync.getState().failure).toBe('invalid_reply');
+    },
+  );
+});
+
+describe('a downloaded chart', () => {
+  it('has its texts unchanged', async () => {
+    const notes = '"Dry" cough\\n\n\t\u0001 أحمد 🙂 \u2028 {"a":[1]}';
+    const {visits: visit} = await seedChart();
+    await seedRows({visits: [{...visit, notes, complaint: '007'}]});
+
+    const phone = await startPhone();
+
+    expect(await phone.listRows('visits')).toMatchObject([
+      {notes, complaint: '007'},
+    ]);
+  });
+
+  it('has its decimals unchanged', async () => {
+    const {patients: patient} = await seedChart();
+    const measurement = buildMeasurement({
+      patient_id: patient.id,
+      type: 'weight',
+      weight_kg: 72.35,
+    });
+    await seedRows({measurements: [measurement]});
+
+    const phone = await startPhone();
+
+    expect(await phone.findRow('measurements', measurement.id)).toMatchObject({
+      weight_kg: 72.35,
+    });
+  });
+
+  it('keeps a pending edit of one of its rows', async () => {
+    const {appointments: appointment} = await seedChart();
+    const phone = await createPhone();
+    const allowCharts = failRequests(phone, '/charts');
+    failRequests(phone, '/sync/push');
+    await phone.start();
+    await phone.updateRow('appointments', appointment.id, {reason: 'Rash'});
+    allowCharts();
+
+    await phone.sync.syncNow();
+
+    expect(await phone.listRows('visits')).toHaveLength(1);
+    expect(await phone.listRows('appointments')).toMatchObject([
+      {reason: 'Rash'},
+    ]);
+  });
+});
