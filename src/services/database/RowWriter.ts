@@ -11,7 +11,7 @@ import {
   type Timestamp,
   type WritableTable,
 } from '@chartwren/domain';
-import {v4 as generateUuid} from 'uuid';
+import {v7 as generateUuid} from 'uuid';
 import {buildUpdatePayload} from './buildUpdatePayload';
 import type {Transaction} from './Database';
 import {markChartsDownloaded} from './downloadMarks';
@@ -36,6 +36,7 @@ export class RowWriter {
   ): Promise<RowByTable[Table]> {
     const payload = ROW_SCHEMAS[table].parse({
       ...values,
+      // Time-ordered ids put new rows on the same page of an id index.
       id: values.id ?? generateUuid(),
       clinic_id: this.context.clinicId,
       updated_at: await this.createTimestamp(transaction),

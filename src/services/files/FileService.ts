@@ -5,7 +5,7 @@ import {
   type Attachment,
 } from '@chartwren/domain';
 import {Mutex} from 'async-mutex';
-import {v4 as generateUuid} from 'uuid';
+import {v7 as generateUuid} from 'uuid';
 import type {ApiClient} from '../api/ApiClient';
 import {AttachmentApi} from '../api/AttachmentApi';
 import {deleteIncompleteFiles} from '../database/files/fileChunks';

@@ -1,5 +1,5 @@
 import {listChangedFields, VISIT_TEXT_FIELDS} from '@chartwren/domain';
-import {v4 as generateUuid} from 'uuid';
+import {v7 as generateUuid} from 'uuid';
 import type {Transaction} from '../Database';
 import type {NewChange} from './pendingChange';
 
