@@ -37,6 +37,9 @@ const ROWS_SQL = WRITABLE_TABLES.map(
     WHERE clinic_id = $1 AND id IN (SELECT unnest($${index + 2}::uuid[]))`,
 ).join(' UNION ALL ');
 
+// LIMIT keeps one index lookup per change id: a plain join scans a change_log of
+// up to tens of thousands of entries. The statement is not prepared, because a
+// plan cached while the log was almost empty would scan it once per id.
 const CLINIC_FACTS_SQL = `
   SELECT
     ARRAY(SELECT id FROM staff_members WHERE clinic_id = $1) AS staff_ids,
@@ -45,8 +48,11 @@ const CLINIC_FACTS_SQL = `
       WHERE clinic_id = $1 AND patient_id = ANY($2)
     ) AS patient_ids_with_visits,
     (
-      SELECT coalesce(json_object_agg(id, lost_values), '{}') FROM change_log
-      WHERE clinic_id = $1 AND id IN (SELECT unnest($3::uuid[]))
+      SELECT coalesce(json_object_agg(change_id, lost_values), '{}')
+      FROM unnest($3::uuid[]) AS change_id, LATERAL (
+        SELECT lost_values FROM change_log
+        WHERE id = change_id AND clinic_id = $1 LIMIT 1
+      ) AS entry
     ) AS lost_values_by_change_id`;
 
 // The condition on patient_id lets the query use the history index.
@@ -114,7 +120,6 @@ export async function loadPushState(
   const {
     rows: [facts],
   } = await client.query<ClinicFacts>({
-    name: 'load-push-facts',
     text: CLINIC_FACTS_SQL,
     values: [
       clinicId,
