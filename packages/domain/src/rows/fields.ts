@@ -35,10 +35,15 @@ export const dateSchema = z.iso
   .date('invalid_date')
   .refine(isInSupportedYears, 'invalid_date');
 
+/** `isoText` must be valid. Formatting is slow, and phones already send this form. */
+function normalizeTimestamp(isoText: string): Timestamp {
+  return /\.\d{3}Z$/.test(isoText) ? isoText : toTimestamp(isoText);
+}
+
 /** Gives UTC with milliseconds, so that timestamps sort as text. */
 export const timestampSchema = z.iso
   .datetime({offset: true, abort: true, error: 'invalid_timestamp'})
-  .overwrite(toTimestamp)
+  .overwrite(normalizeTimestamp)
   .refine(isInSupportedYears, 'invalid_timestamp');
 
 export const baseRowShape = {

@@ -4,12 +4,7 @@ import {filterFields} from './fieldValues';
 import type {ChangeLogEntry} from './history';
 import {mergeIntoRow} from './mergeRow';
 import type {ServerRow} from './pull';
-import {
-  changeSchema,
-  type Change,
-  type PushResult,
-  type UnvalidatedChange,
-} from './push';
+import type {Change, PushResult, UnvalidatedChange} from './push';
 import {
   addRecordedChange,
   createRowMaps,
@@ -19,7 +14,7 @@ import {
   type StoredRow,
 } from './pushState';
 import {resolveChange} from './resolveChange';
-import {ChangeError} from './validateChange';
+import {ChangeError, parseChange} from './validateChange';
 
 interface PushOutcome {
   /** One per change, in request order, without `row`. */
@@ -31,15 +26,6 @@ interface PushOutcome {
 interface Batch extends Omit<PushOutcome, 'results'> {
   state: PushState;
   context: PushContext;
-}
-
-function parseChange(change: UnvalidatedChange): Change {
-  const result = changeSchema.safeParse(change);
-  if (!result.success) {
-    const [{path, message}] = result.error.issues;
-    throw new ChangeError('invalid_change', String(path[0]), message);
-  }
-  return result.data;
 }
 
 function storeRow(batch: Batch, table: WritableTable, row: StoredRow): void {

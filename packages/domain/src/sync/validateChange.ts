@@ -3,12 +3,20 @@ import {
   ROW_SCHEMAS,
   textListSchema,
   timestampSchema,
+  WRITABLE_TABLES,
   type WritableTable,
 } from '../rows';
 import {isEditableField} from './editableFields';
 import {filterFields, isEqualValue, pickFields} from './fieldValues';
 import {hasAllergyContradiction, listChangedFields} from './mergeFields';
-import type {Change, FieldValues, PushErrorReason, UpdatePayload} from './push';
+import {
+  changeSchema,
+  type Change,
+  type FieldValues,
+  type PushErrorReason,
+  type UnvalidatedChange,
+  type UpdatePayload,
+} from './push';
 import {REFERENCED_TABLES, type PushState, type StoredRow} from './pushState';
 
 /** Rejects one change. The rest of its batch still applies. */
@@ -33,6 +41,20 @@ const IGNORED_FIELDS = new Set([
   'local_path',
 ]);
 
+/** A compiled schema parses faster. Laziness keeps compilation out of app start. */
+function compileLazily<Values>(schema: z.ZodType<Values>): z.ZodType<Values> {
+  return z.lazy(() => z.compile(schema));
+}
+
+const compiledChangeSchema = compileLazily(changeSchema);
+
+const COMPILED_ROW_SCHEMAS = Object.fromEntries(
+  WRITABLE_TABLES.map(table => [
+    table,
+    compileLazily<UpdatePayload>(ROW_SCHEMAS[table]),
+  ]),
+) as Record<WritableTable, z.ZodType<UpdatePayload>>;
+
 export const listsSchema = z.object({
   allergies: textListSchema.optional(),
   conditions: textListSchema.optional(),
@@ -47,6 +69,15 @@ export const restoreMetadataSchema = z.object({
   updated_at: timestampSchema,
   synced_at: timestampSchema.nullish(),
 });
+
+export function parseChange(change: UnvalidatedChange): Change {
+  const result = compiledChangeSchema.safeParse(change);
+  if (!result.success) {
+    const [{path, message}] = result.error.issues;
+    throw new ChangeError('invalid_change', String(path[0]), message);
+  }
+  return result.data;
+}
 
 export function parseValues<Values>(
   schema: z.ZodType<Values>,
@@ -71,7 +102,7 @@ export function parseRowPayload(
   change: Change,
   clinicId: string,
 ): UpdatePayload {
-  const values = parseValues<UpdatePayload>(ROW_SCHEMAS[change.table], {
+  const values = parseValues(COMPILED_ROW_SCHEMAS[change.table], {
     clinic_id: clinicId,
     updated_at: change.created_at,
     ...omitIgnoredFields(change.payload),
@@ -95,7 +126,7 @@ export function parseUpdatePayload(
 ): UpdatePayload {
   const metadata = parseValues(updateMetadataSchema, payload);
   const changedFields = listChangedFields(omitIgnoredFields(payload));
-  const updatedRow = parseValues<FieldValues>(ROW_SCHEMAS[table], {
+  const updatedRow = parseValues(COMPILED_ROW_SCHEMAS[table], {
     ...omitIgnoredFields(row),
     ...pickFields(payload, changedFields),
   });
