@@ -5,11 +5,41 @@ import {
   type HistoryReply,
   type ParsedHistoryQuery,
 } from '@chartwren/domain';
+import {escapeIdentifier} from 'pg';
 import type {Queryable} from '../database/pool';
 
-const COLUMNS = `
-  id, clinic_id, patient_id, staff_id, "table", row_id, op, status, updated_at,
-  received_at, new_values, replaced_values, lost_values, restored_patient`;
+type Column = keyof ChangeLogEntry;
+
+const COLUMN_TYPES: Record<Column, string> = {
+  id: 'uuid',
+  clinic_id: 'uuid',
+  patient_id: 'uuid',
+  staff_id: 'uuid',
+  table: 'text',
+  row_id: 'uuid',
+  op: 'text',
+  status: 'text',
+  updated_at: 'timestamptz',
+  received_at: 'timestamptz',
+  new_values: 'json',
+  replaced_values: 'json',
+  lost_values: 'json',
+  restored_patient: 'boolean',
+};
+
+const COLUMNS = Object.keys(COLUMN_TYPES) as Column[];
+
+// Each parameter is one column's values, which PostgreSQL parses faster than one
+// JSON object per entry. A json column is a JSON array, to avoid escaping it twice.
+const COLUMN_SOURCES = COLUMNS.map((column, index) =>
+  COLUMN_TYPES[column] === 'json'
+    ? `json_array_elements($${index + 1})`
+    : `unnest($${index + 1}::${COLUMN_TYPES[column]}[])`,
+);
+
+const INSERT_SQL = `
+  INSERT INTO change_log (${COLUMNS.map(escapeIdentifier).join(', ')})
+  SELECT * FROM ROWS FROM (${COLUMN_SOURCES.join(', ')})`;
 
 export async function insertLogEntries(
   client: Queryable,
@@ -17,10 +47,11 @@ export async function insertLogEntries(
 ): Promise<void> {
   await client.query({
     name: 'insert-log-entries',
-    text: `
-      INSERT INTO change_log (${COLUMNS})
-      SELECT ${COLUMNS} FROM json_populate_recordset(NULL::change_log, $1)`,
-    values: [JSON.stringify(entries)],
+    text: INSERT_SQL,
+    values: COLUMNS.map(column => {
+      const values = entries.map(entry => entry[column]);
+      return COLUMN_TYPES[column] === 'json' ? JSON.stringify(values) : values;
+    }),
   });
 }
 
