@@ -47,3 +47,18 @@ export function withSnapshot<Result>(
     operation,
   );
 }
+
+/**
+ * Like `Promise.all`, for the pipelined `queries` of one transaction. Rejects with
+ * the first error in array order: later ones only report the aborted transaction.
+ */
+export async function waitForQueries<Queries extends Promise<unknown>[] | []>(
+  queries: Queries,
+): Promise<{[Index in keyof Queries]: Awaited<Queries[Index]>}> {
+  for (const result of await Promise.allSettled<unknown>(queries)) {
+    if (result.status === 'rejected') {
+      throw result.reason;
+    }
+  }
+  return Promise.all(queries);
+}

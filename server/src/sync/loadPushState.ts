@@ -13,6 +13,7 @@ import {
   type WritableTable,
 } from '@chartwren/domain';
 import type {Queryable} from '../database/pool';
+import {waitForQueries} from '../database/transaction';
 import {buildRowJsonSql} from './columns';
 
 interface LoadedRow {
@@ -83,6 +84,36 @@ function listRowIds(
   return keepValidIds([...changedIds, ...referencedIds]);
 }
 
+async function loadRows(
+  client: Queryable,
+  clinicId: string,
+  changes: UnvalidatedChange[],
+): Promise<LoadedRow[]> {
+  const {rows} = await client.query<LoadedRow>({
+    name: 'load-push-rows',
+    text: ROWS_SQL,
+    values: [
+      clinicId,
+      ...WRITABLE_TABLES.map(table => listRowIds(changes, table)),
+    ],
+  });
+  return rows;
+}
+
+async function loadClinicFacts(
+  client: Queryable,
+  clinicId: string,
+  changes: UnvalidatedChange[],
+): Promise<ClinicFacts> {
+  const deletes = changes.filter(change => change.op === 'delete');
+  const {rows} = await client.query<ClinicFacts>(CLINIC_FACTS_SQL, [
+    clinicId,
+    keepValidIds(deletes.map(change => change.row_id)),
+    keepValidIds(changes.map(change => change.id)),
+  ]);
+  return rows[0];
+}
+
 /** Returns the recorded changes of the rows that `changes` restore. */
 async function loadRecordedChanges(
   client: Queryable,
@@ -108,25 +139,10 @@ export async function loadPushState(
   clinicId: string,
   changes: UnvalidatedChange[],
 ): Promise<PushState> {
-  const {rows} = await client.query<LoadedRow>({
-    name: 'load-push-rows',
-    text: ROWS_SQL,
-    values: [
-      clinicId,
-      ...WRITABLE_TABLES.map(table => listRowIds(changes, table)),
-    ],
-  });
-  const deletes = changes.filter(change => change.op === 'delete');
-  const {
-    rows: [facts],
-  } = await client.query<ClinicFacts>({
-    text: CLINIC_FACTS_SQL,
-    values: [
-      clinicId,
-      keepValidIds(deletes.map(change => change.row_id)),
-      keepValidIds(changes.map(change => change.id)),
-    ],
-  });
+  const [rows, facts] = await waitForQueries([
+    loadRows(client, clinicId, changes),
+    loadClinicFacts(client, clinicId, changes),
+  ]);
 
   const state: PushState = {
     ...createPushState(),

@@ -8,12 +8,12 @@ import {
   type UnvalidatedChange,
   type WritableTable,
 } from '@chartwren/domain';
-import {withTransaction} from '../database/transaction';
+import {waitForQueries, withTransaction} from '../database/transaction';
 import type {ServerDependencies} from '../dependencies';
 import {insertLogEntries} from '../history/changeLog';
 import {loadPushState} from './loadPushState';
 import {lockClinic} from './syncTimestamps';
-import {writeRows} from './writeRows';
+import {stampRows, upsertRows} from './writeRows';
 
 /** Applies a batch in one transaction, and returns one result per change. */
 export function pushChanges(
@@ -36,12 +36,18 @@ export function pushChanges(
     const rowsByTable = Object.fromEntries(
       WRITABLE_TABLES.map(table => [table, [...changedRows[table].values()]]),
     ) as Record<WritableTable, StoredRow[]>;
-    const writtenRows = await writeRows(client, clinicId, rowsByTable, nowMs);
-    await insertLogEntries(client, logEntries);
-
+    const stampedRows = await stampRows(client, clinicId, rowsByTable, nowMs);
     for (const table of WRITABLE_TABLES) {
-      writtenRows[table].forEach(row => state.rows[table].set(row.id, row));
+      stampedRows[table].forEach(row => state.rows[table].set(row.id, row));
     }
-    return addCurrentRows(results, changes, state.rows);
+
+    // PostgreSQL runs each statement while the next ones and the results are built.
+    const writes = waitForQueries([
+      upsertRows(client, stampedRows),
+      insertLogEntries(client, logEntries),
+    ]);
+    const resultsWithRows = addCurrentRows(results, changes, state.rows);
+    await writes;
+    return resultsWithRows;
   });
 }

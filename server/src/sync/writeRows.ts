@@ -4,6 +4,7 @@ import {
   type Timestamp,
 } from '@chartwren/domain';
 import type {Queryable} from '../database/pool';
+import {waitForQueries} from '../database/transaction';
 import {allocateSyncTimestamps} from './syncTimestamps';
 
 const TABLES_PARENTS_FIRST = ['staff_members', ...WRITABLE_TABLES] as const;
@@ -13,7 +14,7 @@ type Table = (typeof TABLES_PARENTS_FIRST)[number];
 /** Whole rows. Their `clinic_id` and `synced_at` are replaced. */
 export type RowsToWrite = Partial<Record<Table, readonly {id: string}[]>>;
 
-export type WrittenRows<Rows extends RowsToWrite> = {
+export type StampedRows<Rows extends RowsToWrite> = {
   [Name in keyof Rows & Table]: (NonNullable<Rows[Name]>[number] & {
     synced_at: Timestamp;
   })[];
@@ -37,16 +38,13 @@ function buildUpsertSql(table: Table): string {
     ON CONFLICT (id, clinic_id) DO UPDATE SET ${assignments.join(', ')}`;
 }
 
-/**
- * Inserts or replaces rows of one clinic with one statement per table, and
- * returns them with their new `synced_at`. `client` must be in a transaction.
- */
-export async function writeRows<Rows extends RowsToWrite>(
+/** Returns the rows with `clinicId` and a new `synced_at`. Locks the clinic. */
+export async function stampRows<Rows extends RowsToWrite>(
   client: Queryable,
   clinicId: string,
   rowsByTable: Rows,
   nowMs: number,
-): Promise<WrittenRows<Rows>> {
+): Promise<StampedRows<Rows>> {
   const rowCount = Object.values(rowsByTable).flat().length;
   const timestamps = await allocateSyncTimestamps(
     client,
@@ -54,22 +52,48 @@ export async function writeRows<Rows extends RowsToWrite>(
     rowCount,
     nowMs,
   );
-  const writtenRows: RowsToWrite = {};
+  const stampedRows: RowsToWrite = {};
   let timestampIndex = 0;
   for (const table of TABLES_PARENTS_FIRST) {
-    const rows = (rowsByTable[table] ?? []).map(row => ({
+    stampedRows[table] = (rowsByTable[table] ?? []).map(row => ({
       ...row,
       clinic_id: clinicId,
       synced_at: timestamps[timestampIndex++],
     }));
-    writtenRows[table] = rows;
-    if (rows.length > 0) {
-      await client.query({
+  }
+  return stampedRows as StampedRows<Rows>;
+}
+
+/**
+ * Stores the result of `stampRows` with one statement per table. The statements
+ * are pipelined, and PostgreSQL runs them in order, parents first.
+ */
+export async function upsertRows(
+  client: Queryable,
+  stampedRows: RowsToWrite,
+): Promise<void> {
+  const tables = TABLES_PARENTS_FIRST.filter(
+    table => stampedRows[table]?.length,
+  );
+  await waitForQueries(
+    tables.map(table =>
+      client.query({
         name: `upsert-${table}`,
         text: buildUpsertSql(table),
-        values: [JSON.stringify(rows)],
-      });
-    }
-  }
-  return writtenRows as WrittenRows<Rows>;
+        values: [JSON.stringify(stampedRows[table])],
+      }),
+    ),
+  );
+}
+
+/** Inserts or replaces rows of one clinic. `client` must be in a transaction. */
+export async function writeRows<Rows extends RowsToWrite>(
+  client: Queryable,
+  clinicId: string,
+  rowsByTable: Rows,
+  nowMs: number,
+): Promise<StampedRows<Rows>> {
+  const stampedRows = await stampRows(client, clinicId, rowsByTable, nowMs);
+  await upsertRows(client, stampedRows);
+  return stampedRows;
 }
