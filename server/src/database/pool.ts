@@ -35,6 +35,7 @@ export function createPool(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     types: createTypeParsers(),
     ...options,
   });
