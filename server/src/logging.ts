@@ -61,7 +61,8 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     customLogLevel: (_request, {statusCode}) =>
       statusCode >= 500 ? 'error' : 'info',
     wrapSerializers: false,
-    serializers: {err: serializeError},
+    // pino-http serializes `req` for every request, even if it logs none of it.
+    serializers: {err: serializeError, req: () => undefined},
     customSuccessObject: (request, response, {responseTime}) =>
       describeRequest(request, response, responseTime),
     customErrorObject: (request, response, err, {responseTime}) => ({
