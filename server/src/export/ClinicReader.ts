@@ -1,14 +1,21 @@
-import {
-  SYNCED_COLUMNS,
-  type Appointment,
-  type RowByTable,
-  type SyncedTable,
-} from '@chartwren/domain';
+import {Readable} from 'node:stream';
+import type {Appointment, RowByTable, SyncedTable} from '@chartwren/domain';
 import type {PoolClient, QueryResultRow} from 'pg';
+import {buildRowJsonSql} from '../sync/columns';
+import {mapBatches, type Batches} from './batches';
 
 export const BATCH_ROW_COUNT = 200;
 
 export type ExportedAppointment = Appointment & {is_patient_deleted: boolean};
+
+function buildTableSql(table: SyncedTable, ...extraColumns: string[]): string {
+  const columns = [`${buildRowJsonSql(table)} AS row`, ...extraColumns];
+  // The condition on synced_at lets the query use the partial sync index.
+  return `
+    SELECT ${columns.join(', ')} FROM ${table}
+    WHERE clinic_id = $1 AND synced_at IS NOT NULL
+    ORDER BY synced_at`;
+}
 
 /** Streams one clinic's rows through a cursor in `client`'s transaction. */
 export class ClinicReader {
@@ -22,19 +29,31 @@ export class ClinicReader {
 
   readRows<Table extends SyncedTable>(
     table: Table,
-  ): AsyncIterable<RowByTable[Table]> {
-    return this.streamTable(table, SYNCED_COLUMNS[table]);
+  ): Batches<RowByTable[Table]> {
+    const results = this.streamQuery<{row: RowByTable[Table]}>(
+      buildTableSql(table),
+    );
+    return mapBatches(results, ({row}) => row);
   }
 
-  readAppointments(): AsyncIterable<ExportedAppointment> {
-    return this.streamTable('appointments', [
-      ...SYNCED_COLUMNS.appointments,
-      `(SELECT deleted FROM patients WHERE id = patient_id AND clinic_id = $1)
-         AS is_patient_deleted`,
-    ]);
+  readAppointments(): Batches<ExportedAppointment> {
+    const results = this.streamQuery<{
+      row: Appointment;
+      is_patient_deleted: boolean;
+    }>(
+      buildTableSql(
+        'appointments',
+        `(SELECT deleted FROM patients WHERE id = patient_id AND clinic_id = $1)
+           AS is_patient_deleted`,
+      ),
+    );
+    return mapBatches(results, ({row, is_patient_deleted}) => ({
+      is_patient_deleted,
+      ...row,
+    }));
   }
 
-  readHistory(): AsyncIterable<object> {
+  readHistory(): Batches<object> {
     return this.streamQuery(
       `SELECT patient_id, staff_id, "table", row_id, op, status, updated_at,
               received_at, new_values, replaced_values, lost_values, restored_patient
@@ -44,22 +63,17 @@ export class ClinicReader {
     );
   }
 
-  private streamTable<Row extends QueryResultRow>(
-    table: SyncedTable,
-    columns: string[],
-  ): AsyncIterable<Row> {
-    // The condition on synced_at lets the query use the partial sync index.
-    return this.streamQuery(
-      `SELECT ${columns.join(', ')} FROM ${table}
-       WHERE clinic_id = $1 AND synced_at IS NOT NULL
-       ORDER BY synced_at`,
-    );
+  /**
+   * Starts the query only when its first batch is read. PostgreSQL then produces
+   * the next batch while the caller processes the current one.
+   */
+  private streamQuery<Row extends QueryResultRow>(sql: string): Batches<Row> {
+    return Readable.from(this.fetchBatches<Row>(sql), {highWaterMark: 1});
   }
 
-  /** Starts the query only when its first row is read. */
-  private async *streamQuery<Row extends QueryResultRow>(
+  private async *fetchBatches<Row extends QueryResultRow>(
     sql: string,
-  ): AsyncIterable<Row> {
+  ): Batches<Row> {
     const {client, clinicId} = this;
     await client.query(`DECLARE export_rows NO SCROLL CURSOR FOR ${sql}`, [
       clinicId,
@@ -69,7 +83,7 @@ export class ClinicReader {
       ({rows} = await client.query<Row>(
         `FETCH ${BATCH_ROW_COUNT} export_rows`,
       ));
-      yield* rows;
+      yield rows;
     } while (rows.length === BATCH_ROW_COUNT);
     await client.query('CLOSE export_rows');
   }

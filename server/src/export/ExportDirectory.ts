@@ -7,6 +7,7 @@ import {
   PRIVATE_DIRECTORY_OPTIONS,
   PRIVATE_FILE_MODE,
 } from '../fileSystem';
+import type {Batches} from './batches';
 
 const STAGING_DIRECTORY_NAME = 'incomplete';
 const MANIFEST_FILE_NAME = 'manifest.json';
@@ -53,13 +54,13 @@ export class ExportDirectory {
   /** Writes one line of JSON per value, and returns the line count. */
   async writeJsonLines(
     relativePath: string,
-    values: AsyncIterable<object>,
+    batches: Batches<object>,
   ): Promise<number> {
     let lineCount = 0;
     async function* generateLines(): AsyncIterable<string> {
-      for await (const value of values) {
-        lineCount += 1;
-        yield `${JSON.stringify(value)}\n`;
+      for await (const values of batches) {
+        lineCount += values.length;
+        yield values.map(value => `${JSON.stringify(value)}\n`).join('');
       }
     }
     await this.writeFile(relativePath, generateLines());

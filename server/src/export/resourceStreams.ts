@@ -1,5 +1,11 @@
 import type {Attachment, CalendarDate} from '@chartwren/domain';
 import type {Resource} from '@medplum/fhirtypes';
+import {
+  concatenateBatches,
+  mapBatches,
+  mapBatchesConcurrently,
+  type Batches,
+} from './batches';
 import type {ClinicReader} from './ClinicReader';
 import {toOrganization, toPractitioner} from './clinicResources';
 import type {FileCopy} from './copyAttachmentFile';
@@ -17,58 +23,43 @@ import {
   toEncounter,
 } from './visitResources';
 
-type ResourceStream = AsyncIterable<Resource>;
-
-async function* mapRows<Row>(
-  rows: AsyncIterable<Row>,
-  mapRow: (row: Row) => Resource | Resource[],
-): ResourceStream {
-  for await (const row of rows) {
-    yield* [mapRow(row)].flat();
-  }
-}
-
-async function* concatenateStreams(
-  ...streams: ResourceStream[]
-): ResourceStream {
-  for (const stream of streams) {
-    yield* stream;
-  }
-}
+/** Each copy waits for its own flush to disk. */
+const FILE_COPY_CONCURRENCY = 16;
 
 /** Returns a stream per resource type. They share a connection, so read them in turn. */
 export function createResourceStreams(
   reader: ClinicReader,
   today: CalendarDate,
   copyFile: (attachment: Attachment) => Promise<FileCopy>,
-): Record<string, ResourceStream> {
-  async function* exportAttachments(): ResourceStream {
-    for await (const attachment of reader.readRows('attachments')) {
-      yield toFileDocument(attachment, await copyFile(attachment));
-    }
-  }
+): Record<string, Batches<Resource>> {
+  const fileDocuments = mapBatchesConcurrently(
+    reader.readRows('attachments'),
+    FILE_COPY_CONCURRENCY,
+    async attachment => toFileDocument(attachment, await copyFile(attachment)),
+  );
 
   return {
-    Organization: mapRows(reader.readRows('clinics'), toOrganization),
-    Practitioner: mapRows(reader.readRows('staff_members'), toPractitioner),
-    Patient: mapRows(reader.readRows('patients'), toPatient),
-    AllergyIntolerance: mapRows(
+    Organization: mapBatches(reader.readRows('clinics'), toOrganization),
+    Practitioner: mapBatches(reader.readRows('staff_members'), toPractitioner),
+    Patient: mapBatches(reader.readRows('patients'), toPatient),
+    AllergyIntolerance: mapBatches(
       reader.readRows('patients'),
       toAllergyIntolerances,
     ),
-    Condition: concatenateStreams(
-      mapRows(reader.readRows('patients'), toChronicConditions),
-      mapRows(reader.readRows('visits'), toDiagnosisConditions),
+    Condition: concatenateBatches(
+      mapBatches(reader.readRows('patients'), toChronicConditions),
+      mapBatches(reader.readRows('visits'), toDiagnosisConditions),
     ),
-    Appointment: mapRows(reader.readAppointments(), toAppointment),
-    Encounter: mapRows(reader.readRows('visits'), toEncounter),
-    MedicationRequest: mapRows(reader.readRows('prescriptions'), prescription =>
-      toMedicationRequest(prescription, today),
+    Appointment: mapBatches(reader.readAppointments(), toAppointment),
+    Encounter: mapBatches(reader.readRows('visits'), toEncounter),
+    MedicationRequest: mapBatches(
+      reader.readRows('prescriptions'),
+      prescription => toMedicationRequest(prescription, today),
     ),
-    Observation: mapRows(reader.readRows('measurements'), toObservations),
-    DocumentReference: concatenateStreams(
-      mapRows(reader.readRows('visits'), toNoteDocuments),
-      exportAttachments(),
+    Observation: mapBatches(reader.readRows('measurements'), toObservations),
+    DocumentReference: concatenateBatches(
+      mapBatches(reader.readRows('visits'), toNoteDocuments),
+      fileDocuments,
     ),
   };
 }
