@@ -1,4 +1,4 @@
-import {buildDelete, buildUpdate} from '../../../test/factories';
+import {buildDelete, buildPatient, buildUpdate} from '../../../test/factories';
 import {setUpTestServer, type TestMember} from '../../../test/support/server';
 import {parsePatientList} from './patientList';
 import {storePatients, type StoreOptions} from './storePatients';
@@ -45,6 +45,15 @@ it('appears in the history without an author', async () => {
   expect((await head.client.getHistory(id)).entries).toMatchObject([
     {op: 'insert', staff_name: null, new_values: patients[0].details},
   ]);
+});
+
+it("adds nothing to an existing patient's history", async () => {
+  const patient = buildPatient();
+  await server.insertRows(head.clinicId, {patients: [patient]});
+
+  await runImport();
+
+  expect((await head.client.getHistory(patient.id)).entries).toEqual([]);
 });
 
 it('leaves a patient who was renamed in the app unchanged', async () => {

@@ -2,19 +2,20 @@ import {randomUUID} from 'node:crypto';
 import {
   EDITABLE_FIELDS,
   toTimestamp,
-  type ChangeLogEntry,
   type PatientDetails,
 } from '@chartwren/domain';
 import type {Pool, PoolClient} from 'pg';
 import type {Queryable} from '../database/pool';
 import {withTransaction} from '../database/transaction';
-import {insertLogEntries} from '../history/changeLog';
 import {lockClinic} from '../sync/syncTimestamps';
 import {writeRows} from '../sync/writeRows';
 import {planImport, type ImportPlan} from './importPlan';
 import type {ListedPatient} from './patientList';
 
 const BATCH_ROW_COUNT = 5_000;
+const DETAIL_COLUMNS = EDITABLE_FIELDS.patients.join(', ');
+
+type NewPatient = PatientDetails & {id: string};
 
 export interface StoreOptions {
   clinicId: string;
@@ -30,49 +31,61 @@ async function listKnownPatients(
   database: Queryable,
   clinicId: string,
 ): Promise<PatientDetails[]> {
-  const columns = EDITABLE_FIELDS.patients.join(', ');
   const {rows} = await database.query<PatientDetails>(
-    `SELECT ${columns} FROM patients WHERE clinic_id = $1
+    `SELECT ${DETAIL_COLUMNS} FROM patients WHERE clinic_id = $1
      UNION
-     SELECT ${columns} FROM change_log, json_populate_record(NULL::patients, new_values)
+     SELECT ${DETAIL_COLUMNS} FROM change_log, json_populate_record(NULL::patients, new_values)
      WHERE change_log.clinic_id = $1 AND staff_id IS NULL`,
     [clinicId],
   );
   return rows;
 }
 
+/** The ids ascend, so that consecutive rows go to the same index pages. */
+function assignIds(patients: PatientDetails[]): NewPatient[] {
+  const ids = patients.map(() => randomUUID()).sort();
+  return patients.map((details, index) => ({id: ids[index], ...details}));
+}
+
+/** Copies the values from the stored rows, which is faster than sending them again. */
+async function logImportedPatients(
+  client: PoolClient,
+  clinicId: string,
+  patientIds: string[],
+): Promise<void> {
+  await client.query(
+    `INSERT INTO change_log (
+       id, clinic_id, patient_id, staff_id, "table", row_id, op, status,
+       updated_at, received_at, replaced_values, lost_values, restored_patient,
+       new_values)
+     SELECT
+       gen_random_uuid(), clinic_id, id, NULL, 'patients', id, 'insert', 'ok',
+       updated_at, updated_at, '{}', '{}', false,
+       (SELECT row_to_json(details) FROM (SELECT ${DETAIL_COLUMNS}) AS details)
+     FROM patients
+     WHERE clinic_id = $1 AND id = ANY($2)
+     ORDER BY synced_at`,
+    [clinicId, patientIds],
+  );
+}
+
 async function insertPatients(
   client: PoolClient,
-  batch: PatientDetails[],
+  batch: NewPatient[],
   {clinicId, nowMs}: StoreOptions,
 ): Promise<void> {
   const now = toTimestamp(nowMs);
-  const patients = batch.map(details => ({
-    id: randomUUID(),
+  const patients = batch.map(patient => ({
     updated_at: now,
     deleted: false,
-    ...details,
+    ...patient,
   }));
-  const logEntries = patients.map(
-    ({id}, index): ChangeLogEntry => ({
-      id: randomUUID(),
-      clinic_id: clinicId,
-      patient_id: id,
-      staff_id: null,
-      table: 'patients',
-      row_id: id,
-      op: 'insert',
-      status: 'ok',
-      updated_at: now,
-      received_at: now,
-      new_values: batch[index],
-      replaced_values: {},
-      lost_values: {},
-      restored_patient: false,
-    }),
-  );
   await writeRows(client, clinicId, {patients}, nowMs);
-  await insertLogEntries(client, logEntries);
+  await logImportedPatients(
+    client,
+    clinicId,
+    patients.map(({id}) => id),
+  );
 }
 
 /** Returns what `storePatients` would do, without writing. */
@@ -93,7 +106,7 @@ export function storePatients(
   return withTransaction(pool, async client => {
     await lockClinic(client, options.clinicId);
     const plan = await previewImport(client, patients, options.clinicId);
-    const {newPatients} = plan;
+    const newPatients = assignIds(plan.newPatients);
     for (let start = 0; start < newPatients.length; start += BATCH_ROW_COUNT) {
       const batch = newPatients.slice(start, start + BATCH_ROW_COUNT);
       await insertPatients(client, batch, options);
