@@ -12,7 +12,8 @@ export function addNameKey<Source extends {details: PatientDetails}>(
   source: Source,
 ): Source & IndexEntry {
   const nameKey = splitSearchWords(source.details.full_name).sort().join(' ');
-  return {...source, nameKey};
+  // V8 is several times slower at adding a property after a leading spread.
+  return {nameKey, ...source};
 }
 
 function getPersonKey({details, nameKey}: IndexEntry): string {

@@ -57,6 +57,10 @@ export function cleanText(cell: string): string {
 
 /** Returns whether `text` is blank, only punctuation, or a placeholder such as N/A. */
 function isMissingValue(text: string): boolean {
+  // No placeholder has these digits, so phone and record numbers skip toKeyword.
+  if (/[1-9]/.test(text)) {
+    return false;
+  }
   const keyword = toKeyword(text);
   // `\N` is a database dump's null, whereas `N` means no.
   return (

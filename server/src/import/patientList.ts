@@ -75,7 +75,7 @@ function applyDateOrder(
     throw createDateError(row.birthDates.text, cause);
   }
   const {line, cells} = row;
-  return {line, cells, details: {...row.details, birth_date: birthDate}};
+  return {line, cells, details: {birth_date: birthDate, ...row.details}};
 }
 
 /** Reads a CSV patient list, or throws an `ImportError` that names every bad row. */

@@ -139,6 +139,7 @@ export function createRowParser(table: Table): (row: TableRow) => PatientRow {
         allergies.length === 0 && allergyLists.some(list => list.isKnownEmpty),
       conditions: mergeLists(readConditions(row)),
     });
-    return {...row, details, birthDates: readBirthDate(row)[0]};
+    const {line, cells} = row;
+    return {line, cells, details, birthDates: readBirthDate(row)[0]};
   };
 }
