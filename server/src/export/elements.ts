@@ -14,7 +14,7 @@ export const HL7_CODE_SYSTEMS = 'http://terminology.hl7.org/CodeSystem';
 export const HL7_DEFINITIONS = 'http://hl7.org/fhir/StructureDefinition';
 
 /** Control characters other than tab and line breaks, and the two that XML lacks. */
-const FORBIDDEN_CHARACTERS = /(?![\t\n\r])[\p{Cc}\ufffe\uffff]/gu;
+const FORBIDDEN_CHARACTERS = /[\p{Cc}\ufffe\uffff](?<![\t\n\r])/gu;
 
 /** Returns `text` as a valid FHIR string, or undefined if it is blank. */
 export function toFhirString(text: string | null): string | undefined {
