@@ -7,21 +7,24 @@ export interface SerializedRow {
 }
 
 /**
- * Returns the JSON text of `fields` plus one array of `rows` per table. The rows
- * are joined as text, so a large reply is never parsed and serialized again.
+ * Returns the JSON text of non-empty `fields` plus one array of `rows` per table.
+ * The rows are joined as text, so a large reply is never parsed and serialized again.
  */
 export function serializeRowsReply(
   fields: object,
   tables: readonly SyncedTable[],
   rows: SerializedRow[],
 ): string {
-  const fieldMembers = Object.entries(fields).map(
-    ([name, value]) => `"${name}":${JSON.stringify(value)}`,
-  );
-  const jsonByTable = new Map(tables.map(table => [table, [] as string[]]));
-  rows.forEach(row => jsonByTable.get(row.table_name)?.push(row.json));
-  const tableMembers = [...jsonByTable].map(
-    ([table, jsonRows]) => `"${table}":[${jsonRows.join(',')}]`,
-  );
-  return `{${[...fieldMembers, ...tableMembers].join(',')}}`;
+  const fieldMembers = JSON.stringify(fields).slice(1, -1);
+  // Each further join would copy the whole reply again.
+  const parts = ['{', fieldMembers];
+  for (const table of tables) {
+    parts.push(`,"${table}":[`);
+    rows
+      .filter(row => row.table_name === table)
+      .forEach((row, index) => parts.push(index === 0 ? '' : ',', row.json));
+    parts.push(']');
+  }
+  parts.push('}');
+  return parts.join('');
 }
