@@ -47,3 +47,9 @@ export const appointmentSchema = z
 
 export type AppointmentStatus = z.infer<typeof appointmentStatusSchema>;
 export type Appointment = z.infer<typeof appointmentSchema> & SyncedFields;
+
+/** The fields of an appointment that a schedule needs. */
+export type AppointmentSummary = Omit<
+  Appointment,
+  'clinic_id' | 'updated_at' | 'synced_at'
+>;

@@ -1,5 +1,5 @@
 import {MIN_APPOINTMENT_MINUTES} from '../limits';
-import type {Appointment, TimeRange} from '../rows';
+import type {AppointmentSummary, TimeRange} from '../rows';
 import {
   countMinutesBetween,
   fromClinicTime,
@@ -25,8 +25,8 @@ const START_STEP_MS = 5 * MINUTE_MS;
 
 /** A time that is being booked or moved. `id` is set only for a move. */
 export type ProposedAppointment = TimeRange &
-  Pick<Appointment, 'staff_id'> &
-  Partial<Pick<Appointment, 'id' | 'patient_id'>>;
+  Pick<AppointmentSummary, 'staff_id'> &
+  Partial<Pick<AppointmentSummary, 'id' | 'patient_id'>>;
 
 /** Returns a range of the default length from the next 5-minute mark. */
 export function createDefaultRange(earliestStart: Instant): TimeRange {
@@ -68,7 +68,7 @@ export function suggestRangeInGap(gap: TimeRange, now: Instant): TimeRange {
 
 /** Returns whether `appointment` occupies the clinician or patient of `proposed`. */
 function sharesParticipant(
-  appointment: Appointment,
+  appointment: AppointmentSummary,
   proposed: ProposedAppointment,
 ): boolean {
   return (
@@ -79,7 +79,7 @@ function sharesParticipant(
   );
 }
 
-export function findOverlaps<Row extends Appointment>(
+export function findOverlaps<Row extends AppointmentSummary>(
   proposed: ProposedAppointment,
   appointments: Row[],
 ): Row[] {
@@ -93,7 +93,7 @@ export function findOverlaps<Row extends Appointment>(
 /** Returns the earliest range, from `proposed` on and as long, with no overlap. */
 export function findNextFreeRange(
   proposed: ProposedAppointment,
-  appointments: Appointment[],
+  appointments: AppointmentSummary[],
 ): TimeRange {
   const minutes = getDurationMinutes(proposed);
   const blocks = groupIntoBlocks(

@@ -1,4 +1,4 @@
-import type {Appointment, TimeRange} from '../rows';
+import type {AppointmentSummary, TimeRange} from '../rows';
 import {
   addMinutes,
   countMinutesBetween,
@@ -16,11 +16,11 @@ const MIN_SPAN_START: WallTime = '08:00';
 const MIN_SPAN_END: WallTime = '18:00';
 
 /** One appointment, or a stack of appointments that overlap. */
-export interface TimelineBlock<Row = Appointment> extends TimeRange {
+export interface TimelineBlock<Row = AppointmentSummary> extends TimeRange {
   appointments: Row[];
 }
 
-export interface DayTimeline<Row = Appointment> {
+export interface DayTimeline<Row = AppointmentSummary> {
   /** From midnight to midnight in the clinic's timezone. */
   dayBounds: TimeRange;
   visibleSpan: TimeRange;
@@ -31,7 +31,10 @@ export interface DayTimeline<Row = Appointment> {
 }
 
 /** Breaks ties by id, so that every phone shows the same order. */
-function compareAppointments(first: Appointment, second: Appointment): number {
+function compareAppointments(
+  first: AppointmentSummary,
+  second: AppointmentSummary,
+): number {
   if (first.starts_at !== second.starts_at) {
     return first.starts_at < second.starts_at ? -1 : 1;
   }
@@ -39,7 +42,7 @@ function compareAppointments(first: Appointment, second: Appointment): number {
 }
 
 /** Groups the non-cancelled `appointments` into disjoint blocks, in time order. */
-export function groupIntoBlocks<Row extends Appointment>(
+export function groupIntoBlocks<Row extends AppointmentSummary>(
   appointments: Row[],
 ): TimelineBlock<Row>[] {
   const sortedAppointments = appointments
@@ -88,7 +91,7 @@ function widenSpan(span: TimeRange, blocks: TimeRange[]): TimeRange {
 }
 
 /** Builds the timeline of those `appointments` that overlap `date`. */
-export function buildDayTimeline<Row extends Appointment>(
+export function buildDayTimeline<Row extends AppointmentSummary>(
   appointments: Row[],
   date: CalendarDate,
   timezone: string,

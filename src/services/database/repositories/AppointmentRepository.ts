@@ -4,6 +4,7 @@ import {
   type Appointment,
   type AppointmentDetails,
   type AppointmentStatus,
+  type AppointmentSummary,
   type TimeRange,
 } from '@chartwren/domain';
 import {getOverlapParameters, OVERLAP_CONDITION} from '../appointmentOverlap';
@@ -12,7 +13,7 @@ import type {RowChanges} from '../rowFields';
 import {Repository} from './Repository';
 
 /** The patient's fields are null if the appointment was pulled before its patient. */
-export type AppointmentWithPatient = Appointment & {
+export type AppointmentWithPatient = AppointmentSummary & {
   patient_name: string | null;
   allergies: string[] | null;
 };
@@ -34,7 +35,8 @@ export class AppointmentRepository extends Repository {
   listInRange(range: TimeRange): Promise<AppointmentWithPatient[]> {
     return queryRows(
       this.database,
-      `SELECT appointments.*, patients.full_name AS patient_name, patients.allergies
+      `SELECT appointments.id, patient_id, staff_id, starts_at, ends_at, reason,
+         status, full_name AS patient_name, allergies
        FROM appointments
        LEFT JOIN patients ON patients.id = appointments.patient_id
        WHERE ${OVERLAP_CONDITION}
