@@ -1,11 +1,18 @@
 import {
+  measurementTypeSchema,
   toClinicDate,
   type Measurement,
   type MeasurementType,
   type MeasurementValues,
 } from '@chartwren/domain';
 import type {Transaction} from '../Database';
-import {findRow, getRow, LIMIT_CLAUSE, selectRows} from '../readRows';
+import {
+  findRow,
+  getRow,
+  LIMIT_CLAUSE,
+  queryRows,
+  selectRows,
+} from '../readRows';
 import {Repository} from './Repository';
 
 type NewMeasurement = MeasurementValues &
@@ -17,7 +24,16 @@ type NewMeasurement = MeasurementValues &
 export type MeasurementsByType = Record<MeasurementType, Measurement[]>;
 
 /** `rowid` puts a correction ahead of a reading with the same `measured_at`. */
-const NEWEST_FIRST = 'ORDER BY measured_at DESC, rowid DESC';
+const NEWEST_FIRST = 'ORDER BY measured_at DESC, measurements.rowid DESC';
+
+const LATEST_SQL = `
+  SELECT measurements.* FROM json_each(?) AS types CROSS JOIN measurements
+  WHERE measurements.rowid IN (
+    SELECT rowid FROM measurements
+    WHERE patient_id = ? AND type = types.value AND entered_in_error = 0
+    ${NEWEST_FIRST} ${LIMIT_CLAUSE}
+  )
+  ${NEWEST_FIRST}`;
 
 export class MeasurementRepository extends Repository {
   findById(id: string): Promise<Measurement | null> {
@@ -55,20 +71,14 @@ export class MeasurementRepository extends Repository {
     patientId: string,
     limit: number,
   ): Promise<MeasurementsByType> {
-    const selectLatest = (type: MeasurementType): Promise<Measurement[]> =>
-      selectRows(
-        this.database,
-        'measurements',
-        `WHERE patient_id = ? AND type = ? AND entered_in_error = 0
-         ${NEWEST_FIRST} ${LIMIT_CLAUSE}`,
-        [patientId, type, limit],
-      );
-    const [bp, weight, glucose] = await Promise.all([
-      selectLatest('bp'),
-      selectLatest('weight'),
-      selectLatest('glucose'),
+    const rows = await queryRows<Measurement>(this.database, LATEST_SQL, [
+      JSON.stringify(measurementTypeSchema.options),
+      patientId,
+      limit,
     ]);
-    return {bp, weight, glucose};
+    const rowsByType: MeasurementsByType = {bp: [], weight: [], glucose: []};
+    rows.forEach(row => rowsByType[row.type].push(row));
+    return rowsByType;
   }
 
   /** Stores typed `values` as measured now. */
