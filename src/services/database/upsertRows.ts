@@ -2,6 +2,7 @@ import {
   buildPatientSearchText,
   SYNCED_COLUMNS,
   type ChartTable,
+  type FieldValues,
   type Patient,
   type RowByTable,
   type ServerRow,
@@ -10,12 +11,16 @@ import {
 import type {SqlValue} from '../interfaces';
 import type {Transaction} from './Database';
 
-function buildUpsertSql(table: SyncedTable): string {
+/** `getPath` returns the JSON path of a column's value in one element of the input. */
+function buildUpsertSql(
+  table: SyncedTable,
+  getPath: (column: string, index: number) => string,
+): string {
   const columns =
     table === 'patients'
       ? [...SYNCED_COLUMNS.patients, 'search_text']
       : SYNCED_COLUMNS[table];
-  const values = columns.map(column => `value ->> '$.${column}'`);
+  const values = columns.map(getPath).map(path => `value ->> '${path}'`);
   const updatedColumns = columns.filter(column => column !== 'id');
   const storedValues = `(${updatedColumns.join(', ')})`;
   const newValues = `(${updatedColumns
@@ -30,8 +35,16 @@ function buildUpsertSql(table: SyncedTable): string {
       AND ${storedValues} IS NOT ${newValues}`;
 }
 
-function addSearchText(patient: Patient): Patient & {search_text: string} {
-  return {...patient, search_text: buildPatientSearchText(patient)};
+/** Returns each row as an array in column order, which SQLite reads faster than an object. */
+function toValueArrays(table: SyncedTable, rows: object[]): unknown[][] {
+  const columns = SYNCED_COLUMNS[table];
+  return rows.map(row => {
+    const values = columns.map(column => (row as FieldValues)[column]);
+    if (table === 'patients') {
+      values.push(buildPatientSearchText(row as Patient));
+    }
+    return values;
+  });
 }
 
 /**
@@ -46,11 +59,11 @@ export async function upsertRows<Table extends SyncedTable>(
   if (rows.length === 0) {
     return;
   }
-  const storedRows =
-    table === 'patients' ? (rows as Patient[]).map(addSearchText) : rows;
-  await transaction.execute(table, buildUpsertSql(table), [
-    JSON.stringify(storedRows),
-  ]);
+  await transaction.execute(
+    table,
+    buildUpsertSql(table, (_, index) => `$[${index}]`),
+    [JSON.stringify(toValueArrays(table, rows))],
+  );
 }
 
 /** Like `upsertRows`, for an array of rows in SQLite's JSONB format. */
@@ -59,7 +72,11 @@ export async function upsertJsonbRows(
   table: ChartTable,
   jsonbRows: SqlValue,
 ): Promise<void> {
-  await transaction.execute(table, buildUpsertSql(table), [jsonbRows]);
+  await transaction.execute(
+    table,
+    buildUpsertSql(table, column => `$.${column}`),
+    [jsonbRows],
+  );
 }
 
 /**
