@@ -3,10 +3,10 @@ import type {ApiClient} from '../api/ApiClient';
 import {SyncApi} from '../api/SyncApi';
 import type {Database} from '../database/Database';
 import {filterMissingDates, markChartOpened} from '../database/downloadMarks';
-import {readServerTime} from '../database/syncCheckpoint';
+import {readCheckpoint, readServerTime} from '../database/syncCheckpoint';
 import {getWindow} from './dateWindows';
 import {evictCharts} from './evictCharts';
-import {readStoredSyncState, SYNC_STATE_TABLES} from './storedSyncState';
+import {QUEUE_STATE_TABLES, readQueueState} from './queueState';
 import type {SyncContext} from './syncContext';
 import {SyncEngine} from './SyncEngine';
 import {toSyncFailure} from './syncErrors';
@@ -56,13 +56,17 @@ export class SyncService {
   async start(): Promise<void> {
     const {database, services, signal} = this.options;
     await this.reportFailure(() => evictCharts(this.context));
-    await this.refreshStoredState();
+    await this.refreshCheckpointState();
+    await this.refreshQueueState();
     if (signal.aborted) {
       return;
     }
     const unsubscribeFromDatabase = database.subscribe(changedTables => {
-      if (SYNC_STATE_TABLES.some(table => changedTables.has(table))) {
-        this.refreshStoredState();
+      if (changedTables.has('sync_checkpoint')) {
+        this.refreshCheckpointState();
+      }
+      if (QUEUE_STATE_TABLES.some(table => changedTables.has(table))) {
+        this.refreshQueueState();
       }
     });
     const unsubscribeFromNetwork = services.network.subscribe(isOnline =>
@@ -125,9 +129,19 @@ export class SyncService {
     this.options.onSyncEnd?.();
   }
 
-  private refreshStoredState(): Promise<void> {
+  private refreshCheckpointState(): Promise<void> {
     return this.reportFailure(async () => {
-      const {lastUnsentChangeId, ...storedState} = await readStoredSyncState(
+      const checkpoint = await readCheckpoint(this.context.database);
+      this.setState({
+        lastSyncedAt: checkpoint.last_pulled_at,
+        clockOffsetMs: checkpoint.clock_offset_ms,
+      });
+    });
+  }
+
+  private refreshQueueState(): Promise<void> {
+    return this.reportFailure(async () => {
+      const {lastUnsentChangeId, ...queueState} = await readQueueState(
         this.context.database,
       );
       if (
@@ -137,7 +151,7 @@ export class SyncService {
         this.scheduler.scheduleSyncAfterWrite();
       }
       this.lastUnsentChangeId = lastUnsentChangeId;
-      this.setState(storedState);
+      this.setState(queueState);
     });
   }
 

@@ -3,35 +3,25 @@ import {CHANGE_STATUS_SQL} from '../database/queue/pendingChange';
 import type {TableName} from '../database/tableName';
 import type {SyncState} from './syncState';
 
-/** The tables that `readStoredSyncState` reads. */
-export const SYNC_STATE_TABLES: TableName[] = [
+/** The tables that `readQueueState` reads. */
+export const QUEUE_STATE_TABLES: TableName[] = [
   'pending_changes',
   'conflicts',
   'attachments',
   'local_files',
-  'sync_checkpoint',
 ];
 
-type StoredSyncState = Pick<
+type QueueState = Pick<
   SyncState,
-  | 'lastSyncedAt'
-  | 'clockOffsetMs'
-  | 'pendingCount'
-  | 'uploadCount'
-  | 'failedCount'
-  | 'conflictCount'
+  'pendingCount' | 'uploadCount' | 'failedCount' | 'conflictCount'
 > & {
   /** A new value means that the user wrote something. */
   lastUnsentChangeId: string | null;
 };
 
-export async function readStoredSyncState(
-  reader: SqlReader,
-): Promise<StoredSyncState> {
-  const [state] = await reader.query<StoredSyncState>(
+export async function readQueueState(reader: SqlReader): Promise<QueueState> {
+  const [state] = await reader.query<QueueState>(
     `SELECT
-       last_pulled_at AS lastSyncedAt,
-       clock_offset_ms AS clockOffsetMs,
        (SELECT count(*) FROM pending_changes) +
        (SELECT count(*) FROM uploads WHERE NOT is_row_queued) AS pendingCount,
        (SELECT count(*) FROM uploads) AS uploadCount,
@@ -41,8 +31,7 @@ export async function readStoredSyncState(
         WHERE NOT is_row_queued AND ${CHANGE_STATUS_SQL} <> 'pending') AS failedCount,
        (SELECT count(*) FROM conflicts) AS conflictCount,
        (SELECT id FROM pending_changes WHERE last_error IS NULL
-        ORDER BY sequence DESC LIMIT 1) AS lastUnsentChangeId
-     FROM sync_checkpoint`,
+        ORDER BY sequence DESC LIMIT 1) AS lastUnsentChangeId`,
   );
   return state;
 }
