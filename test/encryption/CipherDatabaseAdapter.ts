@@ -15,7 +15,6 @@ const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 /** The phone's values of the settings for which this driver has other defaults. */
 const PHONE_PRAGMAS = [
-  'synchronous = FULL',
   'cache_size = -2000',
   'temp_store = MEMORY',
   'foreign_keys = OFF',

@@ -90,6 +90,21 @@ describe('chart download', () => {
     }
   });
 
+  it('brings the chart of a booking that cannot be pushed', async () => {
+    const {patients: patient} = await seedChart(TWO_YEARS_AGO);
+    const phone = await startPhone();
+    failRequests(phone, '/sync/push');
+    await phone.repositories.appointments.book(patient.id, {
+      ...createRange(START_TIME, 30),
+      staff_id: phone.staffId,
+      reason: '',
+    });
+
+    await phone.sync.syncNow();
+
+    expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
+  });
+
   it('downloads on reconnect a chart that was opened offline', async () => {
     const {patients: patient} = await seedChart(TWO_YEARS_AGO);
     const phone = await startPhone();

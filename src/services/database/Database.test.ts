@@ -4,6 +4,7 @@ import {isStorageFullError} from './storageErrors';
 
 const INSERT_SETTING = "INSERT INTO settings VALUES ('filter', 'mine')";
 const SELECT_SETTINGS = 'SELECT * FROM settings';
+const SYNCHRONOUS_FULL = 2;
 
 let database: Database;
 
@@ -65,6 +66,16 @@ describe('Database', () => {
     await expect(failAfterInsert()).rejects.toThrow();
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('waits for the disk again after a transaction that is not durable', async () => {
+    await database.transaction(async () => {}, {isDurable: false});
+
+    const rows = await database.transaction(transaction =>
+      transaction.query('PRAGMA synchronous'),
+    );
+
+    expect(rows).toEqual([{synchronous: SYNCHRONOUS_FULL}]);
   });
 
   it('completes a write that was requested before close', async () => {

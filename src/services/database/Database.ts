@@ -14,6 +14,14 @@ export type SqlReader = Pick<Transaction, 'query'>;
 /** A `Database` or a `Transaction`. */
 export type SqlWriter = Pick<Transaction, 'execute'>;
 
+interface TransactionOptions {
+  /**
+   * If false, the commit does not wait for the disk. Until the next durable commit,
+   * a power loss can then undo it as a whole. Only for data that the server holds.
+   */
+  isDurable?: boolean;
+}
+
 type CommitListener = (changedTables: ReadonlySet<TableName>) => void;
 
 export class DatabaseClosedError extends Error {
@@ -59,6 +67,7 @@ export class Database {
   private readonly mutex = new Mutex();
   private readonly listeners = new Listeners<ReadonlySet<TableName>>();
   private isClosed = false;
+  private isDurable: boolean | null = null;
 
   constructor(private readonly connection: DatabaseConnection) {}
 
@@ -85,11 +94,13 @@ export class Database {
    */
   async transaction<Result>(
     callback: (transaction: Transaction) => Promise<Result>,
+    {isDurable = true}: TransactionOptions = {},
   ): Promise<Result> {
     const transaction = new Transaction(this.connection);
-    const result = await this.runExclusive(() =>
-      this.runAtomically(() => callback(transaction)),
-    );
+    const result = await this.runExclusive(async () => {
+      await this.setDurability(isDurable);
+      return this.runAtomically(() => callback(transaction));
+    });
     if (transaction.changedTables.size > 0) {
       this.listeners.emit(transaction.changedTables);
     }
@@ -121,6 +132,14 @@ export class Database {
       }
       return callback();
     });
+  }
+
+  private async setDurability(isDurable: boolean): Promise<void> {
+    if (isDurable !== this.isDurable) {
+      const level = isDurable ? 'FULL' : 'NORMAL';
+      await this.connection.execute(`PRAGMA synchronous = ${level}`);
+      this.isDurable = isDurable;
+    }
   }
 
   private async runAtomically<Result>(

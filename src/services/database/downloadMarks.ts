@@ -36,6 +36,18 @@ export async function isChartDownloaded(
   return rows.length > 0;
 }
 
+export async function areChartsDownloaded(
+  reader: SqlReader,
+  patientIds: string[],
+): Promise<boolean> {
+  const missingRows = await reader.query(
+    `SELECT 1 FROM json_each(?)
+     WHERE value NOT IN (SELECT patient_id FROM downloaded_charts) LIMIT 1`,
+    [JSON.stringify(patientIds)],
+  );
+  return missingRows.length === 0;
+}
+
 export async function markDaysDownloaded(
   transaction: Transaction,
   dates: CalendarDate[],

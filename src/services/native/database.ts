@@ -26,8 +26,6 @@ const SETUP_STATEMENTS = [
   // `open` does not verify the key. This read fails if the key is wrong.
   'SELECT count(*) FROM sqlite_master',
   'PRAGMA journal_mode = WAL',
-  // With NORMAL, a power loss can undo a committed write.
-  'PRAGMA synchronous = FULL',
 ];
 
 /** The result ends in a slash. */

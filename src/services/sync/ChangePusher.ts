@@ -1,5 +1,6 @@
 import type {Change, PushResult} from '@chartwren/domain';
 import {
+  hasNextBatch,
   readNextBatch,
   recordFailedAttempt,
   rejectChange,
@@ -30,10 +31,10 @@ export class ChangePusher {
   /** Resolves when only rejected changes remain. Rejects at a failed request. */
   async pushChanges(): Promise<void> {
     const {database} = this.context;
-    let changes = await readNextBatch(database, this.batchBytes.value);
-    while (changes.length > 0) {
-      await this.pushBatch(changes);
-      changes = await readNextBatch(database, this.batchBytes.value);
+    while (await hasNextBatch(database)) {
+      await this.pushBatch(
+        await readNextBatch(database, this.batchBytes.value),
+      );
     }
   }
 
@@ -41,8 +42,10 @@ export class ChangePusher {
     const {database} = this.context;
     try {
       const results = await this.sendBatch(changes);
-      await database.transaction(transaction =>
-        storePushResults(transaction, changes, results),
+      // Losing this commit equals losing the reply: the changes are sent again.
+      await database.transaction(
+        transaction => storePushResults(transaction, changes, results),
+        {isDurable: false},
       );
     } catch (error) {
       if (isRefusedRequest(error)) {

@@ -1,13 +1,13 @@
-import {MAX_CHART_PATIENT_COUNT} from '@chartwren/domain';
+import {MAX_CHART_PATIENT_COUNT, type Appointment} from '@chartwren/domain';
 import {
-  getOverlapParameters,
-  OVERLAP_CONDITION,
-} from '../database/appointmentOverlap';
-import {markChartsDownloaded} from '../database/downloadMarks';
+  areChartsDownloaded,
+  markChartsDownloaded,
+} from '../database/downloadMarks';
 import {readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
-import {getWindow, toTimeRange, type DownloadScope} from './dateWindows';
+import type {DownloadScope} from './dateWindows';
 import type {FetchBatch} from './downloadBatches';
+import {listMissingCharts} from './listMissingCharts';
 import {storeChartsReply} from './storeChartsReply';
 import type {SyncContext} from './syncContext';
 
@@ -34,7 +34,7 @@ export class ChartDownloader {
   private readonly batchSize: AdaptiveBatchSize;
   /** In download order. An id stays until its batch is stored. */
   private queuedPatientIds = new Set<string>();
-  /** Lets a sync that changed no appointment skip the search for missing charts. */
+  /** Null when a booked patient may have a chart that is neither downloaded nor queued. */
   private scannedScope: DownloadScope | null = null;
 
   constructor(private readonly context: SyncContext) {
@@ -43,10 +43,10 @@ export class ChartDownloader {
       MAX_BATCH_CHART_COUNT,
     );
     context.database.subscribe(changedTables => {
-      if (
-        changedTables.has('appointments') ||
-        changedTables.has('downloaded_days')
-      ) {
+      const isLocalBooking =
+        changedTables.has('appointments') &&
+        changedTables.has('pending_changes');
+      if (isLocalBooking) {
         this.scannedScope = null;
       }
     });
@@ -74,6 +74,18 @@ export class ChartDownloader {
     };
   }
 
+  /** Requires a new scan if one of `appointments` has a chart that is missing. */
+  async checkPulledAppointments(appointments: Appointment[]): Promise<void> {
+    if (this.scannedScope === null || appointments.length === 0) {
+      return;
+    }
+    const patientIds = appointments.map(row => row.patient_id);
+    if (!(await areChartsDownloaded(this.context.database, patientIds))) {
+      this.scannedScope = null;
+    }
+  }
+
+  /** Scans the appointments of `scope`, unless the last scan still holds. */
   async enqueueMissingCharts(scope: DownloadScope): Promise<void> {
     if (
       scope.today === this.scannedScope?.today &&
@@ -81,32 +93,9 @@ export class ChartDownloader {
     ) {
       return;
     }
-    const centerDates = [...new Set([scope.today, scope.selectedDate])];
-    const scansByPriority = [
-      ...centerDates.map(date => ({
-        range: {from: date, to: date},
-        order: 'starts_at',
-      })),
-      // A batch of adjacent ids changes few pages of the patient_id indexes.
-      ...centerDates.map(date => ({
-        range: getWindow(date),
-        order: 'patient_id',
-      })),
-    ];
-    // The transaction keeps a booking from falling between the queries.
-    await this.context.database.transaction(async transaction => {
-      for (const {range, order} of scansByPriority) {
-        const rows = await transaction.query<{patient_id: string}>(
-          `SELECT patient_id FROM appointments
-           WHERE ${OVERLAP_CONDITION}
-             AND patient_id NOT IN (SELECT patient_id FROM downloaded_charts)
-           ORDER BY ${order}`,
-          getOverlapParameters(toTimeRange(range, scope.timezone)),
-        );
-        rows.forEach(row => this.queuedPatientIds.add(row.patient_id));
-      }
-      this.scannedScope = scope;
-    });
+    const patientIds = await listMissingCharts(this.context.database, scope);
+    patientIds.forEach(id => this.queuedPatientIds.add(id));
+    this.scannedScope = scope;
   }
 
   private async fetchBatch(
@@ -132,13 +121,16 @@ export class ChartDownloader {
     replyTexts,
   }: ChartBatch): Promise<void> {
     const {database, clock} = this.context;
-    await database.transaction(async transaction => {
-      const now = await readServerTime(transaction, clock);
-      for (const replyText of replyTexts) {
-        const storedIds = await storeChartsReply(transaction, replyText);
-        await markChartsDownloaded(transaction, storedIds, now);
-      }
-    });
+    await database.transaction(
+      async transaction => {
+        const now = await readServerTime(transaction, clock);
+        for (const replyText of replyTexts) {
+          const storedIds = await storeChartsReply(transaction, replyText);
+          await markChartsDownloaded(transaction, storedIds, now);
+        }
+      },
+      {isDurable: false},
+    );
     patientIds.forEach(id => this.queuedPatientIds.delete(id));
   }
 

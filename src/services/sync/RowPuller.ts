@@ -3,6 +3,7 @@ import {
   MAX_SYNC_PAGE_ROW_COUNT,
   type SyncReply,
 } from '@chartwren/domain';
+import type {Transaction} from '../database/Database';
 import {
   filterMissingDates,
   markDaysDownloaded,
@@ -13,7 +14,6 @@ import {
 } from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {getWindow, type DateRange, type DownloadScope} from './dateWindows';
-import type {FetchBatch} from './downloadBatches';
 import {listServerRows, storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
 
@@ -25,11 +25,13 @@ type PullPosition = Pick<
   'cursor' | 'baseline_cursor' | 'sync_generation'
 >;
 
-interface Page {
+export interface Page {
   reply: SyncReply;
   /** The days whose appointments `reply` includes. */
   range: DateRange | undefined;
   clockOffsetMs: number;
+  /** True for the first page that the phone ever receives. */
+  isFirst: boolean;
 }
 
 /**
@@ -57,6 +59,23 @@ function listRequiredRanges(
     : windows;
 }
 
+async function writePage(
+  transaction: Transaction,
+  {reply, range, clockOffsetMs}: Page,
+): Promise<void> {
+  await storeServerRows(transaction, reply);
+  if (range) {
+    await markDaysDownloaded(transaction, listDates(range.from, range.to));
+  }
+  await updateCheckpoint(transaction, {
+    cursor: reply.cursor,
+    baseline_cursor: reply.baseline_cursor,
+    sync_generation: reply.sync_generation,
+    clock_offset_ms: clockOffsetMs,
+    ...(!reply.has_more && {last_pulled_at: reply.server_time}),
+  });
+}
+
 /** Pulls the rows that changed after the cursor, and the missing days. */
 export class RowPuller {
   private readonly pageSize: AdaptiveBatchSize;
@@ -72,7 +91,7 @@ export class RowPuller {
   async createPageFetcher(
     start: PullPosition,
     scope: DownloadScope,
-  ): Promise<FetchBatch> {
+  ): Promise<() => Promise<Page | null>> {
     const ranges = await this.listMissingRanges(
       listRequiredRanges(scope, start.cursor === null),
     );
@@ -91,8 +110,19 @@ export class RowPuller {
         rowCount += listServerRows(page.reply).length;
         this.context.reportProgress({phase: 'rows', completedCount: rowCount});
       }
-      return () => this.storePage(page);
+      return page;
     };
+  }
+
+  /**
+   * One transaction, so the cursor never passes a row that is not stored. A lost
+   * page is pulled again, but pushes rely on the first page's `baseline_cursor`.
+   */
+  storePage(page: Page): Promise<void> {
+    return this.context.database.transaction(
+      transaction => writePage(transaction, page),
+      {isDurable: page.isFirst},
+    );
   }
 
   /** Narrows each range to its days that are missing and not in an earlier range. */
@@ -120,10 +150,10 @@ export class RowPuller {
     range: DateRange | undefined,
   ): Promise<Page> {
     const {api, clock} = this.context;
-    const limit =
-      position.cursor === null
-        ? Math.min(this.pageSize.value, FIRST_PAGE_ROW_COUNT)
-        : this.pageSize.value;
+    const isFirst = position.cursor === null;
+    const limit = isFirst
+      ? Math.min(this.pageSize.value, FIRST_PAGE_ROW_COUNT)
+      : this.pageSize.value;
     const sentAtMs = clock.now();
     const reply = await this.pageSize.measureRequest(() =>
       api.fetchPage({
@@ -138,23 +168,7 @@ export class RowPuller {
       reply,
       range,
       clockOffsetMs: estimateClockOffset(reply, sentAtMs, clock.now()),
+      isFirst,
     };
-  }
-
-  /** One transaction, so the cursor never passes a row that is not stored. */
-  private storePage({reply, range, clockOffsetMs}: Page): Promise<void> {
-    return this.context.database.transaction(async transaction => {
-      await storeServerRows(transaction, reply);
-      if (range) {
-        await markDaysDownloaded(transaction, listDates(range.from, range.to));
-      }
-      await updateCheckpoint(transaction, {
-        cursor: reply.cursor,
-        baseline_cursor: reply.baseline_cursor,
-        sync_generation: reply.sync_generation,
-        clock_offset_ms: clockOffsetMs,
-        ...(!reply.has_more && {last_pulled_at: reply.server_time}),
-      });
-    });
   }
 }

@@ -7,9 +7,10 @@ import {getRow} from '../database/readRows';
 import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
 import {ChangePusher} from './ChangePusher';
 import {ChartDownloader} from './ChartDownloader';
+import type {DownloadScope} from './dateWindows';
 import {downloadBatches} from './downloadBatches';
 import {recoverFromRestore} from './recoverFromRestore';
-import {RowPuller} from './RowPuller';
+import {RowPuller, type Page} from './RowPuller';
 import type {SyncContext} from './syncContext';
 import {isFailedRequest, isServerRestoredError} from './syncErrors';
 
@@ -80,14 +81,14 @@ export class SyncEngine {
     const fetchCharts = this.charts.createChartFetcher();
     // The first charts are fetched while the last page is stored.
     await downloadBatches(async () => {
-      const storePage = await fetchPage();
-      if (storePage === null) {
-        return fetchCharts();
-      }
-      return async () => {
-        await storePage();
-        await this.charts.enqueueMissingCharts(scope);
-      };
+      const page = await fetchPage();
+      return page ? () => this.storePage(page, scope) : fetchCharts();
     });
+  }
+
+  private async storePage(page: Page, scope: DownloadScope): Promise<void> {
+    await this.charts.checkPulledAppointments(page.reply.appointments);
+    await this.puller.storePage(page);
+    await this.charts.enqueueMissingCharts(scope);
   }
 }
