@@ -1,4 +1,4 @@
-import type {Appointment, TimeRange} from '../rows';
+import type {AppointmentSummary, TimeRange} from '../rows';
 import {addMinutes, toTimestamp, type Instant, type Timestamp} from '../time';
 import type {DayTimeline, TimelineBlock} from './timeline';
 import {
@@ -12,7 +12,7 @@ import {
  * One row of the timeline. Segments are drawn one below the other, so they cannot
  * cover each other. Within a segment, `getElapsedFraction` maps time to position.
  */
-export type TimelineSegment<Row = Appointment> = TimeRange &
+export type TimelineSegment<Row = AppointmentSummary> = TimeRange &
   ({kind: 'block'; block: TimelineBlock<Row>} | {kind: 'gap' | 'empty'});
 
 export interface TimelineScale {
