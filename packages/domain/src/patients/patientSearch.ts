@@ -43,6 +43,11 @@ export function buildPatientSearchText(
   return ` ${name} ${patient.birth_date} ${phone} ${recordNumber}`;
 }
 
+/** Returns `term` for matches at the start of a word: empty if there can be none. */
+export function toWordStartTerm(term: SearchTerm): SearchTerm {
+  return term.filter(text => !text.startsWith('-')).map(text => ` ${text}`);
+}
+
 /** Reads the `numbers` of `text` as a birth date, a phone number or a record number. */
 function buildNumberTerm(text: string, numbers: string[]): SearchTerm {
   // A record number such as 2024-B-17 has letters between its digits.

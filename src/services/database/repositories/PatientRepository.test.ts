@@ -127,6 +127,30 @@ describe('search', () => {
   it('finds nobody for a pasted page of text', async () => {
     expect(await searchNames('lorem ipsum '.repeat(2_000))).toEqual([]);
   });
+
+  it('fills a page with a day and month, which cannot start a word', async () => {
+    expect(await searchNames('4 May', 1)).toEqual(['Łukasz Søndergaard']);
+  });
+
+  it('does not mix the two orders of an ambiguous date', async () => {
+    const {patients} = await createPatientStore(
+      buildPatient({birth_date: '1991-04-04'}),
+    );
+
+    expect(await patients.search('5/4/1991', 50)).toEqual([]);
+  });
+
+  it('lists once each of two equal patients at the end of a page', async () => {
+    const namesakes = [1, 2].map(() => buildPatient({full_name: 'Max Bell'}));
+    const {patients} = await createPatientStore(
+      buildPatient({full_name: 'Amanda Bell'}),
+      ...namesakes,
+    );
+
+    const matches = await patients.search('ma', 2);
+
+    expect(matches.map(({id}) => id)).toEqual(namesakes.map(({id}) => id));
+  });
 });
 
 describe('listPossibleDuplicates', () => {

@@ -1,10 +1,12 @@
 import {
   parsePatientQuery,
+  toWordStartTerm,
   type Patient,
   type SearchTerm,
 } from '@chartwren/domain';
 import type {SqlReader} from '../Database';
 import {LIMIT_CLAUSE} from '../readRows';
+import {buildSearchCondition} from './searchCondition';
 
 /** The fields that a list of patients shows. */
 export type PatientListItem = Pick<
@@ -12,33 +14,21 @@ export type PatientListItem = Pick<
   'id' | 'full_name' | 'birth_date' | 'record_number'
 >;
 
-type Match = PatientListItem & {is_word_start: 0 | 1};
+type Match = PatientListItem & {search_text: string};
 
-/** Returns a condition with one pattern placeholder for each substring of `terms`. */
-function buildMatchCondition(terms: SearchTerm[]): string {
-  const termConditions = terms.map(
-    term => `(${term.map(() => 'search_text GLOB +?').join(' OR ')})`,
-  );
-  return termConditions.join(' AND ') || 'true';
-}
-
-/** Reads the index in name order, so the scan ends at the match that reaches `limit`. */
+/** Reads the index in name order from `startText`, until it has `limit` matches. */
 function selectMatches(
   reader: SqlReader,
   terms: SearchTerm[],
-  position: 'wordStart' | 'anywhere',
+  startText: string,
   limit: number,
 ): Promise<Match[]> {
-  const condition = buildMatchCondition(terms);
-  const patterns = {
-    wordStart: terms.flat().map(text => `* ${text}*`),
-    anywhere: terms.flat().map(text => `*${text}*`),
-  };
+  const {sql, parameters} = buildSearchCondition(terms);
   return reader.query(
-    `SELECT id, full_name, birth_date, record_number, ${condition} AS is_word_start
-     FROM patients WHERE deleted = 0 AND ${condition}
+    `SELECT id, full_name, birth_date, record_number, search_text FROM patients
+     WHERE deleted = 0 AND search_text >= +? AND ${sql}
      ORDER BY search_text ${LIMIT_CLAUSE}`,
-    [...patterns.wordStart, ...patterns[position], limit],
+    [startText, ...parameters, limit],
   );
 }
 
@@ -51,11 +41,27 @@ export async function searchPatients(
   if (terms.length === 0 && query.trim() !== '') {
     return [];
   }
-  const matches = await selectMatches(reader, terms, 'anywhere', limit);
-  const innerMatches = matches.filter(match => !match.is_word_start);
-  const canMissWordStarts = matches.length === limit && innerMatches.length > 0;
-  const wordStartMatches = canMissWordStarts
-    ? await selectMatches(reader, terms, 'wordStart', limit)
-    : matches.filter(match => match.is_word_start);
+  const wordStartTerms = terms.map(toWordStartTerm);
+  const isWordStart = ({search_text}: Match): boolean =>
+    wordStartTerms.every(term => term.some(text => search_text.includes(text)));
+
+  const matches = await selectMatches(reader, terms, '', limit);
+  const wordStartMatches = matches.filter(isWordStart);
+  const innerMatches = matches.filter(match => !isWordStart(match));
+  const canMissWordStarts =
+    matches.length === limit &&
+    innerMatches.length > 0 &&
+    wordStartTerms.every(term => term.length > 0);
+  if (canMissWordStarts) {
+    const foundIds = new Set(matches.map(match => match.id));
+    const lastText = matches[limit - 1].search_text;
+    const laterMatches = await selectMatches(
+      reader,
+      wordStartTerms,
+      lastText,
+      limit,
+    );
+    wordStartMatches.push(...laterMatches.filter(({id}) => !foundIds.has(id)));
+  }
   return [...wordStartMatches, ...innerMatches].slice(0, limit);
 }
