@@ -17,7 +17,7 @@ export type SqlWriter = Pick<Transaction, 'execute'>;
 interface TransactionOptions {
   /**
    * If false, the commit does not wait for the disk. Until the next durable commit,
-   * a power loss can then undo it as a whole. Only for data that the server holds.
+   * a power loss can then undo it as a whole. Never use it for a user's write.
    */
   isDurable?: boolean;
 }
@@ -82,9 +82,11 @@ export class Database {
     table: TableName,
     sql: string,
     parameters?: SqlValue[],
+    options?: TransactionOptions,
   ): Promise<number> {
-    return this.transaction(transaction =>
-      transaction.execute(table, sql, parameters),
+    return this.transaction(
+      transaction => transaction.execute(table, sql, parameters),
+      options,
     );
   }
 

@@ -106,8 +106,10 @@ export class SyncService {
     const {database, clock} = this.context;
     return this.reportFailure(async () => {
       const now = await readServerTime(database, clock);
-      const isDownloaded = await database.transaction(transaction =>
-        markChartOpened(transaction, patientId, now),
+      const isDownloaded = await database.transaction(
+        transaction => markChartOpened(transaction, patientId, now),
+        // The reads of the chart wait for this commit.
+        {isDurable: false},
       );
       if (!isDownloaded) {
         this.engine.charts.prioritizeChart(patientId);

@@ -2,6 +2,7 @@ import type {Database} from '../Database';
 
 // Each function takes the database mutex once, so other work runs between chunks.
 
+/** The commit that completes the file makes its chunks durable. */
 export async function insertChunk(
   database: Database,
   attachmentId: string,
@@ -13,6 +14,7 @@ export async function insertChunk(
     `INSERT OR REPLACE INTO file_chunks (attachment_id, byte_offset, bytes)
      VALUES (?, ?, ?)`,
     [attachmentId, offset, bytes],
+    {isDurable: false},
   );
 }
 
