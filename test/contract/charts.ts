@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {CHART_TABLES} from '@chartwren/domain';
+import {CHART_TABLES, toRowObjects} from '@chartwren/domain';
 import {pushRelatedRows} from '../support/server';
 import type {ContractServer} from './support';
 
@@ -16,6 +16,19 @@ export function defineChartTests(server: ContractServer) {
       expect(reply[table]).toMatchObject([{id: rows[table].id}]);
     },
   );
+
+  it.each(CHART_TABLES)('returns the same %s as arrays', async table => {
+    const {head} = await server.createClinic();
+    const {patients: patient} = await pushRelatedRows(head);
+    const [expected] = (await head.client.getCharts([patient.id]))[table];
+
+    const {body} = await head.client.get('/charts', {
+      patient_ids: patient.id,
+      row_format: 'array',
+    });
+
+    expect(toRowObjects(body.columns[table], body[table])).toEqual([expected]);
+  });
 
   it('lists only the patients that exist', async () => {
     const {head} = await server.createClinic();

@@ -32,10 +32,7 @@ export function createClinicRouter(store: FakeStore): Router {
   router.get('/charts', (request, response) => {
     const {clinic} = store.requireMembership(request);
     response.json(
-      readCharts(
-        clinic,
-        parseRequest(chartsQuerySchema, request.query).patient_ids,
-      ),
+      readCharts(clinic, parseRequest(chartsQuerySchema, request.query)),
     );
   });
 

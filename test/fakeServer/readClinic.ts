@@ -2,8 +2,11 @@ import {
   CHART_TABLES,
   getDayBounds,
   MAX_SYNC_PAGE_BYTES,
+  pickFields,
+  SYNCED_COLUMNS,
   SYNCED_TABLES,
   type ChartsReply,
+  type ParsedChartsQuery,
   type ParsedSyncQuery,
   type ServerRow,
   type ServerRowsByTable,
@@ -108,7 +111,7 @@ export function pullRows(
   };
 }
 
-export function readCharts(
+function readObjectCharts(
   clinic: FakeClinic,
   patientIds: string[],
 ): ChartsReply {
@@ -121,5 +124,26 @@ export function readCharts(
       .map(patient => patient.id)
       .filter(id => patientIds.includes(id)),
     ...groupByTable(CHART_TABLES, chartRows),
+  };
+}
+
+export function readCharts(
+  clinic: FakeClinic,
+  {patient_ids, row_format}: ParsedChartsQuery,
+) {
+  const reply = readObjectCharts(clinic, patient_ids);
+  if (row_format === 'object') {
+    return reply;
+  }
+  const tableEntries = CHART_TABLES.map(table => [
+    table,
+    reply[table].map(row =>
+      Object.values(pickFields({...row}, SYNCED_COLUMNS[table])),
+    ),
+  ]);
+  return {
+    patient_ids: reply.patient_ids,
+    columns: pickFields(SYNCED_COLUMNS, CHART_TABLES),
+    ...Object.fromEntries(tableEntries),
   };
 }

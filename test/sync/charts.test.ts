@@ -178,6 +178,24 @@ describe('a downloaded chart', () => {
     });
   });
 
+  it('ignores a column that the phone does not know', async () => {
+    const {visits: visit} = await seedChart();
+    const phone = await createPhone();
+    interceptRequests(phone, '/charts', async (_request, send) => {
+      const response = await send();
+      const reply = JSON.parse(response.data);
+      reply.columns.visits.unshift('room');
+      reply.visits[0].unshift('2B');
+      return {...response, data: JSON.stringify(reply)};
+    });
+
+    await phone.start();
+
+    expect(await phone.listRows('visits')).toEqual([
+      {...visit, synced_at: expect.any(String)},
+    ]);
+  });
+
   it('keeps a pending edit of one of its rows', async () => {
     const {appointments: appointment} = await seedChart();
     const phone = await createPhone();

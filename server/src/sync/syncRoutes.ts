@@ -51,10 +51,10 @@ export function createSyncRouter(dependencies: ServerDependencies): Router {
 
   router.get('/charts', checkMembership, async (request, response) => {
     const {clinicId} = getMembership(response);
-    const {patient_ids} = parseRequest(chartsQuerySchema, request.query);
+    const query = parseRequest(chartsQuerySchema, request.query);
     response
       .type('json')
-      .send(await readCharts(dependencies.pool, clinicId, patient_ids));
+      .send(await readCharts(dependencies.pool, clinicId, query));
   });
 
   return router;

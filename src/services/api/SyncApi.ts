@@ -27,9 +27,12 @@ export class SyncApi {
     return reply;
   }
 
-  /** Returns the unchecked JSON text of a `ChartsReply`. */
+  /** Returns the unchecked JSON text of an `ArrayChartsReply`. */
   fetchChartsText(patientIds: string[]): Promise<string> {
-    return this.client.getText('/charts', {patient_ids: patientIds.join(',')});
+    return this.client.getText('/charts', {
+      patient_ids: patientIds.join(','),
+      row_format: 'array',
+    });
   }
 
   /** Returns one result per change, in request order. */

@@ -11,16 +11,21 @@ import {
 import type {SqlValue} from '../interfaces';
 import type {Transaction} from './Database';
 
-/** `getPath` returns the JSON path of a column's value in one element of the input. */
-function buildUpsertSql(
-  table: SyncedTable,
-  getPath: (column: string, index: number) => string,
-): string {
-  const columns =
-    table === 'patients'
-      ? [...SYNCED_COLUMNS.patients, 'search_text']
-      : SYNCED_COLUMNS[table];
-  const values = columns.map(getPath).map(path => `value ->> '${path}'`);
+function listStoredColumns(table: SyncedTable): string[] {
+  return table === 'patients'
+    ? [...SYNCED_COLUMNS.patients, 'search_text']
+    : SYNCED_COLUMNS[table];
+}
+
+/**
+ * The parameter is a JSON array of rows, each an array with the values of
+ * `inputColumns`. SQLite reads arrays faster than objects.
+ */
+function buildUpsertSql(table: SyncedTable, inputColumns: string[]): string {
+  const columns = listStoredColumns(table);
+  const values = columns.map(
+    column => `value ->> '$[${inputColumns.indexOf(column)}]'`,
+  );
   const updatedColumns = columns.filter(column => column !== 'id');
   const storedValues = `(${updatedColumns.join(', ')})`;
   const newValues = `(${updatedColumns
@@ -35,7 +40,7 @@ function buildUpsertSql(
       AND ${storedValues} IS NOT ${newValues}`;
 }
 
-/** Returns each row as an array in column order, which SQLite reads faster than an object. */
+/** Returns the values of `listStoredColumns(table)` for each row. */
 function toValueArrays(table: SyncedTable, rows: object[]): unknown[][] {
   const columns = SYNCED_COLUMNS[table];
   return rows.map(row => {
@@ -61,22 +66,19 @@ export async function upsertRows<Table extends SyncedTable>(
   }
   await transaction.execute(
     table,
-    buildUpsertSql(table, (_, index) => `$[${index}]`),
+    buildUpsertSql(table, listStoredColumns(table)),
     [JSON.stringify(toValueArrays(table, rows))],
   );
 }
 
-/** Like `upsertRows`, for an array of rows in SQLite's JSONB format. */
+/** Like `upsertRows`, for arrays with the values of `columns`, in SQLite's JSONB format. */
 export async function upsertJsonbRows(
   transaction: Transaction,
   table: ChartTable,
+  columns: string[],
   jsonbRows: SqlValue,
 ): Promise<void> {
-  await transaction.execute(
-    table,
-    buildUpsertSql(table, column => `$.${column}`),
-    [jsonbRows],
-  );
+  await transaction.execute(table, buildUpsertSql(table, columns), [jsonbRows]);
 }
 
 /**

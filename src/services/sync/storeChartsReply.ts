@@ -1,56 +1,84 @@
-import {CHART_TABLES} from '@chartwren/domain';
+import {
+  CHART_TABLES,
+  toRowObjects,
+  type ArrayChartsReply,
+} from '@chartwren/domain';
 import {NetworkError} from '../api/errors';
 import type {SqlReader, Transaction} from '../database/Database';
 import {upsertJsonbRows} from '../database/upsertRows';
 import type {SqlValue} from '../interfaces';
-import {hasPendingEdits, storeServerRows} from './storeServerRows';
+import {
+  hasPendingEdits,
+  storeServerRows,
+  type ServerRows,
+} from './storeServerRows';
 
 interface SplitReply {
   patientIds: string[];
-  jsonbRowsByTable: Record<string, SqlValue>;
+  columns: ArrayChartsReply['columns'];
+  jsonbRows: Record<string, SqlValue>;
 }
 
-const SPLIT_REPLY_SQL = `
-  SELECT key, iif(key = 'patient_ids', json(value), value) AS value
-  FROM (SELECT ? AS reply), jsonb_each(iif(json_valid(reply), jsonb(reply), NULL))
-  WHERE type = 'array'`;
+const REPLY_KEYS = ['patient_ids', 'columns', ...CHART_TABLES];
 
-/** Rejects with `NetworkError` if `replyText` is not a `ChartsReply`. */
+const SPLIT_REPLY_SQL = `
+  SELECT key, iif(key IN ('patient_ids', 'columns'), json(value), value) AS value
+  FROM (SELECT ? AS reply), jsonb_each(iif(json_valid(reply), jsonb(reply), NULL))
+  WHERE type IN ('array', 'object')`;
+
+/** Rejects with `NetworkError` if `replyText` is not an `ArrayChartsReply`. */
 async function splitReply(
   reader: SqlReader,
   replyText: string,
 ): Promise<SplitReply> {
-  const members = await reader.query<{key: string; value: SqlValue}>(
+  const rows = await reader.query<{key: string; value: SqlValue}>(
     SPLIT_REPLY_SQL,
     [replyText],
   );
-  const arrays = Object.fromEntries(
-    members.map(({key, value}) => [key, value]),
-  );
-  if (!['patient_ids', ...CHART_TABLES].every(key => key in arrays)) {
+  const members = Object.fromEntries(rows.map(({key, value}) => [key, value]));
+  if (!REPLY_KEYS.every(key => key in members)) {
     throw new NetworkError('invalid_reply');
   }
-  const {patient_ids, ...jsonbRowsByTable} = arrays;
-  return {patientIds: JSON.parse(String(patient_ids)), jsonbRowsByTable};
+  const {patient_ids, columns, ...jsonbRows} = members;
+  return {
+    patientIds: JSON.parse(String(patient_ids)),
+    columns: JSON.parse(String(columns)),
+    jsonbRows,
+  };
+}
+
+function parseRows(replyText: string): ServerRows {
+  const reply: ArrayChartsReply = JSON.parse(replyText);
+  return Object.fromEntries(
+    CHART_TABLES.map(table => [
+      table,
+      toRowObjects(reply.columns[table], reply[table]),
+    ]),
+  );
 }
 
 /**
- * Stores the JSON text of a `ChartsReply`, and returns its `patient_ids`. Charts are
- * most of a first sync, so their rows reach JavaScript only to have edits applied.
+ * Stores the text of an `ArrayChartsReply`, and returns its `patient_ids`. Charts are
+ * most of a first sync, so JavaScript parses their rows only to apply edits.
  */
 export async function storeChartsReply(
   transaction: Transaction,
   replyText: string,
 ): Promise<string[]> {
-  const {patientIds, jsonbRowsByTable} = await splitReply(
+  const {patientIds, columns, jsonbRows} = await splitReply(
     transaction,
     replyText,
   );
   if (await hasPendingEdits(transaction, patientIds)) {
-    await storeServerRows(transaction, JSON.parse(replyText));
+    await storeServerRows(transaction, parseRows(replyText));
   } else {
     for (const table of CHART_TABLES) {
-      await upsertJsonbRows(transaction, table, jsonbRowsByTable[table]);
+      await upsertJsonbRows(
+        transaction,
+        table,
+        columns[table],
+        jsonbRows[table],
+      );
     }
   }
   return patientIds;

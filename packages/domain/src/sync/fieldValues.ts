@@ -33,3 +33,16 @@ export function filterFields(
 ): FieldValues {
   return pickFields(values, Object.keys(values).filter(isIncluded));
 }
+
+/** Pairs each of `valueArrays` with `columns`. */
+export function toRowObjects<Row>(
+  columns: string[],
+  valueArrays: unknown[][],
+): Row[] {
+  return valueArrays.map(
+    values =>
+      Object.fromEntries(
+        columns.map((column, index) => [column, values[index]]),
+      ) as Row,
+  );
+}

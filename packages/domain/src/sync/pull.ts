@@ -83,8 +83,17 @@ export const chartsQuerySchema = z.object({
     .string()
     .transform(text => text.split(','))
     .pipe(z.array(idSchema).max(MAX_CHART_PATIENT_COUNT)),
+  row_format: z.enum(['object', 'array']).default('object'),
 });
+
+export type ParsedChartsQuery = z.output<typeof chartsQuerySchema>;
 
 export type ChartsReply = {
   patient_ids: string[];
 } & ServerRowsByTable<ChartTable>;
+
+/** The reply for `row_format=array`. Each row lists the values of its table's `columns`. */
+export type ArrayChartsReply = {
+  patient_ids: string[];
+  columns: Record<ChartTable, string[]>;
+} & Record<ChartTable, unknown[][]>;
