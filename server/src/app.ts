@@ -1,5 +1,3 @@
-import {constants} from 'node:zlib';
-import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {createAttachmentRouter} from './attachments/attachmentRoutes';
@@ -9,14 +7,11 @@ import {handleError} from './errors';
 import {createHealthRouter} from './health/healthRoutes';
 import {createHistoryRouter} from './history/historyRoutes';
 import {createRequestLogger} from './logging';
-import {forbidCaching, rejectUnknownRoute} from './middleware';
+import {compressReplies, forbidCaching, rejectUnknownRoute} from './middleware';
 import {createStaffRouter} from './staff/staffRoutes';
 import {createSyncRouter} from './sync/syncRoutes';
 
 const MAX_ACCOUNT_BODY_BYTES = 100 * 1024;
-
-// Higher levels take several times longer and save little on JSON rows.
-const COMPRESSION_LEVEL = 1;
 
 export function createApp(dependencies: ServerDependencies): Express {
   const app = express();
@@ -26,12 +21,7 @@ export function createApp(dependencies: ServerDependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(forbidCaching);
-  app.use(
-    compression({
-      level: COMPRESSION_LEVEL,
-      brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL}},
-    }),
-  );
+  app.use(compressReplies);
 
   // These routes read their large bodies only after the membership check.
   app.use(createSyncRouter(dependencies));

@@ -1,5 +1,19 @@
+import {constants} from 'node:zlib';
+import compression from 'compression';
 import type {RequestHandler} from 'express';
 import {ApiError} from './errors';
+
+// Higher levels take several times longer and save little on JSON rows.
+const COMPRESSION_LEVEL = 1;
+
+// zlib waits for the main thread after each chunk. This fits a page in one.
+const COMPRESSION_CHUNK_BYTES = 256 * 1024;
+
+export const compressReplies: RequestHandler = compression({
+  level: COMPRESSION_LEVEL,
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL}},
+});
 
 export const forbidCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
