@@ -1,4 +1,5 @@
 import type {PushReply, PushRequest} from '@chartwren/domain';
+import {Mutex} from 'async-mutex';
 import type {AxiosResponse, InternalAxiosRequestConfig} from 'axios';
 import {
   createNetworkError,
@@ -159,10 +160,16 @@ function sendWithFault(exchange: Exchange): Promise<AxiosResponse> {
   return fault.run({...exchange, send});
 }
 
-/** Passes each request of `phone` through a random fault. */
+/**
+ * Passes each request of `phone` through a random fault. They run one at a time, so
+ * that a seed also decides the order of the replies.
+ */
 export function installFaults(simulation: Simulation, phone: SyncPhone) {
+  const mutex = new Mutex();
   phone.services.network.addInterceptor((request, send) => {
-    const response = sendWithFault({simulation, phone, request, send});
+    const response = mutex.runExclusive(() =>
+      sendWithFault({simulation, phone, request, send}),
+    );
     simulation.activeRequests.set(response, phone);
     return response.finally(() => simulation.activeRequests.delete(response));
   });

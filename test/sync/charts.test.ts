@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import {addMinutes, CHART_TABLES, createRange} from '@chartwren/domain';
 import {respondWithStatus} from '../../dev/fakes';
 import {isChartDownloaded} from '../../src/services/database/downloadMarks';
@@ -7,6 +8,7 @@ import {
   exceedTimeout,
   interceptNextRequest,
   interceptRequests,
+  limitPageSize,
   respondWithApiError,
 } from '../support/phone/networkFaults';
 import {setUpSyncTests, START_TIME} from '../support/phone/setUpSyncTests';
@@ -147,6 +149,53 @@ describe('chart download', () => {
       expect(phone.sync.getState().failure).toBe('invalid_reply');
     },
   );
+});
+
+describe('charts beside later pages', () => {
+  it("stores today's charts although the second page fails", async () => {
+    const {patients: patient} = await seedChart();
+    const phone = await createPhone();
+    interceptRequests(phone, '/sync', (request, send) =>
+      request.params.since ? respondWithApiError(request, 503) : send(),
+    );
+
+    await phone.start();
+
+    expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
+  });
+
+  it('pulls every page although the charts fail', async () => {
+    await seedChart();
+    await seedRows({patients: Array.from({length: 20}, () => buildPatient())});
+    const phone = await createPhone();
+    failRequests(phone, '/charts');
+    interceptRequests(phone, '/sync', limitPageSize);
+
+    await phone.start();
+
+    expect(await phone.listRows('patients')).toHaveLength(21);
+  });
+
+  it("keeps a page's row that is newer than a delayed chart's", async () => {
+    const {visits: visit} = await seedChart();
+    const phone = await createPhone();
+    const events = new EventEmitter();
+    const editStored = once(events, 'editStored');
+    interceptRequests(phone, '/sync', (request, send) =>
+      request.params.since ? editStored.then(send) : send(),
+    );
+    interceptNextRequest(phone, '/charts', async (_request, send) => {
+      const response = await send();
+      await seedRows({visits: [{...visit, notes: 'Edited'}]});
+      events.emit('editStored');
+      await new Promise(resolve => phone.database.subscribe(resolve));
+      return response;
+    });
+
+    await phone.start();
+
+    expect(await phone.listRows('visits')).toMatchObject([{notes: 'Edited'}]);
+  });
 });
 
 describe('a downloaded chart', () => {

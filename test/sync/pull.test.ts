@@ -5,6 +5,7 @@ import {buildMeasurement, buildPatient} from '../factories';
 import {
   interceptNextRequest,
   interceptRequests,
+  limitPageSize,
 } from '../support/phone/networkFaults';
 import {setUpSyncTests} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
@@ -13,11 +14,6 @@ const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
 
 const {createPhone, startPhone, seedRows, seedChart, advanceClocks} =
   setUpSyncTests();
-
-const limitPageSize: RequestInterceptor = (request, send) => {
-  request.params.limit = 2;
-  return send();
-};
 
 const dropRequest: RequestInterceptor = request =>
   Promise.reject(createNetworkError(request));

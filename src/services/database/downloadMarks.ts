@@ -40,6 +40,9 @@ export async function areChartsDownloaded(
   reader: SqlReader,
   patientIds: string[],
 ): Promise<boolean> {
+  if (patientIds.length === 0) {
+    return true;
+  }
   const missingRows = await reader.query(
     `SELECT 1 FROM json_each(?)
      WHERE value NOT IN (SELECT patient_id FROM downloaded_charts) LIMIT 1`,

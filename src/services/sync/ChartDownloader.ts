@@ -1,12 +1,10 @@
-import {MAX_CHART_PATIENT_COUNT, type Appointment} from '@chartwren/domain';
-import {
-  areChartsDownloaded,
-  markChartsDownloaded,
-} from '../database/downloadMarks';
+import {MAX_CHART_PATIENT_COUNT} from '@chartwren/domain';
+import {markChartsDownloaded} from '../database/downloadMarks';
 import {readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import type {DownloadScope} from './dateWindows';
-import type {FetchBatch} from './downloadBatches';
+import {downloadBatches} from './downloadBatches';
+import type {DownloadProgress} from './DownloadProgress';
 import {listMissingCharts} from './listMissingCharts';
 import {storeChartsReply} from './storeChartsReply';
 import type {SyncContext} from './syncContext';
@@ -56,37 +54,14 @@ export class ChartDownloader {
     this.queuedPatientIds = new Set([patientId, ...this.queuedPatientIds]);
   }
 
-  /** Returns a function that fetches the next queued charts on each call. */
-  createChartFetcher(): FetchBatch {
-    let previousIds = new Set<string>();
-    let completedCount = 0;
-    return async () => {
-      const batch = await this.fetchBatch(previousIds);
-      previousIds = new Set(batch?.patientIds);
-      if (batch === null) {
-        return null;
-      }
-      return async () => {
-        await this.storeBatch(batch);
-        completedCount += batch.patientIds.length;
-        this.reportProgress(completedCount);
-      };
-    };
-  }
-
-  /** Requires a new scan if one of `appointments` has a chart that is missing. */
-  async checkPulledAppointments(appointments: Appointment[]): Promise<void> {
-    if (this.scannedScope === null || appointments.length === 0) {
-      return;
-    }
-    const patientIds = appointments.map(row => row.patient_id);
-    if (!(await areChartsDownloaded(this.context.database, patientIds))) {
+  /** Queues the missing charts of `scope`. Without a new booking, the last scan holds. */
+  async enqueueMissingCharts(
+    scope: DownloadScope,
+    hasNewBooking: boolean,
+  ): Promise<void> {
+    if (hasNewBooking) {
       this.scannedScope = null;
     }
-  }
-
-  /** Scans the appointments of `scope`, unless the last scan still holds. */
-  async enqueueMissingCharts(scope: DownloadScope): Promise<void> {
     if (
       scope.today === this.scannedScope?.today &&
       scope.selectedDate === this.scannedScope.selectedDate
@@ -96,6 +71,17 @@ export class ChartDownloader {
     const patientIds = await listMissingCharts(this.context.database, scope);
     patientIds.forEach(id => this.queuedPatientIds.add(id));
     this.scannedScope = scope;
+  }
+
+  /** The caller runs one download at a time. */
+  downloadQueuedCharts(progress: DownloadProgress): Promise<void> {
+    return downloadBatches<ChartBatch>(
+      previous => this.fetchBatch(new Set(previous?.patientIds)),
+      async batch => {
+        await this.storeBatch(batch);
+        progress.addCharts(batch.patientIds.length, this.queuedPatientIds.size);
+      },
+    );
   }
 
   private async fetchBatch(
@@ -132,16 +118,5 @@ export class ChartDownloader {
       {isDurable: false},
     );
     patientIds.forEach(id => this.queuedPatientIds.delete(id));
-  }
-
-  private reportProgress(completedCount: number): void {
-    const totalCount = completedCount + this.queuedPatientIds.size;
-    if (completedCount < totalCount) {
-      this.context.reportProgress({
-        phase: 'charts',
-        completedCount,
-        totalCount,
-      });
-    }
   }
 }

@@ -5,7 +5,7 @@ import {
 } from '@chartwren/domain';
 import type {Transaction} from '../database/Database';
 import {
-  filterMissingDates,
+  areChartsDownloaded,
   markDaysDownloaded,
 } from '../database/downloadMarks';
 import {
@@ -13,7 +13,9 @@ import {
   type SyncCheckpoint,
 } from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
+import {DateRangeQueue} from './DateRangeQueue';
 import {getWindow, type DateRange, type DownloadScope} from './dateWindows';
+import {downloadBatches} from './downloadBatches';
 import {listServerRows, storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
 
@@ -25,7 +27,14 @@ type PullPosition = Pick<
   'cursor' | 'baseline_cursor' | 'sync_generation'
 >;
 
-export interface Page {
+export interface StoredPage {
+  rowCount: number;
+  hasMore: boolean;
+  /** True if the patient of one of its appointments has no downloaded chart. */
+  hasMissingChart: boolean;
+}
+
+interface Page {
   reply: SyncReply;
   /** The days whose appointments `reply` includes. */
   range: DateRange | undefined;
@@ -62,7 +71,7 @@ function listRequiredRanges(
 async function writePage(
   transaction: Transaction,
   {reply, range, clockOffsetMs}: Page,
-): Promise<void> {
+): Promise<StoredPage> {
   await storeServerRows(transaction, reply);
   if (range) {
     await markDaysDownloaded(transaction, listDates(range.from, range.to));
@@ -74,6 +83,12 @@ async function writePage(
     clock_offset_ms: clockOffsetMs,
     ...(!reply.has_more && {last_pulled_at: reply.server_time}),
   });
+  const patientIds = reply.appointments.map(row => row.patient_id);
+  return {
+    rowCount: listServerRows(reply).length,
+    hasMore: reply.has_more,
+    hasMissingChart: !(await areChartsDownloaded(transaction, patientIds)),
+  };
 }
 
 /** Pulls the rows that changed after the cursor, and the missing days. */
@@ -87,62 +102,32 @@ export class RowPuller {
     );
   }
 
-  /** Returns a function that fetches the next page after `start` on each call. */
-  async createPageFetcher(
+  /** Awaits `onPageStored` after each page's commit. */
+  async pullRows(
     start: PullPosition,
     scope: DownloadScope,
-  ): Promise<() => Promise<Page | null>> {
-    const ranges = await this.listMissingRanges(
-      listRequiredRanges(scope, start.cursor === null),
-    );
-    let position = start;
-    let hasMore = true;
-    let rowCount = 0;
-    return async () => {
-      if (!hasMore && ranges.length === 0) {
-        return null;
-      }
-      const page = await this.fetchPage(position, ranges.shift());
-      const {cursor, baseline_cursor, sync_generation, has_more} = page.reply;
-      position = {cursor, baseline_cursor, sync_generation};
-      hasMore = has_more;
-      if (hasMore) {
-        rowCount += listServerRows(page.reply).length;
-        this.context.reportProgress({phase: 'rows', completedCount: rowCount});
-      }
-      return page;
-    };
-  }
-
-  /**
-   * One transaction, so the cursor never passes a row that is not stored. A lost
-   * page is pulled again, but pushes rely on the first page's `baseline_cursor`.
-   */
-  storePage(page: Page): Promise<void> {
-    return this.context.database.transaction(
-      transaction => writePage(transaction, page),
-      {isDurable: page.isFirst},
-    );
-  }
-
-  /** Narrows each range to its days that are missing and not in an earlier range. */
-  private async listMissingRanges(
-    requiredRanges: DateRange[],
-  ): Promise<DateRange[]> {
-    const ranges: DateRange[] = [];
-    for (const {from, to} of requiredRanges) {
-      const missingDates = await filterMissingDates(
-        this.context.database,
-        listDates(from, to),
-      );
-      const dates = missingDates.filter(date =>
-        ranges.every(range => date < range.from || date > range.to),
-      );
-      if (dates.length > 0) {
-        ranges.push({from: dates[0], to: dates[dates.length - 1]});
-      }
+    onPageStored: (page: StoredPage) => Promise<void>,
+  ): Promise<void> {
+    const ranges = new DateRangeQueue();
+    for (const range of listRequiredRanges(scope, start.cursor === null)) {
+      await ranges.addMissingDays(this.context.database, range);
     }
-    return ranges;
+    await downloadBatches<Page>(
+      async previous => {
+        if (previous?.range) {
+          ranges.recordReply(
+            previous.range,
+            previous.reply.appointments.length,
+          );
+        }
+        const isComplete =
+          previous && !previous.reply.has_more && ranges.isEmpty;
+        return isComplete
+          ? null
+          : this.fetchPage(previous?.reply ?? start, ranges.takeRange());
+      },
+      async page => onPageStored(await this.storePage(page)),
+    );
   }
 
   private async fetchPage(
@@ -170,5 +155,16 @@ export class RowPuller {
       clockOffsetMs: estimateClockOffset(reply, sentAtMs, clock.now()),
       isFirst,
     };
+  }
+
+  /**
+   * One transaction, so the cursor never passes a row that is not stored. A lost
+   * page is pulled again, but pushes rely on the first page's `baseline_cursor`.
+   */
+  private storePage(page: Page): Promise<StoredPage> {
+    return this.context.database.transaction(
+      transaction => writePage(transaction, page),
+      {isDurable: page.isFirst},
+    );
   }
 }

@@ -4,13 +4,17 @@ import {
   type CalendarDate,
 } from '@chartwren/domain';
 import {getRow} from '../database/readRows';
-import {estimateServerTime, readCheckpoint} from '../database/syncCheckpoint';
+import {
+  estimateServerTime,
+  readCheckpoint,
+  type SyncCheckpoint,
+} from '../database/syncCheckpoint';
 import {ChangePusher} from './ChangePusher';
 import {ChartDownloader} from './ChartDownloader';
 import type {DownloadScope} from './dateWindows';
-import {downloadBatches} from './downloadBatches';
+import {DownloadProgress} from './DownloadProgress';
 import {recoverFromRestore} from './recoverFromRestore';
-import {RowPuller, type Page} from './RowPuller';
+import {RowPuller} from './RowPuller';
 import type {SyncContext} from './syncContext';
 import {isFailedRequest, isServerRestoredError} from './syncErrors';
 
@@ -77,18 +81,30 @@ export class SyncEngine {
       timezone,
     );
     const scope = {timezone, today, selectedDate: selectedDate ?? today};
-    const fetchPage = await this.puller.createPageFetcher(checkpoint, scope);
-    const fetchCharts = this.charts.createChartFetcher();
-    // The first charts are fetched while the last page is stored.
-    await downloadBatches(async () => {
-      const page = await fetchPage();
-      return page ? () => this.storePage(page, scope) : fetchCharts();
-    });
+    await this.downloadScope(checkpoint, scope);
   }
 
-  private async storePage(page: Page, scope: DownloadScope): Promise<void> {
-    await this.charts.checkPulledAppointments(page.reply.appointments);
-    await this.puller.storePage(page);
-    await this.charts.enqueueMissingCharts(scope);
+  /** Downloads each page's missing charts while the later pages are pulled. */
+  private async downloadScope(
+    checkpoint: SyncCheckpoint,
+    scope: DownloadScope,
+  ): Promise<void> {
+    const progress = new DownloadProgress(this.context.reportProgress);
+    let chartDownload = Promise.resolve();
+    try {
+      await this.puller.pullRows(checkpoint, scope, async page => {
+        progress.addPage(page.rowCount, page.hasMore);
+        await this.charts.enqueueMissingCharts(scope, page.hasMissingChart);
+        chartDownload = chartDownload.then(() =>
+          this.charts.downloadQueuedCharts(progress),
+        );
+        // Its error does not stop the pull, and is thrown below.
+        chartDownload.catch(() => undefined);
+      });
+    } finally {
+      // If the pull fails, the charts must not outlive the sync.
+      await Promise.allSettled([chartDownload]);
+    }
+    await chartDownload;
   }
 }

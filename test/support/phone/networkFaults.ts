@@ -20,6 +20,12 @@ export function respondWithApiError(
   return respondWithStatus(request, status, JSON.stringify(body));
 }
 
+/** Makes a pull take one request for every two rows. */
+export const limitPageSize: RequestInterceptor = (request, send) => {
+  request.params.limit = 2;
+  return send();
+};
+
 /** Advances the phone's clock until `request` times out. */
 export async function exceedTimeout(
   phone: Phone,
