@@ -41,6 +41,15 @@ export function defineRestoreTests(server: ContractServer) {
     });
   });
 
+  it('refuses an outdated request for charts', async () => {
+    const reply = await head.client.get('/charts', {
+      patient_ids: buildRelatedRows(head).patients.id,
+      sync_generation: lastPull.sync_generation,
+    });
+
+    expect(reply).toMatchObject({status: 409, body: {code: 'server_restored'}});
+  });
+
   it('applies nothing of an outdated push', async () => {
     const reply = await head.client.post('/sync/push', {
       changes: buildInserts(buildRelatedRows(head)),

@@ -31,9 +31,9 @@ export function createClinicRouter(store: FakeStore): Router {
 
   router.get('/charts', (request, response) => {
     const {clinic} = store.requireMembership(request);
-    response.json(
-      readCharts(clinic, parseRequest(chartsQuerySchema, request.query)),
-    );
+    const query = parseRequest(chartsQuerySchema, request.query);
+    checkSyncGeneration(clinic, query.sync_generation);
+    response.json(readCharts(clinic, query));
   });
 
   router.get('/patients/:id/history', (request, response) => {

@@ -11,10 +11,12 @@ import {
   limitPageSize,
   respondWithApiError,
 } from '../support/phone/networkFaults';
-import {setUpSyncTests, START_TIME} from '../support/phone/setUpSyncTests';
+import {
+  setUpSyncTests,
+  START_TIME,
+  TWO_YEARS_AGO,
+} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
-
-const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
 
 const {createPhone, startPhone, seedRows, seedChart} = setUpSyncTests();
 

@@ -7,10 +7,8 @@ import {
   interceptRequests,
   limitPageSize,
 } from '../support/phone/networkFaults';
-import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import {setUpSyncTests, TWO_YEARS_AGO} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
-
-const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
 
 const {createPhone, startPhone, seedRows, seedChart, advanceClocks} =
   setUpSyncTests();

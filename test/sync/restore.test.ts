@@ -1,11 +1,17 @@
-import {MINUTE_MS, WRITABLE_TABLES} from '@chartwren/domain';
+import {DAY_MS, MINUTE_MS, WRITABLE_TABLES} from '@chartwren/domain';
+import {isChartDownloaded} from '../../src/services/database/downloadMarks';
 import {buildMeasurement, buildPatient, type RelatedRows} from '../factories';
-import {setUpSyncTests} from '../support/phone/setUpSyncTests';
+import {
+  interceptNextRequest,
+  interceptRequests,
+  respondWithApiError,
+} from '../support/phone/networkFaults';
+import {setUpSyncTests, TWO_YEARS_AGO} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
 
 const BACKUP_TABLES = [...WRITABLE_TABLES, 'change_log'];
 
-const {server, startPhone, seedChart, listServerRows, advanceClocks} =
+const {server, startPhone, seedRows, seedChart, listServerRows, advanceClocks} =
   setUpSyncTests();
 
 let chart: RelatedRows;
@@ -93,6 +99,42 @@ describe('after the server is restored from a backup', () => {
     expect(await listServerRows('attachments')).toContainEqual(
       expect.objectContaining({id, upload_state: 'uploaded'}),
     );
+  });
+
+  it('keeps a lost edit when the restore falls between a pull and a chart', async () => {
+    const {visits: visit} = await seedChart(TWO_YEARS_AGO);
+    await createBackup();
+    await phoneB.sync.openChart(visit.patient_id);
+    await phoneB.updateRow('visits', visit.id, {notes: 'Dry cough'});
+    await phoneB.sync.syncNow();
+    interceptNextRequest(phoneA, '/charts', async (_request, send) => {
+      await restoreBackup();
+      await seedRows({visits: [visit]});
+      return send();
+    });
+
+    await phoneA.sync.openChart(visit.patient_id);
+
+    expect(await listServerRows('visits')).toContainEqual(
+      expect.objectContaining({id: visit.id, notes: 'Dry cough'}),
+    );
+  });
+
+  it('downloads again the chart of a booking that cannot be pushed', async () => {
+    const {patients: patient} = await seedChart(TWO_YEARS_AGO);
+    advanceClocks(20 * DAY_MS);
+    await phoneA.sync.syncNow();
+    await createBackup();
+    interceptRequests(phoneA, '/sync/push', request =>
+      respondWithApiError(request, 503),
+    );
+    await phoneA.repositories.visits.startWalkIn(patient.id, '');
+    await phoneA.sync.syncNow();
+    await restoreBackup();
+
+    await phoneA.sync.syncNow();
+
+    expect(await isChartDownloaded(phoneA.database, patient.id)).toBe(true);
   });
 
   it('passes a lost edit on to a phone that never had it', async () => {

@@ -50,11 +50,12 @@ export function createSyncRouter(dependencies: ServerDependencies): Router {
   );
 
   router.get('/charts', checkMembership, async (request, response) => {
-    const {clinicId} = getMembership(response);
+    const membership = getMembership(response);
     const query = parseRequest(chartsQuerySchema, request.query);
+    checkSyncGeneration(membership, query.sync_generation);
     response
       .type('json')
-      .send(await readCharts(dependencies.pool, clinicId, query));
+      .send(await readCharts(dependencies.pool, membership.clinicId, query));
   });
 
   return router;

@@ -28,9 +28,13 @@ export class SyncApi {
   }
 
   /** Returns the unchecked JSON text of an `ArrayChartsReply`. */
-  fetchChartsText(patientIds: string[]): Promise<string> {
+  fetchChartsText(
+    patientIds: string[],
+    syncGeneration: string | undefined,
+  ): Promise<string> {
     return this.client.getText('/charts', {
       patient_ids: patientIds.join(','),
+      sync_generation: syncGeneration,
       row_format: 'array',
     });
   }

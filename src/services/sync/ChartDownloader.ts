@@ -1,6 +1,6 @@
 import {MAX_CHART_PATIENT_COUNT} from '@chartwren/domain';
 import {markChartsDownloaded} from '../database/downloadMarks';
-import {readServerTime} from '../database/syncCheckpoint';
+import {readCheckpoint, readServerTime} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import type {DownloadScope} from './dateWindows';
 import {downloadBatches} from './downloadBatches';
@@ -41,11 +41,11 @@ export class ChartDownloader {
       MAX_BATCH_CHART_COUNT,
     );
     context.database.subscribe(changedTables => {
-      const isLocalBooking =
+      const canIncludeLocalBooking =
         changedTables.has('appointments') &&
         changedTables.has('pending_changes');
-      if (isLocalBooking) {
-        this.scannedScope = null;
+      if (canIncludeLocalBooking) {
+        this.invalidateScan();
       }
     });
   }
@@ -54,14 +54,12 @@ export class ChartDownloader {
     this.queuedPatientIds = new Set([patientId, ...this.queuedPatientIds]);
   }
 
-  /** Queues the missing charts of `scope`. Without a new booking, the last scan holds. */
-  async enqueueMissingCharts(
-    scope: DownloadScope,
-    hasNewBooking: boolean,
-  ): Promise<void> {
-    if (hasNewBooking) {
-      this.scannedScope = null;
-    }
+  invalidateScan(): void {
+    this.scannedScope = null;
+  }
+
+  /** Queues the missing charts of `scope`, unless its last scan is still valid. */
+  async enqueueMissingCharts(scope: DownloadScope): Promise<void> {
     if (
       scope.today === this.scannedScope?.today &&
       scope.selectedDate === this.scannedScope.selectedDate
@@ -93,10 +91,13 @@ export class ChartDownloader {
     if (patientIds.length === 0) {
       return null;
     }
-    const {api} = this.context;
+    const {api, database} = this.context;
+    const {sync_generation} = await readCheckpoint(database);
     const replyTexts = await this.batchSize.measureRequest(() =>
       Promise.all(
-        splitIntoRequests(patientIds).map(ids => api.fetchChartsText(ids)),
+        splitIntoRequests(patientIds).map(ids =>
+          api.fetchChartsText(ids, sync_generation ?? undefined),
+        ),
       ),
     );
     return {patientIds, replyTexts};

@@ -44,6 +44,7 @@ export class SyncEngine {
       }
       const restore = serverRestoredErrorSchema.parse(error.body);
       await recoverFromRestore(this.context, restore);
+      this.charts.invalidateScan();
       await this.pushAndPull(selectedDate);
     }
   }
@@ -94,7 +95,10 @@ export class SyncEngine {
     try {
       await this.puller.pullRows(checkpoint, scope, async page => {
         progress.addPage(page.rowCount, page.hasMore);
-        await this.charts.enqueueMissingCharts(scope, page.hasMissingChart);
+        if (page.hasMissingChart) {
+          this.charts.invalidateScan();
+        }
+        await this.charts.enqueueMissingCharts(scope);
         chartDownload = chartDownload.then(() =>
           this.charts.downloadQueuedCharts(progress),
         );

@@ -9,6 +9,7 @@ import {setUpTestServer, type TestClinic} from '../server';
 import {SyncPhone} from './SyncPhone';
 
 export const START_TIME = '2027-02-10T09:00:00.000Z';
+export const TWO_YEARS_AGO = '2025-02-10T09:00:00.000Z';
 
 /** Gives each test a new clinic on the real server, at START_TIME. */
 export function setUpSyncTests() {

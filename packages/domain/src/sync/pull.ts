@@ -83,6 +83,7 @@ export const chartsQuerySchema = z.object({
     .string()
     .transform(text => text.split(','))
     .pipe(z.array(idSchema).max(MAX_CHART_PATIENT_COUNT)),
+  sync_generation: idSchema.optional(),
   row_format: z.enum(['object', 'array']).default('object'),
 });
 
