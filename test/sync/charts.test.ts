@@ -247,6 +247,19 @@ describe('a downloaded chart', () => {
     ]);
   });
 
+  it('has null in a column that the server does not know', async () => {
+    await seedChart();
+    const phone = await createPhone();
+    interceptRequests(phone, '/charts', async (_request, send) => {
+      const response = await send();
+      return {...response, data: response.data.replace('"pulse"', '"rate"')};
+    });
+
+    await phone.start();
+
+    expect(await phone.listRows('measurements')).toMatchObject([{pulse: null}]);
+  });
+
   it('keeps a pending edit of one of its rows', async () => {
     const {appointments: appointment} = await seedChart();
     const phone = await createPhone();

@@ -23,8 +23,10 @@ function listStoredColumns(table: SyncedTable): string[] {
  */
 function buildUpsertSql(table: SyncedTable, inputColumns: string[]): string {
   const columns = listStoredColumns(table);
-  const values = columns.map(
-    column => `value ->> '$[${inputColumns.indexOf(column)}]'`,
+  const values = columns.map(column =>
+    inputColumns.includes(column)
+      ? `value ->> '$[${inputColumns.indexOf(column)}]'`
+      : 'NULL',
   );
   const updatedColumns = columns.filter(column => column !== 'id');
   const storedValues = `(${updatedColumns.join(', ')})`;
