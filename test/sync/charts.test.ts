@@ -109,6 +109,22 @@ describe('chart download', () => {
     expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
   });
 
+  it('waits for the page that may update the patient', async () => {
+    const phone = await startPhone();
+    const {patients: patient} = await seedChart();
+    let pageCount = 0;
+    interceptRequests(phone, '/sync', (request, send) =>
+      ++pageCount > 1
+        ? respondWithApiError(request, 503)
+        : limitPageSize(request, send),
+    );
+
+    await phone.sync.syncNow();
+
+    expect(await phone.listRows('appointments')).toHaveLength(1);
+    expect(await isChartDownloaded(phone.database, patient.id)).toBe(false);
+  });
+
   it('downloads on reconnect a chart that was opened offline', async () => {
     const {patients: patient} = await seedChart(TWO_YEARS_AGO);
     const phone = await startPhone();
@@ -153,7 +169,7 @@ describe('chart download', () => {
   );
 });
 
-describe('charts beside later pages', () => {
+describe('charts in a first sync', () => {
   it("stores today's charts although the second page fails", async () => {
     const {patients: patient} = await seedChart();
     const phone = await createPhone();

@@ -1,6 +1,8 @@
-import {MINUTE_MS} from '@chartwren/domain';
+import {randomUUID} from 'node:crypto';
+import {MAX_SYNC_PAGE_ROW_COUNT, MINUTE_MS} from '@chartwren/domain';
 import {createNetworkError, type RequestInterceptor} from '../../dev/fakes';
 import {isDayDownloaded} from '../../src/services/database/downloadMarks';
+import {TARGET_APPOINTMENT_COUNT} from '../../src/services/sync/DateRangeQueue';
 import {buildMeasurement, buildPatient} from '../factories';
 import {
   interceptNextRequest,
@@ -79,6 +81,40 @@ describe('first sync', () => {
     expect(await phone.findRow('patients', patient.id)).not.toBeNull();
   });
 
+  it("requests a busy clinic's days one at a time", async () => {
+    const {appointments: appointment} = await seedChart();
+    await seedRows({
+      appointments: Array.from({length: TARGET_APPOINTMENT_COUNT}, () => ({
+        ...appointment,
+        id: randomUUID(),
+      })),
+    });
+    const phone = await createPhone();
+    const recordRequest = jest.fn((_request, send) => send());
+    interceptRequests(phone, '/sync', recordRequest);
+
+    await phone.start();
+
+    expect(recordRequest.mock.calls[1][0].params).toMatchObject({
+      from: '2027-02-11',
+      to: '2027-02-11',
+    });
+  });
+
+  it('reports progress while only days are missing', async () => {
+    const phone = await createPhone();
+    const phases: unknown[] = [];
+    interceptRequests(phone, '/sync', async (_request, send) => {
+      const response = await send();
+      phases.push(phone.sync.getState().progress?.phase);
+      return response;
+    });
+
+    await phone.start();
+
+    expect(phases[1]).toBe('rows');
+  });
+
   it('misses nothing of a chart that the phone created before it', async () => {
     const phone = await createPhone();
     const otherPhone = await startPhone();
@@ -146,6 +182,16 @@ describe('pull', () => {
     expect(await phoneB.listRows('patients')).toMatchObject([
       {allergies: ['Latex']},
     ]);
+  });
+
+  it('brings one more row of a table than fits a page', async () => {
+    const phone = await startPhone();
+    const length = MAX_SYNC_PAGE_ROW_COUNT + 1;
+    await seedRows({patients: Array.from({length}, () => buildPatient())});
+
+    await phone.sync.syncNow();
+
+    expect((await phone.listRows('patients')).length).toBe(length);
   });
 
   it('downloads the days and charts around a selected date', async () => {

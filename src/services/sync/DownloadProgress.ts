@@ -1,3 +1,4 @@
+import type {StoredPage} from './RowPuller';
 import type {SyncProgress} from './syncState';
 
 /** Reports one sync's rows until its last page, and then its charts. */
@@ -8,10 +9,10 @@ export class DownloadProgress {
 
   constructor(private readonly onProgress: (progress: SyncProgress) => void) {}
 
-  addPage(rowCount: number, hasMore: boolean): void {
+  addPage({rowCount, isLast}: StoredPage): void {
     this.rowCount += rowCount;
-    this.hasMorePages = hasMore;
-    if (hasMore) {
+    this.hasMorePages = !isLast;
+    if (this.hasMorePages) {
       this.onProgress({phase: 'rows', completedCount: this.rowCount});
     }
   }

@@ -29,7 +29,7 @@ type PullPosition = Pick<
 
 export interface StoredPage {
   rowCount: number;
-  hasMore: boolean;
+  isLast: boolean;
   /** True if the patient of one of its appointments has no downloaded chart. */
   hasMissingChart: boolean;
 }
@@ -41,6 +41,8 @@ interface Page {
   clockOffsetMs: number;
   /** True for the first page that the phone ever receives. */
   isFirst: boolean;
+  /** True if this pull has no more rows or days to request. */
+  isLast: boolean;
 }
 
 /**
@@ -70,7 +72,7 @@ function listRequiredRanges(
 
 async function writePage(
   transaction: Transaction,
-  {reply, range, clockOffsetMs}: Page,
+  {reply, range, clockOffsetMs, isLast}: Page,
 ): Promise<StoredPage> {
   await storeServerRows(transaction, reply);
   if (range) {
@@ -86,7 +88,7 @@ async function writePage(
   const patientIds = reply.appointments.map(row => row.patient_id);
   return {
     rowCount: listServerRows(reply).length,
-    hasMore: reply.has_more,
+    isLast,
     hasMissingChart: !(await areChartsDownloaded(transaction, patientIds)),
   };
 }
@@ -108,23 +110,24 @@ export class RowPuller {
     scope: DownloadScope,
     onPageStored: (page: StoredPage) => Promise<void>,
   ): Promise<void> {
+    const isNewPhone = start.cursor === null;
     const ranges = new DateRangeQueue();
-    for (const range of listRequiredRanges(scope, start.cursor === null)) {
+    for (const range of listRequiredRanges(scope, isNewPhone)) {
       await ranges.addMissingDays(this.context.database, range);
     }
     await downloadBatches<Page>(
       async previous => {
-        if (previous?.range) {
+        if (previous === null) {
+          return this.fetchPage(start, ranges);
+        }
+        // In a later sync, most of a page's appointments can be of other days.
+        if (isNewPhone && previous.range) {
           ranges.recordReply(
             previous.range,
             previous.reply.appointments.length,
           );
         }
-        const isComplete =
-          previous && !previous.reply.has_more && ranges.isEmpty;
-        return isComplete
-          ? null
-          : this.fetchPage(previous?.reply ?? start, ranges.takeRange());
+        return previous.isLast ? null : this.fetchPage(previous.reply, ranges);
       },
       async page => onPageStored(await this.storePage(page)),
     );
@@ -132,9 +135,10 @@ export class RowPuller {
 
   private async fetchPage(
     position: PullPosition,
-    range: DateRange | undefined,
+    ranges: DateRangeQueue,
   ): Promise<Page> {
     const {api, clock} = this.context;
+    const range = ranges.takeRange();
     const isFirst = position.cursor === null;
     const limit = isFirst
       ? Math.min(this.pageSize.value, FIRST_PAGE_ROW_COUNT)
@@ -154,6 +158,7 @@ export class RowPuller {
       range,
       clockOffsetMs: estimateClockOffset(reply, sentAtMs, clock.now()),
       isFirst,
+      isLast: !reply.has_more && ranges.isEmpty,
     };
   }
 

@@ -85,18 +85,25 @@ export class SyncEngine {
     await this.downloadScope(checkpoint, scope);
   }
 
-  /** Downloads each page's missing charts while the later pages are pulled. */
+  /**
+   * A new phone downloads charts while it pulls its later pages. Any other phone
+   * waits for the last page, so that no new chart shows beside outdated allergies.
+   */
   private async downloadScope(
     checkpoint: SyncCheckpoint,
     scope: DownloadScope,
   ): Promise<void> {
+    const isNewPhone = checkpoint.cursor === null;
     const progress = new DownloadProgress(this.context.reportProgress);
     let chartDownload = Promise.resolve();
     try {
       await this.puller.pullRows(checkpoint, scope, async page => {
-        progress.addPage(page.rowCount, page.hasMore);
+        progress.addPage(page);
         if (page.hasMissingChart) {
           this.charts.invalidateScan();
+        }
+        if (!isNewPhone && !page.isLast) {
+          return;
         }
         await this.charts.enqueueMissingCharts(scope);
         chartDownload = chartDownload.then(() =>
