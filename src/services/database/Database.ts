@@ -16,7 +16,7 @@ export type SqlWriter = Pick<Transaction, 'execute'>;
 
 interface TransactionOptions {
   /**
-   * If false, the commit does not wait for the disk. Until the next durable commit,
+   * If false, the commit does not wait for the disk. Until the next durable write,
    * a power loss can then undo it as a whole. Never use it for a user's write.
    */
   isDurable?: boolean;

@@ -108,7 +108,7 @@ export class SyncService {
       const now = await readServerTime(database, clock);
       const isDownloaded = await database.transaction(
         transaction => markChartOpened(transaction, patientId, now),
-        // The reads of the chart wait for this commit.
+        // Losing this commit only brings the chart's eviction forward.
         {isDurable: false},
       );
       if (!isDownloaded) {
