@@ -26,7 +26,7 @@ interface PulledRow extends SerializedRow {
 
 /**
  * The upper bound is always true. It makes the planner expect a short range for any
- * `since`, so it keeps one index plan: planning takes longer than a typical page.
+ * `since`, so it reuses one plan: planning takes longer than a typical page.
  */
 function buildChangedRowsSql(table: SyncedTable): string {
   const isChartTable = CHART_TABLES.some(chartTable => chartTable === table);

@@ -41,13 +41,14 @@ export function pushChanges(
       stampedRows[table].forEach(row => state.rows[table].set(row.id, row));
     }
 
-    // PostgreSQL runs each statement while the next ones and the results are built.
-    const writes = waitForQueries([
+    // The results are built while PostgreSQL runs the statements.
+    const [, , resultsWithRows] = await waitForQueries([
       upsertRows(client, stampedRows),
       insertLogEntries(client, logEntries),
+      Promise.resolve().then(() =>
+        addCurrentRows(results, changes, state.rows),
+      ),
     ]);
-    const resultsWithRows = addCurrentRows(results, changes, state.rows);
-    await writes;
     return resultsWithRows;
   });
 }

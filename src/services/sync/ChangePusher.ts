@@ -1,6 +1,5 @@
 import type {Change, PushResult} from '@chartwren/domain';
 import {
-  hasNextBatch,
   readNextBatch,
   recordFailedAttempt,
   rejectChange,
@@ -31,10 +30,10 @@ export class ChangePusher {
   /** Resolves when only rejected changes remain. Rejects at a failed request. */
   async pushChanges(): Promise<void> {
     const {database} = this.context;
-    while (await hasNextBatch(database)) {
-      await this.pushBatch(
-        await readNextBatch(database, this.batchBytes.value),
-      );
+    let changes = await readNextBatch(database, this.batchBytes.value);
+    while (changes.length > 0) {
+      await this.pushBatch(changes);
+      changes = await readNextBatch(database, this.batchBytes.value);
     }
   }
 

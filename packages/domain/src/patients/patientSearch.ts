@@ -43,6 +43,11 @@ export function buildPatientSearchText(
   return ` ${name} ${patient.birth_date} ${phone} ${recordNumber}`;
 }
 
+/** The date fragments of one term have the same length. */
+export function isDateFragment(text: string): boolean {
+  return text.includes('-');
+}
+
 /** Returns `term` for matches at the start of a word: empty if there can be none. */
 export function toWordStartTerm(term: SearchTerm): SearchTerm {
   return term.filter(text => !text.startsWith('-')).map(text => ` ${text}`);

@@ -10,22 +10,19 @@ import {
 /** The JSON size of a change without its payload, rounded up. */
 const CHANGE_ENVELOPE_BYTES = 200;
 
-/** Returns true if `readNextBatch`, a much slower query, would return a change. */
-export async function hasNextBatch(reader: SqlReader): Promise<boolean> {
-  const rows = await reader.query(
-    'SELECT 1 FROM pending_changes WHERE NOT is_rejected LIMIT 1',
-  );
-  return rows.length > 0;
-}
-
 /**
  * Returns the oldest changes that are not rejected, up to and including the one
  * that reaches `targetBytes`.
  */
-export function readNextBatch(
+export async function readNextBatch(
   reader: SqlReader,
   targetBytes: number,
 ): Promise<PendingChange[]> {
+  // The queue is usually empty, and the query below is slow to compile.
+  const rows = await reader.query('SELECT 1 FROM pending_changes LIMIT 1');
+  if (rows.length === 0) {
+    return [];
+  }
   return selectChanges(
     reader,
     `sequence IN (

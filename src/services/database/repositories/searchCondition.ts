@@ -1,4 +1,4 @@
-import type {SearchTerm} from '@chartwren/domain';
+import {isDateFragment, type SearchTerm} from '@chartwren/domain';
 
 interface Condition {
   sql: string;
@@ -14,8 +14,10 @@ function joinConditions(
   operator: 'AND' | 'OR',
   conditions: Condition[],
 ): Condition {
+  const emptySql = operator === 'AND' ? 'true' : 'false';
+  const joinedSql = conditions.map(({sql}) => sql).join(` ${operator} `);
   return {
-    sql: `(${conditions.map(({sql}) => sql).join(` ${operator} `) || 'true'})`,
+    sql: `(${joinedSql || emptySql})`,
     parameters: conditions.flatMap(({parameters}) => parameters),
   };
 }
@@ -29,9 +31,9 @@ function buildCommonPattern(texts: string[]): string {
     .join('');
 }
 
-/** Each comparison costs a scan, so both orders of a date share a first one. */
+/** One comparison with a common pattern rules out both orders of most dates. */
 function buildTermCondition(term: SearchTerm): Condition {
-  const dates = term.filter(text => text.includes('-'));
+  const dates = term.filter(isDateFragment);
   if (dates.length < 2) {
     return joinConditions('OR', term.map(buildContainsCondition));
   }

@@ -48,10 +48,7 @@ export async function searchPatients(
   const matches = await selectMatches(reader, terms, '', limit);
   const wordStartMatches = matches.filter(isWordStart);
   const innerMatches = matches.filter(match => !isWordStart(match));
-  const canMissWordStarts =
-    matches.length === limit &&
-    innerMatches.length > 0 &&
-    wordStartTerms.every(term => term.length > 0);
+  const canMissWordStarts = matches.length === limit && innerMatches.length > 0;
   if (canMissWordStarts) {
     const foundIds = new Set(matches.map(match => match.id));
     const lastText = matches[limit - 1].search_text;
@@ -63,5 +60,12 @@ export async function searchPatients(
     );
     wordStartMatches.push(...laterMatches.filter(({id}) => !foundIds.has(id)));
   }
-  return [...wordStartMatches, ...innerMatches].slice(0, limit);
+  return [...wordStartMatches, ...innerMatches]
+    .slice(0, limit)
+    .map(({id, full_name, birth_date, record_number}) => ({
+      id,
+      full_name,
+      birth_date,
+      record_number,
+    }));
 }
