@@ -59,7 +59,7 @@ describe('chart download', () => {
   });
 
   it('reports the progress of the charts', async () => {
-    const phone = await createPhone();
+    const phone = await startPhone();
     await seedBookedPatients(phone, MAX_BATCH_CHART_COUNT + 1, START_TIME);
     let progress;
     interceptRequests(phone, '/charts', async (_request, send) => {
@@ -68,7 +68,7 @@ describe('chart download', () => {
       return response;
     });
 
-    await phone.start();
+    await phone.sync.syncNow();
 
     expect(progress).toEqual({
       phase: 'charts',

@@ -41,14 +41,10 @@ export function pushChanges(
       stampedRows[table].forEach(row => state.rows[table].set(row.id, row));
     }
 
-    // The results are built while PostgreSQL runs the statements.
-    const [, , resultsWithRows] = await waitForQueries([
+    await waitForQueries([
       upsertRows(client, stampedRows),
       insertLogEntries(client, logEntries),
-      Promise.resolve().then(() =>
-        addCurrentRows(results, changes, state.rows),
-      ),
     ]);
-    return resultsWithRows;
+    return addCurrentRows(results, changes, state.rows);
   });
 }
