@@ -1,5 +1,8 @@
 import type {Pool, PoolClient} from 'pg';
 
+/** The SQLSTATE of every statement after the one that failed. */
+const IN_FAILED_TRANSACTION = '25P02';
+
 type Operation<Result> = (client: PoolClient) => Promise<Result>;
 
 async function runTransaction<Result>(
@@ -50,13 +53,16 @@ export function withSnapshot<Result>(
 
 /**
  * Like `Promise.all`, for the pipelined `queries` of one transaction. Rejects with
- * the first error in array order: later ones only report the aborted transaction.
+ * the error that aborted it, once no query is running.
  */
 export async function waitForQueries<Queries extends Promise<unknown>[] | []>(
   queries: Queries,
 ): Promise<{[Index in keyof Queries]: Awaited<Queries[Index]>}> {
   for (const result of await Promise.allSettled<unknown>(queries)) {
-    if (result.status === 'rejected') {
+    if (
+      result.status === 'rejected' &&
+      result.reason.code !== IN_FAILED_TRANSACTION
+    ) {
       throw result.reason;
     }
   }

@@ -13,7 +13,7 @@ import type {ServerDependencies} from '../dependencies';
 import {insertLogEntries} from '../history/changeLog';
 import {loadPushState} from './loadPushState';
 import {lockClinic} from './syncTimestamps';
-import {stampRows, upsertRows} from './writeRows';
+import {writeRows} from './writeRows';
 
 /** Applies a batch in one transaction, and returns one result per change. */
 export function pushChanges(
@@ -36,15 +36,15 @@ export function pushChanges(
     const rowsByTable = Object.fromEntries(
       WRITABLE_TABLES.map(table => [table, [...changedRows[table].values()]]),
     ) as Record<WritableTable, StoredRow[]>;
-    const stampedRows = await stampRows(client, clinicId, rowsByTable, nowMs);
-    for (const table of WRITABLE_TABLES) {
-      stampedRows[table].forEach(row => state.rows[table].set(row.id, row));
-    }
-
-    await waitForQueries([
-      upsertRows(client, stampedRows),
+    // PostgreSQL inserts the log entries while the rows are being serialized.
+    const [writtenRows] = await waitForQueries([
+      writeRows(client, clinicId, rowsByTable, nowMs),
       insertLogEntries(client, logEntries),
     ]);
+
+    for (const table of WRITABLE_TABLES) {
+      writtenRows[table].forEach(row => state.rows[table].set(row.id, row));
+    }
     return addCurrentRows(results, changes, state.rows);
   });
 }

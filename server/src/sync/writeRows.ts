@@ -14,7 +14,7 @@ type Table = (typeof TABLES_PARENTS_FIRST)[number];
 /** Whole rows. Their `clinic_id` and `synced_at` are replaced. */
 export type RowsToWrite = Partial<Record<Table, readonly {id: string}[]>>;
 
-export type StampedRows<Rows extends RowsToWrite> = {
+type StampedRows<Rows extends RowsToWrite> = {
   [Name in keyof Rows & Table]: (NonNullable<Rows[Name]>[number] & {
     synced_at: Timestamp;
   })[];
@@ -39,7 +39,7 @@ function buildUpsertSql(table: Table): string {
 }
 
 /** Returns the rows with `clinicId` and a new `synced_at`. Locks the clinic. */
-export async function stampRows<Rows extends RowsToWrite>(
+async function stampRows<Rows extends RowsToWrite>(
   client: Queryable,
   clinicId: string,
   rowsByTable: Rows,
@@ -68,7 +68,7 @@ export async function stampRows<Rows extends RowsToWrite>(
  * Stores the result of `stampRows` with one statement per table. The statements
  * are pipelined, and PostgreSQL runs them in order, parents first.
  */
-export async function upsertRows(
+async function upsertRows(
   client: Queryable,
   stampedRows: RowsToWrite,
 ): Promise<void> {
