@@ -136,6 +136,52 @@ describe('push', () => {
   });
 });
 
+describe('an inserted row before the next pull', () => {
+  let phone: SyncPhone;
+
+  beforeEach(async () => {
+    phone = await startPhone();
+    interceptRequests(phone, '/sync', request =>
+      respondWithApiError(request, 503),
+    );
+  });
+
+  it("has the server's synced_at", async () => {
+    const patient = await phone.insertRow('patients', buildPatient());
+
+    await phone.sync.syncNow();
+
+    const [{synced_at}] = await listServerRows('patients');
+    expect(await phone.listRows('patients')).toEqual([{...patient, synced_at}]);
+  });
+
+  it('has the values that the server corrected', async () => {
+    await phone.insertRow(
+      'patients',
+      buildPatient({allergies: ['Latex'], no_known_allergies: true}),
+    );
+
+    await phone.sync.syncNow();
+
+    expect(await phone.listRows('patients')).toMatchObject([
+      {no_known_allergies: false},
+    ]);
+  });
+
+  it('loses an edit that is no longer queued', async () => {
+    const {id} = await phone.insertRow('patients', buildPatient({phone: null}));
+    await phone.updateRow('patients', id, {phone: '555 0100'});
+    await phone.database.execute(
+      'pending_changes',
+      "DELETE FROM pending_changes WHERE op = 'update'",
+    );
+
+    await phone.sync.syncNow();
+
+    expect(await phone.listRows('patients')).toMatchObject([{phone: null}]);
+  });
+});
+
 describe('attempts', () => {
   it('counts none while offline', async () => {
     const phone = await startPhone();

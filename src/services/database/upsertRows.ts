@@ -84,24 +84,23 @@ export async function upsertJsonbRows(
 }
 
 /**
- * Raises only the `synced_at` of stored `rows`. A following `upsertRows` then
- * skips each row that has no other change, and leaves its index pages unwritten.
+ * Copies only the `synced_at` of `rows`, to each stored row that has none and has the
+ * same `updated_at`. Returns their count. Unlike an upsert, it writes no index page.
  */
-export async function advanceSyncTimestamps(
+export async function markRowsSynced(
   transaction: Transaction,
   table: SyncedTable,
   rows: ServerRow[],
-): Promise<void> {
+): Promise<number> {
   if (rows.length === 0) {
-    return;
+    return 0;
   }
-  const timestampsById = Object.fromEntries(
-    rows.map(row => [row.id, row.synced_at]),
-  );
-  await transaction.execute(
+  const versions = rows.map(row => [row.id, row.updated_at, row.synced_at]);
+  return transaction.execute(
     table,
-    `UPDATE ${table} SET synced_at = value FROM json_each(?)
-     WHERE ${table}.id = key AND (synced_at IS NULL OR synced_at < value)`,
-    [JSON.stringify(timestampsById)],
+    `UPDATE ${table} SET synced_at = value ->> 2 FROM jsonb_each(?)
+     WHERE ${table}.id = value ->> 0 AND updated_at = value ->> 1
+       AND synced_at IS NULL`,
+    [JSON.stringify(versions)],
   );
 }

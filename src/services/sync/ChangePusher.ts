@@ -4,7 +4,6 @@ import {
   recordFailedAttempt,
   rejectChange,
 } from '../database/queue/changeQueue';
-import type {PendingChange} from '../database/queue/pendingChange';
 import {readCheckpoint} from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {storePushResults} from './storePushResults';
@@ -13,11 +12,6 @@ import {isFailedRequest, isRefusedRequest, toSyncFailure} from './syncErrors';
 
 /** Far enough below MAX_PUSH_BODY_BYTES that the largest change fits on top. */
 const MAX_BATCH_BYTES = 384 * 1024;
-
-function toWireChange(change: PendingChange): Change {
-  const {id, table, row_id, op, payload, created_at} = change;
-  return {id, table, row_id, op, payload, created_at};
-}
 
 /** Sends the queue to the server in order. */
 export class ChangePusher {
@@ -37,7 +31,7 @@ export class ChangePusher {
     }
   }
 
-  private async pushBatch(changes: PendingChange[]): Promise<void> {
+  private async pushBatch(changes: Change[]): Promise<void> {
     const {database} = this.context;
     try {
       const results = await this.sendBatch(changes);
@@ -60,18 +54,18 @@ export class ChangePusher {
     }
   }
 
-  private async sendBatch(changes: PendingChange[]): Promise<PushResult[]> {
+  private async sendBatch(changes: Change[]): Promise<PushResult[]> {
     const checkpoint = await readCheckpoint(this.context.database);
     return this.batchBytes.measureRequest(() =>
       this.context.api.pushChanges({
-        changes: changes.map(toWireChange),
+        changes,
         sync_generation: checkpoint.sync_generation ?? undefined,
       }),
     );
   }
 
   /** Sends a refused batch's changes singly, and rejects one refused alone. */
-  private async isolateRefusedChanges(changes: PendingChange[]): Promise<void> {
+  private async isolateRefusedChanges(changes: Change[]): Promise<void> {
     if (changes.length === 1) {
       return this.context.database.transaction(transaction =>
         rejectChange(transaction, changes[0].id, 'request_refused'),

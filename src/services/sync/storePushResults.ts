@@ -1,19 +1,17 @@
 import {
   pickFields,
   VISIT_TEXT_FIELDS,
-  WRITABLE_TABLES,
+  type Change,
   type PushResult,
 } from '@chartwren/domain';
 import type {Transaction} from '../database/Database';
 import {deleteChanges, rejectChange} from '../database/queue/changeQueue';
-import type {PendingChange} from '../database/queue/pendingChange';
-import {advanceSyncTimestamps} from '../database/upsertRows';
-import {storeServerRows, type ServerRows} from './storeServerRows';
+import {storePushedRows} from './storePushedRows';
 
 /** Keeps the values that `change` lost. `typed_texts` keeps a visit's texts. */
 async function recordConflict(
   transaction: Transaction,
-  change: PendingChange,
+  change: Change,
   result: PushResult,
 ): Promise<void> {
   const lostFields = (result.lost_fields ?? []).filter(
@@ -26,16 +24,12 @@ async function recordConflict(
     'conflicts',
     `INSERT INTO conflicts (id, table_name, row_id, patient_id, op, created_at,
        lost_values, kept_values)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+     SELECT id, table_name, row_id, patient_id, op, created_at, ?, ?
+     FROM pending_changes WHERE id = ?`,
     [
-      change.id,
-      change.table,
-      change.row_id,
-      change.patient_id,
-      change.op,
-      change.created_at,
       JSON.stringify(pickFields(change.payload, lostFields)),
       JSON.stringify(pickFields({...result.row}, lostFields)),
+      change.id,
     ],
   );
 }
@@ -43,11 +37,10 @@ async function recordConflict(
 /** Updates the queue and the rows. `results[index]` answers `changes[index]`. */
 export async function storePushResults(
   transaction: Transaction,
-  changes: PendingChange[],
+  changes: Change[],
   results: PushResult[],
 ): Promise<void> {
   const acceptedIds: string[] = [];
-  const serverRows: ServerRows = {};
   for (const [index, change] of changes.entries()) {
     const result = results[index];
     if (result.status === 'error') {
@@ -62,15 +55,8 @@ export async function storePushResults(
     if (result.status === 'conflict') {
       await recordConflict(transaction, change, result);
     }
-    if (result.row) {
-      (serverRows[change.table] ??= []).push(result.row);
-    }
   }
   // Delete first, so that only unanswered edits are applied on top of the rows.
   await deleteChanges(transaction, acceptedIds);
-  // Most pushed rows come back with no other difference.
-  for (const table of WRITABLE_TABLES) {
-    await advanceSyncTimestamps(transaction, table, serverRows[table] ?? []);
-  }
-  await storeServerRows(transaction, serverRows);
+  await storePushedRows(transaction, changes, results);
 }

@@ -1,14 +1,14 @@
-import {MAX_PUSH_CHANGE_COUNT} from '@chartwren/domain';
+import {MAX_PUSH_CHANGE_COUNT, type Change} from '@chartwren/domain';
 import type {SyncFailure} from '../../sync/syncState';
 import type {SqlReader, Transaction} from '../Database';
-import {
-  selectChanges,
-  type PendingChange,
-  type RejectionReason,
-} from './pendingChange';
+import {LIMIT_CLAUSE} from '../readRows';
+import type {RejectionReason} from './pendingChange';
 
 /** The JSON size of a change without its payload, rounded up. */
 const CHANGE_ENVELOPE_BYTES = 200;
+
+const SENDABLE_CHANGES_SQL = `
+  FROM pending_changes WHERE NOT is_rejected ORDER BY sequence ${LIMIT_CLAUSE}`;
 
 /**
  * Returns the oldest changes that are not rejected, up to and including the one
@@ -17,26 +17,25 @@ const CHANGE_ENVELOPE_BYTES = 200;
 export async function readNextBatch(
   reader: SqlReader,
   targetBytes: number,
-): Promise<PendingChange[]> {
-  // The queue is usually empty, and the query below is slow to compile.
-  const rows = await reader.query('SELECT 1 FROM pending_changes LIMIT 1');
-  if (rows.length === 0) {
+): Promise<Change[]> {
+  const candidates = await reader.query<{size: number}>(
+    `SELECT octet_length(payload) AS size ${SENDABLE_CHANGES_SQL}`,
+    [MAX_PUSH_CHANGE_COUNT],
+  );
+  let changeCount = 0;
+  let byteCount = 0;
+  while (changeCount < candidates.length && byteCount < targetBytes) {
+    byteCount += candidates[changeCount].size + CHANGE_ENVELOPE_BYTES;
+    changeCount += 1;
+  }
+  if (changeCount === 0) {
     return [];
   }
-  return selectChanges(
-    reader,
-    `sequence IN (
-       WITH candidates AS (
-         SELECT sequence, octet_length(payload) + ? AS size FROM pending_changes
-         WHERE NOT is_rejected ORDER BY sequence LIMIT ?
-       ), offsets AS (
-         SELECT sequence, sum(size) OVER (ORDER BY sequence) - size AS byte_offset
-         FROM candidates
-       )
-       SELECT sequence FROM offsets WHERE byte_offset < ?
-     )`,
-    [CHANGE_ENVELOPE_BYTES, MAX_PUSH_CHANGE_COUNT, targetBytes],
+  const rows = await reader.query<Omit<Change, 'payload'> & {payload: string}>(
+    `SELECT id, table_name AS "table", row_id, op, payload, created_at ${SENDABLE_CHANGES_SQL}`,
+    [changeCount],
   );
+  return rows.map(row => ({...row, payload: JSON.parse(row.payload)}));
 }
 
 export async function deleteChanges(
