@@ -1,5 +1,5 @@
 import {EventEmitter, once} from 'node:events';
-import {addMinutes, CHART_TABLES, createRange} from '@chartwren/domain';
+import {addMinutes, CHART_TABLES, createRange, DAY_MS} from '@chartwren/domain';
 import {respondWithStatus} from '../../dev/fakes';
 import {isChartDownloaded} from '../../src/services/database/downloadMarks';
 import {MAX_BATCH_CHART_COUNT} from '../../src/services/sync/ChartDownloader';
@@ -18,7 +18,8 @@ import {
 } from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
 
-const {createPhone, startPhone, seedRows, seedChart} = setUpSyncTests();
+const {createPhone, startPhone, seedRows, seedChart, advanceClocks} =
+  setUpSyncTests();
 
 function seedBookedPatients(
   phone: SyncPhone,
@@ -123,6 +124,19 @@ describe('chart download', () => {
 
     expect(await phone.listRows('appointments')).toHaveLength(1);
     expect(await isChartDownloaded(phone.database, patient.id)).toBe(false);
+  });
+
+  it("stores today's charts although the selected date fails", async () => {
+    const phone = await startPhone();
+    advanceClocks(DAY_MS);
+    const {patients: patient} = await seedChart();
+    interceptRequests(phone, '/sync', (request, send) =>
+      request.params.from < '2026' ? respondWithApiError(request, 503) : send(),
+    );
+
+    await phone.sync.selectDate('2025-02-17');
+
+    expect(await isChartDownloaded(phone.database, patient.id)).toBe(true);
   });
 
   it('downloads on reconnect a chart that was opened offline', async () => {

@@ -1,10 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {MAX_SYNC_PAGE_ROW_COUNT, MINUTE_MS} from '@chartwren/domain';
+import {
+  countDaysBetween,
+  MAX_SYNC_PAGE_ROW_COUNT,
+  MINUTE_MS,
+} from '@chartwren/domain';
 import {createNetworkError, type RequestInterceptor} from '../../dev/fakes';
 import {isDayDownloaded} from '../../src/services/database/downloadMarks';
 import {TARGET_APPOINTMENT_COUNT} from '../../src/services/sync/DateRangeQueue';
 import {buildMeasurement, buildPatient} from '../factories';
 import {
+  exceedTimeout,
   interceptNextRequest,
   interceptRequests,
   limitPageSize,
@@ -202,6 +207,20 @@ describe('pull', () => {
 
     expect(await isDayDownloaded(phone.database, '2025-02-10')).toBe(true);
     expect(await phone.listRows('prescriptions')).toHaveLength(1);
+  });
+
+  it('requests fewer days at a time after a timeout', async () => {
+    const phone = await startPhone();
+    interceptRequests(phone, '/sync', (request, send) =>
+      countDaysBetween(request.params.from, request.params.to) > 4
+        ? exceedTimeout(phone, request)
+        : send(),
+    );
+    await phone.sync.selectDate('2025-02-17');
+
+    await phone.sync.syncNow();
+
+    expect(await isDayDownloaded(phone.database, '2025-02-24')).toBe(true);
   });
 
   it('ignores a column that the phone does not know', async () => {

@@ -168,7 +168,7 @@ describe('an inserted row before the next pull', () => {
     ]);
   });
 
-  it('loses an edit that is no longer queued', async () => {
+  it('reverts an edit that is no longer queued', async () => {
     const {id} = await phone.insertRow('patients', buildPatient({phone: null}));
     await phone.updateRow('patients', id, {phone: '555 0100'});
     await phone.database.execute(

@@ -85,7 +85,8 @@ export async function upsertJsonbRows(
 
 /**
  * Copies only the `synced_at` of `rows`, to each stored row that has none and has the
- * same `updated_at`. Returns their count. Unlike an upsert, it writes no index page.
+ * same `updated_at`. Unlike an upsert, it writes no index page. Returns the number
+ * of updated rows.
  */
 export async function markRowsSynced(
   transaction: Transaction,

@@ -7,7 +7,7 @@ const WEEK = {from: '2027-02-08', to: '2027-02-14'};
 /** Returns the days of the month that each later request asks for. */
 async function listRangesAfterMonday(appointmentCount: number) {
   const {database} = await createTestStore();
-  const queue = new DateRangeQueue();
+  const queue = new DateRangeQueue(Infinity);
   await queue.addMissingDays(database, MONDAY);
   await queue.addMissingDays(database, WEEK);
   queue.recordReply(queue.takeRange()!, appointmentCount);

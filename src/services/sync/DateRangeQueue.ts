@@ -9,7 +9,8 @@ export const TARGET_APPOINTMENT_COUNT = 500;
 /** The days that one pull has yet to request. */
 export class DateRangeQueue {
   private readonly ranges: DateRange[] = [];
-  private maxDayCount = Infinity;
+
+  constructor(private maxDayCount: number) {}
 
   get isEmpty(): boolean {
     return this.ranges.length === 0;

@@ -14,7 +14,12 @@ import {
 } from '../database/syncCheckpoint';
 import {AdaptiveBatchSize} from './AdaptiveBatchSize';
 import {DateRangeQueue} from './DateRangeQueue';
-import {getWindow, type DateRange, type DownloadScope} from './dateWindows';
+import {
+  getWindow,
+  WINDOW_DAY_COUNT,
+  type DateRange,
+  type DownloadScope,
+} from './dateWindows';
 import {downloadBatches} from './downloadBatches';
 import {listServerRows, storeServerRows} from './storeServerRows';
 import type {SyncContext} from './syncContext';
@@ -29,6 +34,8 @@ type PullPosition = Pick<
 
 export interface StoredPage {
   rowCount: number;
+  /** True if the server has further changed rows. */
+  hasMoreRows: boolean;
   isLast: boolean;
   /** True if the patient of one of its appointments has no downloaded chart. */
   hasMissingChart: boolean;
@@ -88,6 +95,7 @@ async function writePage(
   const patientIds = reply.appointments.map(row => row.patient_id);
   return {
     rowCount: listServerRows(reply).length,
+    hasMoreRows: reply.has_more,
     isLast,
     hasMissingChart: !(await areChartsDownloaded(transaction, patientIds)),
   };
@@ -111,7 +119,9 @@ export class RowPuller {
     onPageStored: (page: StoredPage) => Promise<void>,
   ): Promise<void> {
     const isNewPhone = start.cursor === null;
-    const ranges = new DateRangeQueue();
+    // After a timeout, the days of a request shrink with its rows.
+    const sizeRatio = this.pageSize.value / MAX_SYNC_PAGE_ROW_COUNT;
+    const ranges = new DateRangeQueue(Math.ceil(sizeRatio * WINDOW_DAY_COUNT));
     for (const range of listRequiredRanges(scope, isNewPhone)) {
       await ranges.addMissingDays(this.context.database, range);
     }

@@ -33,11 +33,10 @@ export class SyncEngine {
   /** A null `selectedDate` is today. The caller runs one sync at a time. */
   async runSync(selectedDate: CalendarDate | null): Promise<void> {
     const {cursor} = await readCheckpoint(this.context.database);
-    if (cursor === null) {
-      return this.runFirstSync(selectedDate);
-    }
     try {
-      await this.pushAndPull(selectedDate);
+      await (cursor === null
+        ? this.runFirstSync(selectedDate)
+        : this.pushAndPull(selectedDate));
     } catch (error) {
       if (!isServerRestoredError(error)) {
         throw error;
@@ -87,7 +86,7 @@ export class SyncEngine {
 
   /**
    * A new phone downloads charts while it pulls its later pages. Any other phone
-   * waits for the last page, so that no new chart shows beside outdated allergies.
+   * first stores every changed row, because its patients' allergies can be old.
    */
   private async downloadScope(
     checkpoint: SyncCheckpoint,
@@ -102,7 +101,7 @@ export class SyncEngine {
         if (page.hasMissingChart) {
           this.charts.invalidateScan();
         }
-        if (!isNewPhone && !page.isLast) {
+        if (!isNewPhone && page.hasMoreRows) {
           return;
         }
         await this.charts.enqueueMissingCharts(scope);

@@ -7,6 +7,8 @@ import {
 
 const WINDOW_RADIUS_DAYS = 7;
 
+export const WINDOW_DAY_COUNT = 2 * WINDOW_RADIUS_DAYS + 1;
+
 /** Inclusive dates in the clinic timezone. */
 export interface DateRange {
   from: CalendarDate;

@@ -44,7 +44,7 @@ export async function storePushedRows(
   }
   for (const table of WRITABLE_TABLES) {
     const rows = unchangedRows[table] ?? [];
-    // A row is not marked if it has changed on the phone since its insert.
+    // If one has changed on the phone since its insert, all take the full upsert.
     if ((await markRowsSynced(transaction, table, rows)) < rows.length) {
       (changedRows[table] ??= []).push(...rows);
     }

@@ -43,7 +43,7 @@ export function buildPatientSearchText(
   return ` ${name} ${patient.birth_date} ${phone} ${recordNumber}`;
 }
 
-/** The date fragments of one term have the same length. */
+/** Tells a term's dates from its words and identifiers. */
 export function isDateFragment(text: string): boolean {
   return text.includes('-');
 }

@@ -12,7 +12,7 @@ const SENDABLE_CHANGES_SQL = `
 
 /**
  * Returns the oldest changes that are not rejected, up to and including the one
- * that reaches `targetBytes`.
+ * that reaches `targetBytes`. A Retry between its two reads can enlarge the batch.
  */
 export async function readNextBatch(
   reader: SqlReader,
