@@ -48,6 +48,16 @@ export function isDateFragment(text: string): boolean {
   return text.includes('-');
 }
 
+/**
+ * Returns the year of the dates in `term`, if all its substrings contain it and it
+ * is not a century, which most search texts contain.
+ */
+export function findRequiredYear(term: SearchTerm): string | null {
+  const [year] = term.find(isDateFragment)?.split('-') ?? [''];
+  const isSelective = !['', '19', '20'].includes(year);
+  return isSelective && term.every(text => text.includes(year)) ? year : null;
+}
+
 /** Returns `term` for matches at the start of a word: empty if there can be none. */
 export function toWordStartTerm(term: SearchTerm): SearchTerm {
   return term.filter(text => !text.startsWith('-')).map(text => ` ${text}`);

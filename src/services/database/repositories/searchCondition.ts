@@ -1,4 +1,8 @@
-import {isDateFragment, type SearchTerm} from '@chartwren/domain';
+import {
+  findRequiredYear,
+  isDateFragment,
+  type SearchTerm,
+} from '@chartwren/domain';
 
 interface Condition {
   sql: string;
@@ -50,7 +54,11 @@ function buildTermCondition(term: SearchTerm): Condition {
 
 /** Returns the condition that `search_text` matches all `terms`, cheapest term first. */
 export function buildSearchCondition(terms: SearchTerm[]): Condition {
-  const sortedTerms = [...terms].sort(
+  const yearTerms = terms
+    .map(findRequiredYear)
+    .filter(year => year !== null)
+    .map(year => [year]);
+  const sortedTerms = [...terms, ...yearTerms].sort(
     (first, second) => first.length - second.length,
   );
   return joinConditions('AND', sortedTerms.map(buildTermCondition));
