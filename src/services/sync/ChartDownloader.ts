@@ -30,8 +30,9 @@ function splitIntoRequests(patientIds: string[]): string[][] {
 /** Downloads the charts that the user opened and those of booked patients. */
 export class ChartDownloader {
   private readonly batchSize: AdaptiveBatchSize;
-  /** In download order. An id stays until its batch is stored. */
-  private queuedPatientIds = new Set<string>();
+  // Both are in download order, and an id stays until its batch is stored.
+  private openedPatientIds = new Set<string>();
+  private bookedPatientIds = new Set<string>();
   /** Null when a booked patient may have a chart that is neither downloaded nor queued. */
   private scannedScope: DownloadScope | null = null;
 
@@ -51,7 +52,7 @@ export class ChartDownloader {
   }
 
   prioritizeChart(patientId: string): void {
-    this.queuedPatientIds = new Set([patientId, ...this.queuedPatientIds]);
+    this.openedPatientIds = new Set([patientId, ...this.openedPatientIds]);
   }
 
   invalidateScan(): void {
@@ -66,8 +67,9 @@ export class ChartDownloader {
     ) {
       return;
     }
-    const patientIds = await listMissingCharts(this.context.database, scope);
-    patientIds.forEach(id => this.queuedPatientIds.add(id));
+    this.bookedPatientIds = new Set(
+      await listMissingCharts(this.context.database, scope),
+    );
     this.scannedScope = scope;
   }
 
@@ -77,15 +79,22 @@ export class ChartDownloader {
       previous => this.fetchBatch(new Set(previous?.patientIds)),
       async batch => {
         await this.storeBatch(batch);
-        progress.addCharts(batch.patientIds.length, this.queuedPatientIds.size);
+        progress.addCharts(
+          batch.patientIds.length,
+          this.listQueuedIds().length,
+        );
       },
     );
+  }
+
+  private listQueuedIds(): string[] {
+    return [...new Set([...this.openedPatientIds, ...this.bookedPatientIds])];
   }
 
   private async fetchBatch(
     excludedIds: Set<string>,
   ): Promise<ChartBatch | null> {
-    const patientIds = [...this.queuedPatientIds]
+    const patientIds = this.listQueuedIds()
       .filter(id => !excludedIds.has(id))
       .slice(0, this.batchSize.value);
     if (patientIds.length === 0) {
@@ -118,6 +127,9 @@ export class ChartDownloader {
       },
       {isDurable: false},
     );
-    patientIds.forEach(id => this.queuedPatientIds.delete(id));
+    for (const id of patientIds) {
+      this.openedPatientIds.delete(id);
+      this.bookedPatientIds.delete(id);
+    }
   }
 }

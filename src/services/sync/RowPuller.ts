@@ -34,11 +34,15 @@ type PullPosition = Pick<
 
 export interface StoredPage {
   rowCount: number;
-  /** True if the server has further changed rows. */
-  hasMoreRows: boolean;
   isLast: boolean;
   /** True if the patient of one of its appointments has no downloaded chart. */
   hasMissingChart: boolean;
+  /**
+   * A new phone downloads today's charts at once, and the rest when it has requested
+   * every day, so that it can store them in id order. Any other phone first stores
+   * every changed row, because its patients' allergies can be old.
+   */
+  areChartsDue: boolean;
 }
 
 interface Page {
@@ -79,8 +83,8 @@ function listRequiredRanges(
 
 async function writePage(
   transaction: Transaction,
-  {reply, range, clockOffsetMs, isLast}: Page,
-): Promise<StoredPage> {
+  {reply, range, clockOffsetMs}: Page,
+): Promise<{hasMissingChart: boolean}> {
   await storeServerRows(transaction, reply);
   if (range) {
     await markDaysDownloaded(transaction, listDates(range.from, range.to));
@@ -94,9 +98,6 @@ async function writePage(
   });
   const patientIds = reply.appointments.map(row => row.patient_id);
   return {
-    rowCount: listServerRows(reply).length,
-    hasMoreRows: reply.has_more,
-    isLast,
     hasMissingChart: !(await areChartsDownloaded(transaction, patientIds)),
   };
 }
@@ -139,7 +140,17 @@ export class RowPuller {
         }
         return previous.isLast ? null : this.fetchPage(previous.reply, ranges);
       },
-      async page => onPageStored(await this.storePage(page)),
+      async page => {
+        const {hasMissingChart} = await this.storePage(page);
+        await onPageStored({
+          rowCount: listServerRows(page.reply).length,
+          isLast: page.isLast,
+          hasMissingChart,
+          areChartsDue: isNewPhone
+            ? page.isFirst || ranges.isEmpty
+            : !page.reply.has_more,
+        });
+      },
     );
   }
 
@@ -176,7 +187,7 @@ export class RowPuller {
    * One transaction, so the cursor never passes a row that is not stored. A lost
    * page is pulled again, but pushes rely on the first page's `baseline_cursor`.
    */
-  private storePage(page: Page): Promise<StoredPage> {
+  private storePage(page: Page): Promise<{hasMissingChart: boolean}> {
     return this.context.database.transaction(
       transaction => writePage(transaction, page),
       {isDurable: page.isFirst},

@@ -84,15 +84,11 @@ export class SyncEngine {
     await this.downloadScope(checkpoint, scope);
   }
 
-  /**
-   * A new phone downloads charts while it pulls its later pages. Any other phone
-   * first stores every changed row, because its patients' allergies can be old.
-   */
+  /** Charts download while any later pages are pulled. */
   private async downloadScope(
     checkpoint: SyncCheckpoint,
     scope: DownloadScope,
   ): Promise<void> {
-    const isNewPhone = checkpoint.cursor === null;
     const progress = new DownloadProgress(this.context.reportProgress);
     let chartDownload = Promise.resolve();
     try {
@@ -101,7 +97,7 @@ export class SyncEngine {
         if (page.hasMissingChart) {
           this.charts.invalidateScan();
         }
-        if (!isNewPhone && page.hasMoreRows) {
+        if (!page.areChartsDue) {
           return;
         }
         await this.charts.enqueueMissingCharts(scope);
