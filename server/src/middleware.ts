@@ -6,12 +6,8 @@ import {ApiError} from './errors';
 // Higher levels take several times longer and save little on JSON rows.
 const COMPRESSION_LEVEL = 1;
 
-// zlib waits for the main thread after each chunk. This fits a page in one.
-const COMPRESSION_CHUNK_BYTES = 256 * 1024;
-
 export const compressReplies: RequestHandler = compression({
   level: COMPRESSION_LEVEL,
-  chunkSize: COMPRESSION_CHUNK_BYTES,
   brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL}},
 });
 
