@@ -25,15 +25,11 @@ export async function isDayDownloaded(
   return rows.length > 0;
 }
 
-export async function isChartDownloaded(
+export function isChartDownloaded(
   reader: SqlReader,
   patientId: string,
 ): Promise<boolean> {
-  const rows = await reader.query(
-    'SELECT 1 FROM downloaded_charts WHERE patient_id = ?',
-    [patientId],
-  );
-  return rows.length > 0;
+  return areChartsDownloaded(reader, [patientId]);
 }
 
 export async function areChartsDownloaded(
