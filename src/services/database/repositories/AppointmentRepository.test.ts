@@ -31,9 +31,15 @@ describe('listInRange', () => {
       {allergies: ['Latex']},
     );
 
-    expect(await repository.listInRange(DAY)).toMatchObject([
+    expect(await repository.listInRange(DAY)).toEqual([
       {
         id: appointment.id,
+        patient_id: appointment.patient_id,
+        staff_id: appointment.staff_id,
+        starts_at: appointment.starts_at,
+        ends_at: appointment.ends_at,
+        reason: appointment.reason,
+        status: appointment.status,
         patient_name: 'Mara Lindqvist',
         allergies: ['Latex'],
       },
