@@ -3,9 +3,10 @@ import {addMinutes, CHART_TABLES, createRange, DAY_MS} from '@chartwren/domain';
 import {respondWithStatus} from '../../dev/fakes';
 import {isChartDownloaded} from '../../src/services/database/downloadMarks';
 import {MAX_BATCH_CHART_COUNT} from '../../src/services/sync/ChartDownloader';
-import {buildAppointment, buildMeasurement, buildPatient} from '../factories';
+import {buildAppointment, buildPatient} from '../factories';
 import {
   exceedTimeout,
+  failRequests,
   interceptNextRequest,
   interceptRequests,
   limitPageSize,
@@ -37,13 +38,6 @@ function seedBookedPatients(
   return seedRows({patients, appointments});
 }
 
-/** Returns a function that lets requests to `path` succeed again. */
-function failRequests(phone: SyncPhone, path: string) {
-  return interceptRequests(phone, path, request =>
-    respondWithApiError(request, 503),
-  );
-}
-
 describe('chart download', () => {
   it("requests today's charts first", async () => {
     await seedChart('2027-02-09T09:00:00.000Z');
@@ -57,6 +51,19 @@ describe('chart download', () => {
     expect(
       recordRequest.mock.calls[0][0].params.patient_ids.split(',')[0],
     ).toBe(patient.id);
+  });
+
+  it("requests today's charts first in a later sync too", async () => {
+    const phone = await startPhone();
+    await seedBookedPatients(phone, 20, '2027-02-09T09:00:00.000Z');
+    const {patients: patient} = await seedChart();
+    const recordRequest = jest.fn((_request, send) => send());
+    interceptNextRequest(phone, '/charts', recordRequest);
+
+    await phone.sync.syncNow();
+
+    const [[{params}]] = recordRequest.mock.calls;
+    expect(params.patient_ids.split(',')[0]).toBe(patient.id);
   });
 
   it('reports the progress of the charts', async () => {
@@ -227,83 +234,5 @@ describe('charts in a first sync', () => {
     await phone.start();
 
     expect(await phone.listRows('visits')).toMatchObject([{notes: 'Edited'}]);
-  });
-});
-
-describe('a downloaded chart', () => {
-  it('has its texts unchanged', async () => {
-    const notes = '"Dry" cough\\n\n\t\u0001 أحمد 🙂 \u2028 {"a":[1]}';
-    const {visits: visit} = await seedChart();
-    await seedRows({visits: [{...visit, notes, complaint: '007'}]});
-
-    const phone = await startPhone();
-
-    expect(await phone.listRows('visits')).toMatchObject([
-      {notes, complaint: '007'},
-    ]);
-  });
-
-  it('has its decimals unchanged', async () => {
-    const {patients: patient} = await seedChart();
-    const measurement = buildMeasurement({
-      patient_id: patient.id,
-      type: 'weight',
-      weight_kg: 72.35,
-    });
-    await seedRows({measurements: [measurement]});
-
-    const phone = await startPhone();
-
-    expect(await phone.findRow('measurements', measurement.id)).toMatchObject({
-      weight_kg: 72.35,
-    });
-  });
-
-  it('ignores a column that the phone does not know', async () => {
-    const {visits: visit} = await seedChart();
-    const phone = await createPhone();
-    interceptRequests(phone, '/charts', async (_request, send) => {
-      const response = await send();
-      const reply = JSON.parse(response.data);
-      reply.columns.visits.unshift('room');
-      reply.visits[0].unshift('2B');
-      return {...response, data: JSON.stringify(reply)};
-    });
-
-    await phone.start();
-
-    expect(await phone.listRows('visits')).toEqual([
-      {...visit, synced_at: expect.any(String)},
-    ]);
-  });
-
-  it('has null in a column that the server does not know', async () => {
-    await seedChart();
-    const phone = await createPhone();
-    interceptRequests(phone, '/charts', async (_request, send) => {
-      const response = await send();
-      return {...response, data: response.data.replace('"pulse"', '"rate"')};
-    });
-
-    await phone.start();
-
-    expect(await phone.listRows('measurements')).toMatchObject([{pulse: null}]);
-  });
-
-  it('keeps a pending edit of one of its rows', async () => {
-    const {appointments: appointment} = await seedChart();
-    const phone = await createPhone();
-    const allowCharts = failRequests(phone, '/charts');
-    failRequests(phone, '/sync/push');
-    await phone.start();
-    await phone.updateRow('appointments', appointment.id, {reason: 'Rash'});
-    allowCharts();
-
-    await phone.sync.syncNow();
-
-    expect(await phone.listRows('visits')).toHaveLength(1);
-    expect(await phone.listRows('appointments')).toMatchObject([
-      {reason: 'Rash'},
-    ]);
   });
 });

@@ -2,9 +2,8 @@ import {HOUR_MS, MINUTE_MS} from '@chartwren/domain';
 import {readCheckpoint} from '../../src/services/database/syncCheckpoint';
 import {buildPatient, type RelatedRows} from '../factories';
 import {
+  failRequests,
   interceptNextRequest,
-  interceptRequests,
-  respondWithApiError,
 } from '../support/phone/networkFaults';
 import {setUpSyncTests} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
@@ -117,9 +116,7 @@ describe('wrong clocks', () => {
 
 describe('an edit that is still queued', () => {
   beforeEach(() => {
-    interceptRequests(phones.B, '/sync/push', request =>
-      respondWithApiError(request, 503),
-    );
+    failRequests(phones.B, '/sync/push');
   });
 
   it("does not hide another phone's allergy", async () => {

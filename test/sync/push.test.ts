@@ -10,6 +10,7 @@ import {
 } from '../factories';
 import {
   exceedTimeout,
+  failRequests,
   interceptNextRequest,
   interceptRequests,
   respondWithApiError,
@@ -141,9 +142,7 @@ describe('an inserted row before the next pull', () => {
 
   beforeEach(async () => {
     phone = await startPhone();
-    interceptRequests(phone, '/sync', request =>
-      respondWithApiError(request, 503),
-    );
+    failRequests(phone, '/sync');
   });
 
   it("has the server's synced_at", async () => {

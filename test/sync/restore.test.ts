@@ -2,9 +2,8 @@ import {DAY_MS, MINUTE_MS, WRITABLE_TABLES} from '@chartwren/domain';
 import {isChartDownloaded} from '../../src/services/database/downloadMarks';
 import {buildMeasurement, buildPatient, type RelatedRows} from '../factories';
 import {
+  failRequests,
   interceptNextRequest,
-  interceptRequests,
-  respondWithApiError,
 } from '../support/phone/networkFaults';
 import {setUpSyncTests, TWO_YEARS_AGO} from '../support/phone/setUpSyncTests';
 import type {SyncPhone} from '../support/phone/SyncPhone';
@@ -125,9 +124,7 @@ describe('after the server is restored from a backup', () => {
     advanceClocks(20 * DAY_MS);
     await phoneA.sync.syncNow();
     await createBackup();
-    interceptRequests(phoneA, '/sync/push', request =>
-      respondWithApiError(request, 503),
-    );
+    failRequests(phoneA, '/sync/push');
     await phoneA.repositories.visits.startWalkIn(patient.id, '');
     await phoneA.sync.syncNow();
     await restoreBackup();

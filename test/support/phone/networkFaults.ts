@@ -58,6 +58,13 @@ export function interceptNextRequest(
   interceptRequests(phone, path, interceptor, 1);
 }
 
+/** Answers every request to `path` with 503. Returns a function that stops it. */
+export function failRequests(phone: Phone, path: string) {
+  return interceptRequests(phone, path, request =>
+    respondWithApiError(request, 503),
+  );
+}
+
 /** Returns a function that removes `interceptor`. */
 export function interceptTransfers(
   phone: Phone,
